@@ -1,0 +1,30 @@
+// Nest and a few others ship only ES modules, which Jest has to compile like our own code.
+const ES_MODULES = ['@nestjs', 'jose', 'nodemailer'];
+
+const server = {
+  displayName: 'server',
+  roots: ['apps/api', 'packages', 'test'],
+  testMatch: ['**/test/**/*.test.ts'],
+  modulePathIgnorePatterns: ['<rootDir>/(apps|packages)/[^/]+/dist'],
+  testEnvironmentOptions: { customExportConditions: ['source', 'node'] },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],
+  transform: {
+    '\\.(ts|m?js)$': [
+      '@swc/jest',
+      {
+        jsc: {
+          target: 'es2023',
+          parser: { syntax: 'typescript', decorators: true },
+          transform: { decoratorMetadata: true, useDefineForClassFields: false },
+        },
+      },
+    ],
+  },
+};
+
+export default {
+  projects: [server, '<rootDir>/apps/mobile'],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
+};
