@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { byId, id, instant, nothing, point, text } from './common.ts';
+import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
+import { order } from './order.ts';
+import { MAX_ROUTE_STOPS, route, routeStatus, routeSummary } from './route.ts';
+
+const ids = z.array(id).min(1).max(MAX_ROUTE_STOPS);
+const depotOrPoint = point.extend({ id: id.nullish() });
+
+/** `toDepotId` takes the orders to that depot instead of to their recipients. */
+const cargo = z.object({ orderIds: ids, toDepotId: id.nullish() });
+const routeRequest = cargo.extend({
+  /** A draft to plan again, or the id to give a new one. */
+  routeId: id.optional(),
+  depot: depotOrPoint,
+  end: depotOrPoint.nullish(),
+  startAt: instant.optional(),
+  vanId: id.nullish(),
+  crew: route.shape.crew.default(1),
+});
+export type Cargo = z.infer<typeof cargo>;
+export type RouteRequest = z.infer<typeof routeRequest>;
+
+/** The time of the tap, which a phone may report days later. */
+const tap = z.object({ at: instant.optional() });
+const change = {
+  method: 'POST',
+  access: OFFICE,
+  params: byId,
+  response: route,
+  changes: ['routes', 'orders'],
+} as const;
+
+export const routesApi = {
+  list: {
+    summary: 'List routes, newest first',
+    method: 'GET',
+    path: '/routes',
+    access: OFFICE,
+    query: z.object({ status: routeStatus.optional(), cursor: text(100).optional() }),
+    response: z.object({
+      items: z.array(routeSummary),
+      counts: z.record(routeStatus, z.int()),
+      nextCursor: z.string().nullable(),
+    }),
+    reads: ['routes'],
+  },
+  mine: {
+    summary: "The caller's routes that are not closed yet",
+    method: 'GET',
+    path: '/my/routes',
+    access: EVERY_ROLE,
+    response: z.array(route),
+    reads: ['routes'],
+  },
+  unrouted: {
+    summary: 'Orders that still have somewhere to go and that no route claims',
+    method: 'GET',
+    path: '/unrouted-orders',
+    access: OFFICE,
+    response: z.array(order),
+    reads: ['orders'],
+  },
+  get: {
+    summary: 'One route with its stops',
+    method: 'GET',
+    path: '/routes/:id',
+    access: EVERY_ROLE,
+    params: byId,
+    response: route,
+    reads: ['routes'],
+  },
+  line: {
+    summary: "The route's legs along the roads, each as [lat, lon] points",
+    method: 'GET',
+    path: '/routes/:id/line',
+    access: EVERY_ROLE,
+    params: byId,
+    response: z.array(
+      z.object({
+        stopId: id.nullable(),
+        estimated: z.boolean(),
+        points: z.array(z.tuple([z.number(), z.number()])),
+      }),
+    ),
+    reads: ['routes'],
+  },
+  optimise: {
+    summary: 'Plan a draft route through these orders',
+    method: 'POST',
+    path: '/routes/optimise',
+    access: OFFICE,
+    body: routeRequest,
+    response: route,
+    changes: change.changes,
+  },
+  discard: {
+    ...change,
+    summary: 'Discard a route that has not started',
+    method: 'DELETE',
+    path: '/routes/:id',
+    response: nothing,
+  },
+  reorder: {
+    ...change,
+    summary: 'Put the open stops in this order',
+    path: '/routes/:id/reorder',
+    body: z.object({ stopIds: ids }),
+  },
+  assign: {
+    ...change,
+    summary: 'Give the route to a driver, or hand it to another',
+    path: '/routes/:id/assign',
+    body: z.object({ driverId: id, vanId: id.nullish() }),
+  },
+  addOrders: {
+    ...change,
+    summary: 'Add orders and replan what is open',
+    path: '/routes/:id/orders',
+    body: cargo,
+  },
+  start: {
+    ...change,
+    summary: 'Start the route',
+    path: '/routes/:id/start',
+    access: EVERY_ROLE,
+    body: tap,
+  },
+  finish: {
+    ...change,
+    summary: 'Finish the route, releasing what is still open',
+    path: '/routes/:id/finish',
+    access: EVERY_ROLE,
+    body: tap,
+  },
+} as const satisfies Contracts;

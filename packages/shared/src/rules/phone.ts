@@ -1,0 +1,17 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
+import metadata from 'libphonenumber-js/min/metadata';
+
+// Romanians in England keep their numbers, so the address says nothing about the number's country.
+// A national number has ten digits in Romania and eleven in Britain, which tells them apart.
+const HOME_COUNTRIES = ['RO', 'GB'] as const;
+
+export function toE164(typed: string): string | null {
+  for (const defaultCountry of HOME_COUNTRIES) {
+    const parsed = parsePhoneNumberFromString(typed, { defaultCountry }, metadata);
+    if (parsed?.isValid()) return parsed.number;
+  }
+  return null;
+}
+
+export const formatPhone = (e164: string) =>
+  parsePhoneNumberFromString(e164, metadata)?.formatInternational() ?? e164;
