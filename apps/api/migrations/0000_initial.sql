@@ -1,0 +1,329 @@
+CREATE TABLE "commission_rates" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"driver_id" uuid,
+	"pct" double precision,
+	"since" date NOT NULL,
+	CONSTRAINT "commission_rates_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "commission_rates_companyId_driverId_since_unique" UNIQUE NULLS NOT DISTINCT("company_id","driver_id","since")
+);
+--> statement-breakpoint
+ALTER TABLE "commission_rates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"name" text NOT NULL,
+	"logo_id" uuid,
+	"brand_color" text DEFAULT '#0F766E' NOT NULL,
+	"time_zone" text DEFAULT 'Europe/Bucharest' NOT NULL,
+	"language" text NOT NULL,
+	"waybill_prefix" text NOT NULL,
+	"service_minutes" integer DEFAULT 5 NOT NULL,
+	"door_hours" jsonb DEFAULT '{"from":"07:00","to":"22:00"}'::jsonb,
+	"phone" text,
+	"reply_email" text,
+	"confirmed_at" timestamptz,
+	"deletion_requested_at" timestamptz,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "counters" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"name" text NOT NULL,
+	"value" integer NOT NULL,
+	CONSTRAINT "counters_company_id_name_pk" PRIMARY KEY("company_id","name")
+);
+--> statement-breakpoint
+ALTER TABLE "counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "directory" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"kind" text NOT NULL,
+	"key_hash" text NOT NULL,
+	CONSTRAINT "directory_kind_key_hash_pk" PRIMARY KEY("kind","key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "fixes" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"at" timestamptz NOT NULL,
+	CONSTRAINT "fixes_company_id_route_id_at_pk" PRIMARY KEY("company_id","route_id","at")
+);
+--> statement-breakpoint
+ALTER TABLE "fixes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "depots" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "depots_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "depots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vans" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"plate" text NOT NULL,
+	"capacity_kg" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "vans_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "vans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"phone" text NOT NULL,
+	"language" text NOT NULL,
+	"whatsapp_updates" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "contacts_company_id_phone_pk" PRIMARY KEY("company_id","phone")
+);
+--> statement-breakpoint
+ALTER TABLE "contacts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"at" timestamptz NOT NULL,
+	"received_at" timestamptz NOT NULL,
+	"user_id" uuid,
+	"route_id" uuid,
+	"stop_id" uuid,
+	"data" jsonb NOT NULL,
+	CONSTRAINT "order_events_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "order_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_terms" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"term" text COLLATE "C" NOT NULL,
+	"order_id" uuid NOT NULL,
+	CONSTRAINT "order_terms_company_id_term_order_id_pk" PRIMARY KEY("company_id","term","order_id")
+);
+--> statement-breakpoint
+ALTER TABLE "order_terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "orders" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"awb" text NOT NULL,
+	"tracking_token" text NOT NULL,
+	"sender" jsonb NOT NULL,
+	"recipient" jsonb NOT NULL,
+	"parcels" jsonb NOT NULL,
+	"cod_minor" integer NOT NULL,
+	"price_minor" integer NOT NULL,
+	"tariff" jsonb,
+	"payer" text NOT NULL,
+	"currency" text NOT NULL,
+	"payment_method" text NOT NULL,
+	"requested_pickup" jsonb,
+	"requested_delivery" jsonb,
+	"notes" text NOT NULL,
+	"eta" timestamptz,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"updated_at" timestamptz NOT NULL,
+	"status" text NOT NULL,
+	"tab" text NOT NULL,
+	"holder" jsonb NOT NULL,
+	"returning" boolean NOT NULL,
+	"attempts" integer NOT NULL,
+	"ended_at" timestamptz,
+	CONSTRAINT "orders_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "orders_companyId_awb_unique" UNIQUE("company_id","awb")
+);
+--> statement-breakpoint
+ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "partners" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"contact_phone" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "partners_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "partners" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payments" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"taken_by_id" uuid NOT NULL,
+	"driver_id" uuid,
+	"route_id" uuid,
+	"stop_id" uuid,
+	"carriage_minor" integer NOT NULL,
+	"cod_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"method" text NOT NULL,
+	"recorded_at" timestamptz NOT NULL,
+	"received_at" timestamptz NOT NULL,
+	"reverses_id" uuid,
+	"note" text,
+	"cleared_at" timestamptz,
+	CONSTRAINT "payments_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payments_companyId_reversesId_unique" UNIQUE("company_id","reverses_id")
+);
+--> statement-breakpoint
+ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "photos" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"taken_at" timestamptz NOT NULL,
+	CONSTRAINT "photos_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "routes" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"name" text NOT NULL,
+	"status" text NOT NULL,
+	"driver_id" uuid,
+	"van_id" uuid,
+	"crew" integer NOT NULL,
+	"depot" jsonb NOT NULL,
+	"end" jsonb,
+	"end_leg" jsonb,
+	"ordering" text NOT NULL,
+	"start_at" timestamptz NOT NULL,
+	"total_km" double precision NOT NULL,
+	"total_min" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"started_at" timestamptz,
+	"finished_at" timestamptz,
+	"closed_at" timestamptz,
+	CONSTRAINT "routes_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "routes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stops" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"side" text,
+	"depot_id" uuid,
+	"partner_id" uuid,
+	"seq" integer NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"time_zone" text NOT NULL,
+	"leg_km" double precision NOT NULL,
+	"leg_min" integer NOT NULL,
+	"leg" jsonb NOT NULL,
+	"eta" timestamptz,
+	"planned_eta" timestamptz,
+	"problems" jsonb NOT NULL,
+	"state" text NOT NULL,
+	"arrived_at" timestamptz,
+	"departed_at" timestamptz,
+	"fail_reason" text,
+	"voided_at" timestamptz,
+	CONSTRAINT "stops_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stops" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"refreshed_at" timestamptz NOT NULL,
+	CONSTRAINT "sessions_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"language" text NOT NULL,
+	"password_hash" text,
+	"push_token" text,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "users_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "commission_rates" ADD CONSTRAINT "commission_rates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commission_rates" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "directory" ADD CONSTRAINT "directory_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "fixes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "depots" ADD CONSTRAINT "depots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vans" ADD CONSTRAINT "vans_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_terms" ADD CONSTRAINT "order_terms_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_terms" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "partners" ADD CONSTRAINT "partners_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "taken_by_fk" FOREIGN KEY ("company_id","taken_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop_id") REFERENCES "public"."stops"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop_id") REFERENCES "public"."stops"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "van_fk" FOREIGN KEY ("company_id","van_id") REFERENCES "public"."vans"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "depot_fk" FOREIGN KEY ("company_id","depot_id") REFERENCES "public"."depots"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "partner_fk" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "order_terms_company_id_order_id_index" ON "order_terms" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "orders_company_id_tab_created_at_id_index" ON "orders" USING btree ("company_id","tab","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_company_id_order_id_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "payments_company_id_route_id_index" ON "payments" USING btree ("company_id","route_id");--> statement-breakpoint
+CREATE INDEX "payments_company_id_recorded_at_index" ON "payments" USING btree ("company_id","recorded_at");--> statement-breakpoint
+CREATE INDEX "photos_company_id_order_id_index" ON "photos" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "routes_company_id_status_number_index" ON "routes" USING btree ("company_id","status","number");--> statement-breakpoint
+CREATE INDEX "stops_company_id_route_id_index" ON "stops" USING btree ("company_id","route_id");--> statement-breakpoint
+CREATE INDEX "stops_company_id_order_id_index" ON "stops" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "sessions_company_id_user_id_index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE POLICY "own_company" ON "commission_rates" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "fixes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "depots" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "vans" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "contacts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "order_events" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "order_terms" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "orders" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "partners" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payments" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "routes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "stops" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

@@ -1,0 +1,9 @@
+export class Clock {
+  now(): Date {
+    return new Date();
+  }
+
+  nowIso(): string {
+    return this.now().toISOString();
+  }
+}

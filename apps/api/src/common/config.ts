@@ -1,0 +1,49 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const environment = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
+  AUTH_SECRET: z
+    .string('is missing; make one with `openssl rand -hex 32`')
+    .refine(
+      (secret) => secret.length >= 32 && new Set(secret).size >= 10,
+      'is too weak; make one with `openssl rand -hex 32`',
+    ),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: 'must be the address that users open, such as https://drumbun.example',
+    })
+    .transform((url) => new URL(url).origin),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  DATA_DIR: z
+    .string()
+    .default('.data')
+    .transform((path) => resolve(path)),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** A fault in how the server was set up, which the operator is told without a stack trace. */
+export class SetupError extends Error {}
+
+/** Reads settings by their schema. An empty variable counts as unset, as in a `.env` file. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  throw new SetupError(
+    result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('\n'),
+  );
+}
+
+export class Config {
+  readonly env: z.output<typeof environment>;
+
+  constructor(variables: NodeJS.ProcessEnv) {
+    this.env = readSettings(environment, variables);
+  }
+}

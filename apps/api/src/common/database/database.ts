@@ -1,0 +1,64 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool } from 'pg';
+import { Log } from '../log.ts';
+
+type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+
+/** Runs every query for one company: row security hides all other rows, so queries need no filter. */
+@Injectable()
+export class Database implements OnApplicationShutdown {
+  private readonly scope = new AsyncLocalStorage<{ companyId: string; tx?: Transaction }>();
+
+  /** For tables that belong to no company. Company tables read as empty through it. */
+  readonly unscoped: NodePgDatabase;
+
+  constructor(
+    private readonly pool: Pool,
+    log: Log,
+  ) {
+    // A connection that breaks emits an error, which unheard would end the process.
+    pool.on('connect', (client) =>
+      client.on('error', (error) => log.fault('database connection', error)),
+    );
+    pool.on('error', () => undefined);
+    this.unscoped = drizzle(pool, { casing: 'snake_case' });
+  }
+
+  get companyId(): string {
+    const companyId = this.scope.getStore()?.companyId;
+    if (!companyId) throw new Error('No company is in scope');
+    return companyId;
+  }
+
+  get tx(): Transaction {
+    const tx = this.scope.getStore()?.tx;
+    if (!tx) throw new Error('No transaction is open');
+    return tx;
+  }
+
+  /** Puts a company in scope, for slow work that opens short transactions of its own. */
+  forCompany<T>(companyId: string, work: () => Promise<T>): Promise<T> {
+    return this.scope.run({ companyId }, work);
+  }
+
+  /** Opens a transaction for the company in scope, or joins the one that is open. */
+  transaction<T>(work: () => Promise<T>): Promise<T> {
+    if (this.scope.getStore()?.tx) return work();
+    const { companyId } = this;
+    return this.unscoped.transaction(async (tx) => {
+      await tx.execute(sql`select set_config('app.company_id', ${companyId}, true)`);
+      return this.scope.run({ companyId, tx }, work);
+    });
+  }
+
+  transactionFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {
+    return this.forCompany(companyId, () => this.transaction(work));
+  }
+
+  onApplicationShutdown() {
+    return this.pool.end();
+  }
+}

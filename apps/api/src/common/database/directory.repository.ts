@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { and, eq, sql } from 'drizzle-orm';
+import { directory } from '../../schema/directory.ts';
+import { Database } from './database.ts';
+
+type Kind = (typeof directory.$inferSelect)['kind'];
+
+const hashOf = (key: string) => createHash('sha256').update(key).digest('base64url');
+const entry = (kind: Kind, key: string) =>
+  and(eq(directory.kind, kind), eq(directory.keyHash, hashOf(key)));
+
+/** The one way to find a company without a session. All that follows runs under row security. */
+@Injectable()
+export class DirectoryRepository {
+  constructor(private readonly db: Database) {}
+
+  async companyOf(kind: Kind, key: string): Promise<string | undefined> {
+    const [row] = await this.db.unscoped.select().from(directory).where(entry(kind, key));
+    return row?.companyId;
+  }
+
+  async everyCompany(): Promise<string[]> {
+    const rows = await this.db.unscoped
+      .select()
+      .from(directory)
+      .where(eq(directory.kind, 'company'));
+    return rows.map((row) => row.companyId);
+  }
+
+  /** Lists keys under the company in scope; false if any is already listed. */
+  async claim(kind: Kind, keys: string[]): Promise<boolean> {
+    const { rowCount } = await this.db.tx.execute(sql`
+      insert into ${directory} (kind, key_hash)
+      select ${kind}, unnest(${sql.param(keys.map(hashOf))}::text[]) on conflict do nothing`);
+    return rowCount === keys.length;
+  }
+
+  async release(kind: Kind, key: string) {
+    await this.db.tx
+      .delete(directory)
+      .where(and(entry(kind, key), eq(directory.companyId, this.db.companyId)));
+  }
+}

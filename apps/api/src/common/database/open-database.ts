@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Logger, runMigrations } from 'graphile-worker';
+import { Client, Pool } from 'pg';
+import { SetupError } from '../config.ts';
+
+const MIGRATIONS = fileURLToPath(new URL('../../../migrations', import.meta.url));
+const PLAIN_ROLE = 'drumbun_app';
+
+// drizzle-kit only enables row security, which a table's owner would still skip.
+const FORCE_ROW_SECURITY = `
+  do $$ declare name regclass; begin
+    for name in select oid from pg_class
+      where relnamespace = 'public'::regnamespace and relrowsecurity and not relforcerowsecurity
+    loop execute format('alter table %s force row level security', name); end loop;
+  end $$`;
+
+// Only the queue's owner may add jobs, and requests may run under the plain role.
+const DEFINE_ENQUEUE = `
+  create or replace function enqueue_job(task text, payload json, delay interval, key text)
+  returns void language sql security definer set search_path = '' as $$
+    select graphile_worker.add_job(task, payload, run_at => now() + delay, job_key => key)
+  $$`;
+
+const GRANT_PLAIN_ROLE = `
+  do $$ begin create role ${PLAIN_ROLE} role current_user;
+  exception when duplicate_object or unique_violation then null; end $$;
+  grant usage on schema public to ${PLAIN_ROLE};
+  grant select, insert, update, delete on all tables in schema public to ${PLAIN_ROLE}`;
+
+/** Brings the database up to date, and gives a pool that row security applies to. */
+export async function openDatabase(connectionString: string): Promise<Pool> {
+  const owner = await connect(connectionString);
+  try {
+    // Copies that start together take turns; the lock ends with the connection.
+    await owner.query(`select pg_advisory_lock(hashtext('drumbun migrations'))`);
+    await runMigrations({ connectionString, logger: new Logger(() => () => undefined) });
+    await migrate(drizzle(owner), { migrationsFolder: MIGRATIONS });
+    await owner.query(FORCE_ROW_SECURITY);
+    await owner.query(DEFINE_ENQUEUE);
+
+    const { rowCount: skipsRowSecurity } = await owner.query(
+      'select from pg_roles where rolname = current_user and (rolsuper or rolbypassrls)',
+    );
+    if (skipsRowSecurity) await owner.query(GRANT_PLAIN_ROLE);
+    const role = skipsRowSecurity ? PLAIN_ROLE : 'none';
+    return new Pool({
+      connectionString,
+      options: `-c role=${role} -c jit=off -c timezone=UTC`,
+      max: 20,
+      connectionTimeoutMillis: 10_000,
+    });
+  } finally {
+    await owner.end();
+  }
+}
+
+export async function connect(connectionString: string): Promise<Client> {
+  const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new SetupError(
+      `Cannot use PostgreSQL at ${client.host}:${client.port} as "${client.user}" (${error.message || error.code}). ` +
+        'Start PostgreSQL, or set DATABASE_URL to postgres://user:password@host:port/database.',
+    );
+  });
+  return client;
+}

@@ -1,0 +1,29 @@
+import 'reflect-metadata';
+import { NestFactory } from '@nestjs/core';
+import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import helmet from 'helmet';
+import { AppModule } from './app.module.ts';
+import { CommonModule, type Ports } from './common/common.module.ts';
+import type { Config } from './common/config.ts';
+import { openDatabase } from './common/database/open-database.ts';
+
+/** The whole server on a migrated database, not yet listening or running jobs. */
+export async function createServer(config: Config, ports: Ports): Promise<NestExpressApplication> {
+  const pool = await openDatabase(config.env.DATABASE_URL);
+  const app = await NestFactory.create<NestExpressApplication>(
+    { module: AppModule, imports: [CommonModule.with(config, pool, ports)] },
+    new ExpressAdapter(),
+    { logger: ['error', 'warn'], bodyParser: false, rawBody: true, abortOnError: false },
+  );
+  const directives = {
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'data:', 'blob:'],
+    upgradeInsecureRequests: null,
+  };
+  app.use(helmet({ contentSecurityPolicy: { directives } }), compression(), cookieParser());
+  // WhatsApp's webhooks reach 3 MB.
+  app.useBodyParser('json', { limit: '3mb' });
+  return app;
+}

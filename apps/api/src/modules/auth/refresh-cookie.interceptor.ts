@@ -1,0 +1,45 @@
+import type { Session } from '@drumbun/shared/contracts/auth';
+import {
+  Injectable,
+  type CallHandler,
+  type ExecutionContext,
+  type NestInterceptor,
+} from '@nestjs/common';
+import type { CookieOptions, Response } from 'express';
+import { map } from 'rxjs';
+import { Config } from '../../common/config.ts';
+import { httpRequestOf } from '../../common/http/caller.ts';
+import { LIFETIME_MINUTES } from './services/tokens.service.ts';
+
+const COOKIE = 'drumbun_refresh';
+
+/** For a client that says `useCookie`, carries the refresh token in a cookie instead of the JSON. */
+@Injectable()
+export class RefreshCookieInterceptor implements NestInterceptor {
+  private readonly options: CookieOptions;
+
+  constructor(config: Config) {
+    this.options = {
+      httpOnly: true,
+      sameSite: 'strict',
+      path: '/auth',
+      secure: config.env.PUBLIC_URL.startsWith('https:'),
+      maxAge: LIFETIME_MINUTES.refresh * 60_000,
+    };
+  }
+
+  intercept(context: ExecutionContext, next: CallHandler<Session | undefined>) {
+    const request = httpRequestOf(context);
+    if (request.body?.useCookie !== true) return next.handle();
+
+    const response = context.switchToHttp().getResponse<Response>();
+    request.body.refreshToken = request.cookies[COOKIE];
+    return next.handle().pipe(
+      map((session) => {
+        if (session) response.cookie(COOKIE, session.refreshToken, this.options);
+        else response.clearCookie(COOKIE, this.options);
+        return session && { ...session, refreshToken: null };
+      }),
+    );
+  }
+}

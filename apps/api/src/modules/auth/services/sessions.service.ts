@@ -1,0 +1,83 @@
+import type { Session } from '@drumbun/shared/contracts/auth';
+import { AppError } from '@drumbun/shared/errors/app-error';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../../common/clock.ts';
+import { Database } from '../../../common/database/database.ts';
+import type { Caller } from '../../../common/http/caller.ts';
+import { judgeRefresh } from '../../../domain/accounts/refresh.policy.ts';
+import { UsersService } from '../../users/services/users.service.ts';
+import { SessionsRepository, type SessionRow } from './sessions.repository.ts';
+import { TokensService } from './tokens.service.ts';
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly repository: SessionsRepository,
+    private readonly tokens: TokensService,
+    private readonly users: UsersService,
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async open(userId: string): Promise<Session> {
+    return this.issue(await this.repository.insert({ userId, refreshedAt: this.clock.nowIso() }));
+  }
+
+  /** Asks the database each time, so that a deactivation or a new role applies at once. */
+  async identify(accessToken: string): Promise<Caller> {
+    const { companyId, sessionId } = await this.tokens.verify('access', accessToken);
+    const caller = await this.db.transactionFor(companyId, () =>
+      this.repository.findCaller(sessionId),
+    );
+    if (!caller) throw new AppError('UNAUTHENTICATED');
+    return caller;
+  }
+
+  async refresh(refreshToken: string): Promise<Session> {
+    const { companyId, sessionId, generation } = await this.tokens.verify('refresh', refreshToken);
+    // Refused only after the transaction, which has to commit a revocation.
+    const session = await this.db.transactionFor(companyId, () =>
+      this.advance(sessionId, generation),
+    );
+    if (!session) throw new AppError('UNAUTHENTICATED');
+    return session;
+  }
+
+  async close(refreshToken: string) {
+    const { companyId, sessionId } = await this.tokens.verify('refresh', refreshToken);
+    await this.db.transactionFor(companyId, () => this.repository.remove(sessionId));
+  }
+
+  private async advance(id: string, generation: number): Promise<Session | null> {
+    const session = await this.repository.lock(id);
+    if (!session || !(await this.repository.findCaller(id))) return null;
+
+    switch (judgeRefresh(generation, session.generation)) {
+      case 'rotate':
+        return this.issue(
+          await this.repository.update(id, {
+            generation: generation + 1,
+            refreshedAt: this.clock.nowIso(),
+          }),
+        );
+      case 'repeat':
+        return this.issue(session);
+      case 'revoke':
+        await this.repository.remove(id);
+        return null;
+    }
+  }
+
+  private async issue({
+    companyId,
+    id: sessionId,
+    generation,
+    userId,
+  }: SessionRow): Promise<Session> {
+    return {
+      accessToken: await this.tokens.sign('access', { companyId, sessionId }),
+      refreshToken: await this.tokens.sign('refresh', { companyId, sessionId, generation }),
+      user: await this.users.get(userId),
+    };
+  }
+}

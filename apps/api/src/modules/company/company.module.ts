@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { CompanyController } from './company.controller.ts';
+import { CompanyRepository } from './services/company.repository.ts';
+import { CompanyService } from './services/company.service.ts';
+
+@Module({
+  controllers: [CompanyController],
+  providers: [CompanyRepository, CompanyService],
+  exports: [CompanyService],
+})
+export class CompanyModule {}

@@ -1,0 +1,29 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, isNull, lte } from 'drizzle-orm';
+import { Database } from '../../../common/database/database.ts';
+import { found } from '../../../common/database/rows.ts';
+import { commissionRates } from '../../../schema/commission.ts';
+import { companies } from '../../../schema/companies.ts';
+
+@Injectable()
+export class CompanyRepository {
+  constructor(private readonly db: Database) {}
+
+  async get() {
+    return found(await this.db.tx.select().from(companies));
+  }
+
+  async insert(company: typeof companies.$inferInsert) {
+    await this.db.tx.insert(companies).values(company);
+  }
+
+  async commissionPctOn(day: string): Promise<number> {
+    const [rate] = await this.db.tx
+      .select()
+      .from(commissionRates)
+      .where(and(isNull(commissionRates.driverId), lte(commissionRates.since, day)))
+      .orderBy(desc(commissionRates.since))
+      .limit(1);
+    return rate?.pct ?? 0;
+  }
+}

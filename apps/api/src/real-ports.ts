@@ -1,0 +1,11 @@
+import { Clock } from './common/clock.ts';
+import type { Ports } from './common/common.module.ts';
+import type { Config } from './common/config.ts';
+import { DiskFileStore } from './common/file-store.ts';
+import { createMessageSender } from './modules/notifications/integrations/create-message-sender.ts';
+
+export const realPorts = (config: Config, variables: NodeJS.ProcessEnv): Ports => ({
+  clock: new Clock(),
+  files: new DiskFileStore(config.env.DATA_DIR),
+  sender: createMessageSender(variables),
+});
