@@ -1,0 +1,26 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  displayName: 'phone',
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/setup.ts'],
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+    '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+};

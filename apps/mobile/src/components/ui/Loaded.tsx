@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useCommonText } from '../../i18n/common';
+import { errorText } from '../../i18n/errors';
+import type { Query } from '../../store/queries';
+import { colors, space } from '../../theme/theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface Props<Data> {
+  query: Query<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** A read's loading, failed and offline states around its content. */
+export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  const common = useCommonText();
+  const retry = { label: common('retry'), onPress: refetch };
+
+  if (data !== undefined) {
+    return (
+      <>
+        {error && <Banner tone="warning" text={errorText(error)} action={retry} />}
+        {children(data)}
+      </>
+    );
+  }
+  if (!error)
+    return (
+      <ActivityIndicator
+        aria-label={common('loading')}
+        size="large"
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  return (
+    <EmptyState drawing="offline" title={common('loadFailed')} body={errorText(error)}>
+      <Button {...retry} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxxl } });

@@ -1,0 +1,23 @@
+import { HttpApiClient } from '@drumbun/mobile/src/services/api/HttpApiClient';
+import type { Services } from '@drumbun/mobile/src/services/Services';
+import { cookieTokens } from './cookieTokens';
+import { DateInput } from './DateInput';
+import { deviceServices } from './device';
+import { documents } from './documents';
+import { mapServices } from './map';
+import { pushServices } from './push';
+import { scannerServices } from './scanner';
+
+export function browserServices(apiUrl: string): Services {
+  const api = new HttpApiClient(apiUrl, cookieTokens);
+  return {
+    api,
+    documents,
+    DateInput,
+    WebPage: null,
+    ...deviceServices(api),
+    ...pushServices(api),
+    ...mapServices,
+    ...scannerServices,
+  };
+}

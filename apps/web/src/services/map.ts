@@ -1,0 +1,3 @@
+import type { MapServices } from '@drumbun/mobile/src/services/map';
+
+export const mapServices: MapServices = {};

@@ -1,0 +1,3 @@
+import type { ScannerServices } from '@drumbun/mobile/src/services/scanner';
+
+export const scannerServices: ScannerServices = {};
