@@ -4,6 +4,7 @@ const ES_MODULES = ['@nestjs', 'jose', 'nodemailer'];
 const server = {
   displayName: 'server',
   roots: ['apps/api', 'packages', 'test'],
+  setupFiles: ['./test/support/setup.ts'],
   testMatch: ['**/test/**/*.test.ts'],
   modulePathIgnorePatterns: ['<rootDir>/(apps|packages)/[^/]+/dist'],
   testEnvironmentOptions: { customExportConditions: ['source', 'node'] },
