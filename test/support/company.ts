@@ -3,6 +3,7 @@ import { authApi, type Session } from '@drumbun/shared/contracts/auth';
 import type { Language, Role } from '@drumbun/shared/contracts/common';
 import { usersApi, type User } from '@drumbun/shared/contracts/users';
 import { Client } from '../../dev/client.ts';
+import type { TestServer } from './server.ts';
 
 export const PASSWORD = 'long enough to pass';
 export const uniqueEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
@@ -37,8 +38,11 @@ export async function hire(admin: Person, role: Role, name: string) {
   return new Person(admin.url, await admin.call(authApi.login, { body: login }));
 }
 
-/** A new company with one person in each role. */
-export async function signUpCompany({ url }: { url: string }, language: Language = 'en') {
+/** A new, confirmed company with one person in each role. */
+export async function signUpCompany(
+  { url, sql }: Pick<TestServer, 'url' | 'sql'>,
+  language: Language = 'en',
+) {
   const body = {
     company: 'Bucovina Express',
     name: 'Ana Munteanu',
@@ -47,6 +51,7 @@ export async function signUpCompany({ url }: { url: string }, language: Language
     language,
   };
   const admin = new Person(url, await new Client(url).call(authApi.signUp, { body }));
+  await sql('update companies set confirmed_at = now() where id = $1', [admin.user.companyId]);
   const [dispatcher, driver] = await Promise.all([
     hire(admin, 'dispatcher', 'Dana Ilieș'),
     hire(admin, 'driver', 'Vasile Țurcanu'),

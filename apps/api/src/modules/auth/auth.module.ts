@@ -2,6 +2,7 @@ import { email } from '@drumbun/shared/contracts/common';
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { minutes, ThrottlerModule } from '@nestjs/throttler';
+import { Tokens } from '../../common/tokens.ts';
 import { CompanyModule } from '../company/company.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { AccessGuard } from './access.guard.ts';
@@ -9,7 +10,6 @@ import { AuthController } from './auth.controller.ts';
 import { AuthService } from './services/auth.service.ts';
 import { SessionsRepository } from './services/sessions.repository.ts';
 import { SessionsService } from './services/sessions.service.ts';
-import { TokensService } from './services/tokens.service.ts';
 
 @Module({
   imports: [
@@ -31,8 +31,9 @@ import { TokensService } from './services/tokens.service.ts';
     AuthService,
     SessionsService,
     SessionsRepository,
-    TokensService,
+    Tokens,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
+  exports: [SessionsService],
 })
 export class AuthModule {}

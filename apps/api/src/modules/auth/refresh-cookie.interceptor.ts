@@ -5,11 +5,12 @@ import {
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { CookieOptions, Response } from 'express';
 import { map } from 'rxjs';
 import { Config } from '../../common/config.ts';
 import { httpRequestOf } from '../../common/http/caller.ts';
-import { LIFETIME_MINUTES } from './services/tokens.service.ts';
+import { REFRESH_LIFETIME } from './services/sessions.service.ts';
 
 const COOKIE = 'drumbun_refresh';
 
@@ -24,7 +25,7 @@ export class RefreshCookieInterceptor implements NestInterceptor {
       sameSite: 'strict',
       path: '/auth',
       secure: config.env.PUBLIC_URL.startsWith('https:'),
-      maxAge: LIFETIME_MINUTES.refresh * 60_000,
+      maxAge: milliseconds(REFRESH_LIFETIME),
     };
   }
 

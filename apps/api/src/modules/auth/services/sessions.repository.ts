@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
@@ -59,6 +59,12 @@ export class SessionsRepository {
     return found(
       await this.db.tx.update(sessions).set(changes).where(eq(sessions.id, id)).returning(),
     );
+  }
+
+  async removeAllOf(userId: string, keptId?: string) {
+    await this.db.tx
+      .delete(sessions)
+      .where(and(eq(sessions.userId, userId), keptId ? ne(sessions.id, keptId) : undefined));
   }
 
   async remove(id: string) {

@@ -4,16 +4,19 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
 import { Database } from '../../../common/database/database.ts';
 import type { Caller } from '../../../common/http/caller.ts';
+import { Tokens } from '../../../common/tokens.ts';
 import { judgeRefresh } from '../../../domain/accounts/refresh.policy.ts';
 import { UsersService } from '../../users/services/users.service.ts';
 import { SessionsRepository, type SessionRow } from './sessions.repository.ts';
-import { TokensService } from './tokens.service.ts';
+
+const ACCESS_LIFETIME = { minutes: 15 };
+export const REFRESH_LIFETIME = { days: 90 };
 
 @Injectable()
 export class SessionsService {
   constructor(
     private readonly repository: SessionsRepository,
-    private readonly tokens: TokensService,
+    private readonly tokens: Tokens,
     private readonly users: UsersService,
     private readonly db: Database,
     private readonly clock: Clock,
@@ -48,6 +51,11 @@ export class SessionsService {
     await this.db.transactionFor(companyId, () => this.repository.remove(sessionId));
   }
 
+  /** Signs a user out everywhere, except in the session that asked. */
+  async closeAllOf(userId: string, keptSessionId?: string) {
+    await this.repository.removeAllOf(userId, keptSessionId);
+  }
+
   private async advance(id: string, generation: number): Promise<Session | null> {
     const session = await this.repository.lock(id);
     if (!session || !(await this.repository.findCaller(id))) return null;
@@ -75,8 +83,12 @@ export class SessionsService {
     userId,
   }: SessionRow): Promise<Session> {
     return {
-      accessToken: await this.tokens.sign('access', { companyId, sessionId }),
-      refreshToken: await this.tokens.sign('refresh', { companyId, sessionId, generation }),
+      accessToken: await this.tokens.sign('access', { companyId, sessionId }, ACCESS_LIFETIME),
+      refreshToken: await this.tokens.sign(
+        'refresh',
+        { companyId, sessionId, generation },
+        REFRESH_LIFETIME,
+      ),
       user: await this.users.get(userId),
     };
   }

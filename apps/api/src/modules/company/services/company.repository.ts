@@ -5,6 +5,8 @@ import { found } from '../../../common/database/rows.ts';
 import { commissionRates } from '../../../schema/commission.ts';
 import { companies } from '../../../schema/companies.ts';
 
+export type CompanyRow = typeof companies.$inferSelect;
+
 @Injectable()
 export class CompanyRepository {
   constructor(private readonly db: Database) {}
@@ -15,6 +17,10 @@ export class CompanyRepository {
 
   async insert(company: typeof companies.$inferInsert) {
     await this.db.tx.insert(companies).values(company);
+  }
+
+  async update(changes: Partial<CompanyRow>) {
+    await this.db.tx.update(companies).set(changes);
   }
 
   async commissionPctOn(day: string): Promise<number> {

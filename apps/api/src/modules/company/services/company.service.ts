@@ -6,7 +6,8 @@ import { Clock } from '../../../common/clock.ts';
 import { Config } from '../../../common/config.ts';
 import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
 import { waybillPrefixFor } from '../../../domain/accounts/waybill-prefix.ts';
-import { CompanyRepository } from './company.repository.ts';
+import { CompanyRepository, type CompanyRow } from './company.repository.ts';
+import { LogosService } from './logos.service.ts';
 
 @Injectable()
 export class CompanyService {
@@ -15,6 +16,7 @@ export class CompanyService {
     private readonly directory: DirectoryRepository,
     private readonly clock: Clock,
     private readonly config: Config,
+    private readonly logos: LogosService,
   ) {}
 
   /** The company in scope. */
@@ -28,6 +30,22 @@ export class CompanyService {
         dayIn(company.timeZone, this.clock.now()),
       ),
     };
+  }
+
+  /** The logo for a page that is printed, which cannot wait for a download. */
+  async logoDataUrl(): Promise<string | null> {
+    const { id, logoId } = await this.repository.get();
+    return (
+      logoId && `data:image/png;base64,${(await this.logos.read(id, logoId)).toString('base64')}`
+    );
+  }
+
+  async deletionRequestedAt(): Promise<string | null> {
+    return (await this.repository.get()).deletionRequestedAt;
+  }
+
+  update(changes: Partial<CompanyRow>) {
+    return this.repository.update(changes);
   }
 
   async create(id: string, name: string, language: Language) {

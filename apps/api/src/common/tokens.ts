@@ -1,22 +1,25 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
-import { addMinutes } from 'date-fns/addMinutes';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 import { jwtVerify, SignJWT } from 'jose';
-import { Clock } from '../../../common/clock.ts';
-import { Config } from '../../../common/config.ts';
+import { Clock } from './clock.ts';
+import { Config } from './config.ts';
 
 interface Claims {
   access: { companyId: string; sessionId: string };
   refresh: { companyId: string; sessionId: string; generation: number };
+  confirmation: { companyId: string };
+  /** `stamp` changes with the password, so that the link works once. */
+  password: { companyId: string; userId: string; stamp: string };
+  restoration: { companyId: string; requestedAt: string };
 }
 type Purpose = keyof Claims;
 
-export const LIFETIME_MINUTES: Record<Purpose, number> = { access: 15, refresh: 90 * 24 * 60 };
-
 /** Signed tokens. One made for one purpose is worthless for any other. */
 @Injectable()
-export class TokensService {
+export class Tokens {
   private readonly key: KeyObject;
 
   constructor(
@@ -26,11 +29,11 @@ export class TokensService {
     this.key = createSecretKey(config.env.AUTH_SECRET, 'utf8');
   }
 
-  sign<P extends Purpose>(purpose: P, claims: Claims[P]): Promise<string> {
+  sign<P extends Purpose>(purpose: P, claims: Claims[P], lifetime: Duration): Promise<string> {
     return new SignJWT(claims)
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(purpose)
-      .setExpirationTime(addMinutes(this.clock.now(), LIFETIME_MINUTES[purpose]))
+      .setExpirationTime(add(this.clock.now(), lifetime))
       .sign(this.key);
   }
 
@@ -43,7 +46,9 @@ export class TokensService {
       });
       return payload;
     } catch {
-      throw new AppError('UNAUTHENTICATED');
+      throw new AppError(
+        purpose === 'access' || purpose === 'refresh' ? 'UNAUTHENTICATED' : 'LINK_EXPIRED',
+      );
     }
   }
 }
