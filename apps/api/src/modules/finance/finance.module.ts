@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TariffsModule } from '../tariffs/tariffs.module.ts';
 
-@Module({})
+@Module({ imports: [TariffsModule] })
 export class FinanceModule {}

@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { TariffsRepository } from './services/tariffs.repository.ts';
+import { TariffsService } from './services/tariffs.service.ts';
+import { TariffsController } from './tariffs.controller.ts';
+
+@Module({
+  controllers: [TariffsController],
+  providers: [TariffsRepository, TariffsService],
+  exports: [TariffsService],
+})
+export class TariffsModule {}
