@@ -27,6 +27,21 @@ CREATE TABLE "companies" (
 );
 --> statement-breakpoint
 ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "conflicts" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"action" text NOT NULL,
+	"at" timestamptz NOT NULL,
+	"resolved_at" timestamptz,
+	CONSTRAINT "conflicts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "conflicts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "counters" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"name" text NOT NULL,
@@ -53,6 +68,17 @@ CREATE TABLE "fixes" (
 );
 --> statement-breakpoint
 ALTER TABLE "fixes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "positions" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"at" timestamptz NOT NULL,
+	"checked_at" timestamptz,
+	CONSTRAINT "positions_company_id_route_id_pk" PRIMARY KEY("company_id","route_id")
+);
+--> statement-breakpoint
+ALTER TABLE "positions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "depots" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -190,20 +216,26 @@ CREATE TABLE "routes" (
 	"name" text NOT NULL,
 	"status" text NOT NULL,
 	"driver_id" uuid,
+	"former_driver_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"van_id" uuid,
 	"crew" integer NOT NULL,
 	"depot" jsonb NOT NULL,
 	"end" jsonb,
 	"end_leg" jsonb,
+	"end_travel" jsonb,
+	"to_place" uuid[],
 	"ordering" text NOT NULL,
 	"start_at" timestamptz NOT NULL,
 	"total_km" double precision NOT NULL,
 	"total_min" integer NOT NULL,
+	"stop_count" integer DEFAULT 0 NOT NULL,
+	"open_stop_count" integer DEFAULT 0 NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamptz NOT NULL,
 	"started_at" timestamptz,
 	"finished_at" timestamptz,
 	"closed_at" timestamptz,
+	"discarded_at" timestamptz,
 	CONSTRAINT "routes_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -221,6 +253,11 @@ CREATE TABLE "stops" (
 	"lat" double precision,
 	"lon" double precision,
 	"time_zone" text NOT NULL,
+	"town" text,
+	"country" text,
+	"requested" jsonb,
+	"weight_kg" double precision DEFAULT 0 NOT NULL,
+	"travel" jsonb,
 	"leg_km" double precision NOT NULL,
 	"leg_min" integer NOT NULL,
 	"leg" jsonb NOT NULL,
@@ -229,7 +266,11 @@ CREATE TABLE "stops" (
 	"problems" jsonb NOT NULL,
 	"state" text NOT NULL,
 	"arrived_at" timestamptz,
+	"acted_at" timestamptz,
 	"departed_at" timestamptz,
+	"seen_leaving" boolean DEFAULT false NOT NULL,
+	"dispatched" boolean DEFAULT false NOT NULL,
+	"announced" boolean DEFAULT false NOT NULL,
 	"fail_reason" text,
 	"voided_at" timestamptz,
 	CONSTRAINT "stops_company_id_id_pk" PRIMARY KEY("company_id","id")
@@ -276,11 +317,18 @@ CREATE TABLE "users" (
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "commission_rates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop_id") REFERENCES "public"."stops"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conflicts" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "directory" ADD CONSTRAINT "directory_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "fixes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "positions" ADD CONSTRAINT "positions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "positions" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "depots" ADD CONSTRAINT "depots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vans" ADD CONSTRAINT "vans_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +360,7 @@ ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_company_id_companies_id_fk" FOREIG
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("company_id","route_id") WHERE "conflicts"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "order_terms_company_id_order_id_index" ON "order_terms" USING btree ("company_id","order_id");--> statement-breakpoint
@@ -326,8 +375,10 @@ CREATE INDEX "stops_company_id_order_id_index" ON "stops" USING btree ("company_
 CREATE INDEX "sessions_company_id_user_id_index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "commission_rates" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "conflicts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "fixes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "positions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "depots" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "vans" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "contacts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

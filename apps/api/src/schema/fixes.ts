@@ -20,3 +20,18 @@ export const fixes = pgTable(
     pointsTo('driver', t, t.driverId, users),
   ],
 );
+
+/** Each route's latest fix. */
+export const positions = pgTable(
+  'positions',
+  {
+    ...ownedColumns(),
+    routeId: uuid().notNull(),
+    lat: doublePrecision().notNull(),
+    lon: doublePrecision().notNull(),
+    at: moment().notNull(),
+    /** The time of the fix that the route's ETAs were last checked against. */
+    checkedAt: moment(),
+  },
+  (t) => [...companyScope(t, t.routeId), pointsTo('route', t, t.routeId, routes)],
+);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, instant, point } from './common.ts';
 import { orderWithHistory } from './orders.ts';
-import { stop } from './stops.ts';
+import { conflict, stop } from './stops.ts';
 
 export const MAX_ROUTE_STOPS = 250;
 
@@ -44,6 +44,8 @@ export const route = routeSummary.extend({
   stops: z.array(stop),
   /** The stops' orders, and any other that is still on this van. */
   orders: z.array(orderWithHistory),
+  /** Those that nobody has resolved yet; always empty for a driver. */
+  conflicts: z.array(conflict),
 });
 
 export type RouteStatus = z.infer<typeof routeStatus>;

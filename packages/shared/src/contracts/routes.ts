@@ -18,6 +18,23 @@ const routeRequest = cargo.extend({
   vanId: id.nullish(),
   crew: route.shape.crew.default(1),
 });
+/** What is left out stays as it is. Once the route has started, its depot and start time are fixed. */
+const routeChanges = z
+  .object({
+    depot: depotOrPoint,
+    end: depotOrPoint.nullable(),
+    startAt: instant,
+    vanId: id.nullable(),
+    crew: route.shape.crew,
+  })
+  .partial();
+const assignment = z.object({
+  /** Null only when partners have every stop. */
+  driverId: id.nullable(),
+  vanId: id.nullish(),
+});
+export type RouteChanges = z.infer<typeof routeChanges>;
+export type Assignment = z.infer<typeof assignment>;
 export type Cargo = z.infer<typeof cargo>;
 export type RouteRequest = z.infer<typeof routeRequest>;
 
@@ -107,17 +124,63 @@ export const routesApi = {
     path: '/routes/:id/reorder',
     body: z.object({ stopIds: ids }),
   },
+  update: {
+    ...change,
+    summary: "Change the route's start, end, van or crew, and replan what is open",
+    method: 'PATCH',
+    path: '/routes/:id',
+    body: routeChanges,
+  },
+  reshuffleSaving: {
+    summary: 'What a full reshuffle of the open stops would save',
+    method: 'GET',
+    path: '/routes/:id/reshuffle',
+    access: OFFICE,
+    params: byId,
+    /** Each call runs the optimiser, so screens ask again only when the route's version changes. */
+    query: z.object({ version: text(10).optional() }),
+    response: z.object({ savedKm: z.number(), savedMin: z.number(), fewerProblems: z.int() }),
+  },
+  reshuffle: {
+    ...change,
+    summary: 'Optimise all the open stops afresh, dropping the order they were dragged into',
+    path: '/routes/:id/reshuffle',
+  },
   assign: {
     ...change,
     summary: 'Give the route to a driver, or hand it to another',
     path: '/routes/:id/assign',
-    body: z.object({ driverId: id, vanId: id.nullish() }),
+    body: assignment,
   },
   addOrders: {
     ...change,
     summary: 'Add orders and replan what is open',
     path: '/routes/:id/orders',
     body: cargo,
+  },
+  removeOrders: {
+    ...change,
+    summary: 'Take orders off the route and replan what is open',
+    path: '/routes/:id/remove-orders',
+    body: z.object({ orderIds: ids }),
+  },
+  moveOrders: {
+    ...change,
+    summary: 'Move orders to another route and replan both; answers the route they left',
+    path: '/routes/:id/move-orders',
+    body: z.object({ orderIds: ids, toRouteId: id }),
+  },
+  setPartner: {
+    ...change,
+    summary: 'Give open stops to a partner courier, or with null take them back',
+    path: '/routes/:id/partner',
+    body: z.object({ stopIds: ids, partnerId: id.nullable() }),
+  },
+  handToPartner: {
+    ...change,
+    summary: 'Record that the partner now holds the parcels on the van that it is to deliver',
+    path: '/routes/:id/partner-handover',
+    body: z.object({ partnerId: id }),
   },
   start: {
     ...change,

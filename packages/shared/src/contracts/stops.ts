@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { byId, id, instant, side, text } from './common.ts';
-import { EVERY_ROLE, type Contracts } from './endpoint.ts';
+import { byId, id, instant, nothing, side, text } from './common.ts';
+import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { failReason } from './order-events.ts';
 
 /** What the minutes on the way to a stop are spent on; they add up to `legMin`. */
@@ -55,6 +55,30 @@ export const stopAction = z.object({
   receiverName: text(120).optional(),
 });
 
+const stopCorrection = stopAction.extend({
+  /** What really happened; `reopen` says that nothing has yet. */
+  action: z.enum([...stopAction.shape.action.options, 'reopen']),
+  /** By default the time of the tap that it replaces. */
+  at: instant.optional(),
+  /** Why the stop is corrected. */
+  note: text(500).min(1),
+});
+
+/** An action that reached the server after the office had decided otherwise. */
+export const conflict = z.object({
+  id,
+  routeId: id,
+  stopId: id,
+  orderId: id,
+  awb: z.string(),
+  userName: z.string(),
+  kind: z.enum(['cancelled', 'removed', 'reassigned', 'route_ended', 'already_settled']),
+  action: stopAction.shape.action,
+  at: instant,
+});
+
+export type Conflict = z.infer<typeof conflict>;
+export type StopCorrection = z.infer<typeof stopCorrection>;
 export type Leg = z.infer<typeof leg>;
 export type Stop = z.infer<typeof stop>;
 export type StopAction = z.infer<typeof stopAction>;
@@ -69,5 +93,24 @@ export const stopsApi = {
     body: stopAction,
     response: stop,
     changes: ['orders', 'routes'],
+  },
+  correct: {
+    summary: 'Strike out what was recorded at a stop, and record what really happened',
+    method: 'POST',
+    path: '/stops/:id/corrections',
+    access: OFFICE,
+    params: byId,
+    body: stopCorrection,
+    response: stop,
+    changes: ['orders', 'routes', 'money'],
+  },
+  resolveConflict: {
+    summary: 'Mark a conflict as dealt with',
+    method: 'POST',
+    path: '/conflicts/:id/resolve',
+    access: OFFICE,
+    params: byId,
+    response: nothing,
+    changes: ['routes'],
   },
 } as const satisfies Contracts;
