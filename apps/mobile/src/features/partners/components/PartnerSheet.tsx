@@ -1,22 +1,24 @@
-import type { Partner } from '@drumbun/shared/contracts/partners';
-import { useState } from 'react';
+import { partnersApi, type Partner } from '@drumbun/shared/contracts/partners';
 import { Bound } from '../../../components/form/Bound';
-import { FormSheet } from '../../../components/form/FormSheet';
-import { Button } from '../../../components/ui/Button';
-import { Confirm } from '../../../components/ui/Confirm';
+import { RecordSheet } from '../../../components/records/RecordSheet';
+import { useRecordEditor, type EditorProps } from '../../../components/records/useRecordEditor';
 import { TextField } from '../../../components/ui/TextField';
-import { useCommonText } from '../../../i18n/common';
-import { usePartnerEditor } from '../hooks/usePartnerEditor';
 import { usePartnersText } from '../text';
 
-export function PartnerSheet({ partner, onClose }: { partner?: Partner; onClose(): void }) {
+export function PartnerSheet(props: EditorProps<Partner>) {
   const t = usePartnersText();
-  const common = useCommonText();
-  const { form, remove } = usePartnerEditor(partner, onClose);
-  const [removing, setRemoving] = useState(false);
+  const editor = useRecordEditor(partnersApi, { name: '', contactPhone: '' }, props);
+  const { form } = editor;
+  const partner = props.record;
 
   return (
-    <FormSheet title={t(partner ? 'edit' : 'add')} form={form} onClose={onClose}>
+    <RecordSheet
+      title={t(partner ? 'edit' : 'add')}
+      editor={editor}
+      removal={
+        partner && { title: t('removeTitle', { name: partner.name }), body: t('removeBody') }
+      }
+    >
       <Bound form={form} name="name">
         {(field) => <TextField {...field} label={t('name')} />}
       </Bound>
@@ -25,18 +27,6 @@ export function PartnerSheet({ partner, onClose }: { partner?: Partner; onClose(
           <TextField {...field} label={t('phone')} inputMode="tel" onSubmitEditing={form.submit} />
         )}
       </Bound>
-      {partner && (
-        <Button plain tone="urgent" label={common('remove')} onPress={() => setRemoving(true)} />
-      )}
-      {partner && removing && (
-        <Confirm
-          title={t('removeTitle', { name: partner.name })}
-          body={t('removeBody')}
-          confirmLabel={common('remove')}
-          onConfirm={remove}
-          onClose={() => setRemoving(false)}
-        />
-      )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

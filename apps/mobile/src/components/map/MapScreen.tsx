@@ -1,0 +1,108 @@
+import type { Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonText } from '../../i18n/common';
+import { goBack } from '../../navigation/goBack';
+import { colors, space } from '../../theme/theme';
+import { useIsDesk } from '../../theme/useIsDesk';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
+import { useBottomClearance } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { MapSheet, OPENING_SHARE } from './MapSheet';
+import { PinMap, type PinMapProps } from './PinMap';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** The parent screen. A section's first screen has none, and shows the tab bar. */
+  back?: Href;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  map: Omit<PinMapProps, 'covered'>;
+  /** Scrolls by itself, with `panelStyles.content` around it. */
+  children: ReactNode;
+}
+
+/** A full-screen map: under a sheet on a phone, beside a panel on a desk. */
+export function MapScreen({ title, subtitle, back, actions, footer, map, children }: Props) {
+  const common = useCommonText();
+  const isDesk = useIsDesk();
+  const { top } = useSafeAreaInsets();
+  const clearance = useBottomClearance(!back);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+
+  const header = (
+    <Row style={[styles.header, isDesk && { paddingTop: top + space.lg }]}>
+      {back && (
+        <Button iconOnly icon={ArrowLeft} label={common('back')} onPress={() => goBack(back)} />
+      )}
+      <Column grow gap="none">
+        <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" muted numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+  const body = (
+    <View style={[styles.fill, { paddingBottom: clearance }]}>
+      <View style={styles.fill}>{children}</View>
+      {footer && <Row style={styles.footer}>{footer}</Row>}
+    </View>
+  );
+
+  if (isDesk) {
+    return (
+      <View style={styles.desk}>
+        <View style={styles.panel}>
+          {header}
+          {body}
+        </View>
+        <PinMap {...map} covered={{ top, bottom: 0 }} />
+      </View>
+    );
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      >
+        <PinMap {...map} covered={{ top, bottom: height * OPENING_SHARE }} />
+        <MapSheet screenHeight={height} header={header}>
+          {body}
+        </MapSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const panelStyles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  desk: { flex: 1, flexDirection: 'row' },
+  panel: {
+    width: 460,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+});
