@@ -8,6 +8,7 @@ import type {
   RequestedWindow,
 } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
+import { isNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -21,12 +22,15 @@ import {
 } from 'drizzle-orm/pg-core';
 import { moment, searchTerm } from './columns.ts';
 import { companyScope, ownedColumns, pointsTo, recordColumns } from './company-scope.ts';
+import { creditedColumn, debtIndex } from './order-debt.ts';
 import { users } from './users.ts';
 
 export const orders = pgTable(
   'orders',
   {
     ...recordColumns(),
+    /** Counts the company's orders from 1. */
+    number: integer().notNull(),
     awb: text().notNull(),
     trackingToken: text().notNull(),
     sender: jsonb().$type<Party>().notNull(),
@@ -35,6 +39,7 @@ export const orders = pgTable(
     codMinor: integer().notNull(),
     priceMinor: integer().notNull(),
     tariff: jsonb().$type<{ perKgMinor: number; minimumMinor: number }>(),
+    credited: creditedColumn(),
     payer: text().$type<Side>().notNull(),
     currency: text().$type<Currency>().notNull(),
     paymentMethod: text().$type<PaymentMethod>().notNull(),
@@ -57,7 +62,12 @@ export const orders = pgTable(
   (t) => [
     ...companyScope(t, t.id),
     unique().on(t.companyId, t.awb),
-    index().on(t.companyId, t.tab, t.createdAt, t.id),
+    unique().on(t.companyId, t.number),
+    unique().on(t.companyId, t.trackingToken),
+    index().on(t.companyId, t.tab, t.number),
+    index().on(t.companyId, t.status, t.endedAt, t.id),
+    index('orders_open').on(t.companyId, t.createdAt).where(isNull(t.endedAt)),
+    debtIndex(t),
   ],
 );
 
@@ -84,15 +94,26 @@ export const orderEvents = pgTable(
   ],
 );
 
-/** What search matches: names, and waybill and phone numbers both forwards and reversed. */
+/**
+ * What search matches: names, and waybill and phone numbers both forwards and reversed. They are
+ * kept in blocks of consecutive orders, so that the newest matches are found without reading the rest.
+ */
 export const orderTerms = pgTable(
   'order_terms',
-  { ...ownedColumns(), term: searchTerm().notNull(), orderId: uuid().notNull() },
-  (t) => [
-    ...companyScope(t, t.term, t.orderId),
-    pointsTo('order', t, t.orderId, orders),
-    index().on(t.companyId, t.orderId),
-  ],
+  {
+    ...ownedColumns(),
+    block: integer().notNull(),
+    term: searchTerm().notNull(),
+    orderNumber: integer().notNull(),
+  },
+  (t) => companyScope(t, t.block, t.term, t.orderNumber),
+);
+
+/** A tab's count is the sum of its rows: as many as transactions have ever changed it at once. */
+export const orderTallies = pgTable(
+  'order_tallies',
+  { ...recordColumns(), tab: text().$type<OrderTab>().notNull(), count: integer().notNull() },
+  (t) => companyScope(t, t.id),
 );
 
 export const contacts = pgTable(

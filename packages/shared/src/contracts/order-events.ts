@@ -64,6 +64,8 @@ export const orderEvent = z.object({
       receiverName: z.string(),
       voids: z.array(id),
       fields: z.array(z.string()),
+      /** The order's version that this edit made. */
+      version: z.int(),
       weightKg: z.number(),
       pieces: z.array(z.int()),
     })

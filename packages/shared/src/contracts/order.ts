@@ -46,28 +46,33 @@ const requestedWindow = z
     path: ['to'],
   });
 
-export const partyFields = z
-  .object({
-    name,
-    phone,
-    email: orBlank(email),
-    address: text(300).min(1),
-    locality: orBlank(text(120)),
-    county: orBlank(text(120)),
-    postcode: orBlank(text(12)),
-    country,
-    /** Given coordinates are a pin; without them the server looks the address up. */
-    lat: point.shape.lat.nullish(),
-    lon: point.shape.lon.nullish(),
-    language: language.optional(),
-    whatsappUpdates: z.boolean().optional(),
-  })
-  .refine(({ country, postcode }) => country !== 'GB' || !postcode || isUkPostcode(postcode), {
-    ...because('BAD_POSTCODE'),
-    path: ['postcode'],
-  });
+export const hasValidPostcode = (party: { country: string; postcode?: string | null }) =>
+  party.country !== 'GB' || !party.postcode || isUkPostcode(party.postcode);
 
-const party = z.object({
+const typedParty = z.object({
+  name,
+  phone,
+  email: orBlank(email),
+  address: text(300).min(1),
+  locality: orBlank(text(120)),
+  county: orBlank(text(120)),
+  postcode: orBlank(text(12)),
+  country,
+  /** Given coordinates are a pin; without them the server looks the address up. */
+  lat: point.shape.lat.nullish(),
+  lon: point.shape.lon.nullish(),
+  language: language.optional(),
+  whatsappUpdates: z.boolean().optional(),
+});
+const postalPart = typedParty.pick({ country: true, postcode: true });
+export const partyFields = typedParty.refine(hasValidPostcode, {
+  ...because('BAD_POSTCODE'),
+  path: ['postcode'],
+  // Also while other fields are still empty, so that a form can say so at once.
+  when: ({ value }) => postalPart.safeParse(value).success,
+});
+
+export const party = z.object({
   name: z.string(),
   phone: z.string(),
   email: z.string().nullable(),
@@ -84,7 +89,7 @@ const party = z.object({
   timeZone: z.string().nullable(),
 });
 
-const parcelFields = z.object({
+export const parcelFields = z.object({
   id: id.optional(),
   count: z.int().min(1).max(99),
   /** Of all `count` pieces together. */
@@ -111,6 +116,20 @@ export const orderFields = z.object({
   notes: text(1000).default(''),
 });
 export const newOrder = orderFields.extend({ id: id.optional() });
+
+/** Any subset of the fields. Plain `partial` would still fill the defaults in. */
+const someOf = <Shape extends z.ZodRawShape>(schema: z.ZodObject<Shape>) =>
+  schema.required().partial();
+
+/** A party sent with both `address` and `country` replaces the whole address. */
+export const orderChanges = someOf(
+  orderFields.extend({
+    sender: someOf(typedParty),
+    recipient: someOf(typedParty),
+    /** The version that was edited. Without it the changes apply to whatever is stored. */
+    version: z.int(),
+  }),
+);
 
 export const order = z.object({
   id,
@@ -153,4 +172,5 @@ export type Party = z.infer<typeof party>;
 export type Parcel = z.infer<typeof parcel>;
 export type OrderFields = z.infer<typeof orderFields>;
 export type NewOrder = z.infer<typeof newOrder>;
+export type OrderChanges = z.infer<typeof orderChanges>;
 export type Order = z.infer<typeof order>;

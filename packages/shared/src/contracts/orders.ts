@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { text } from './common.ts';
+import { byId, id, instant, language, point, side, text } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { notification } from './notifications.ts';
 import { orderEvent } from './order-events.ts';
-import { newOrder, order, orderTab } from './order.ts';
+import { newOrder, order, orderChanges, orderTab, parcelFields } from './order.ts';
 import { payment } from './payments.ts';
 import { photo } from './photos.ts';
 
@@ -13,7 +13,47 @@ export const orderWithHistory = order.extend({
   photos: z.array(photo),
   payments: z.array(payment),
 });
-export const orderDetail = orderWithHistory.extend({ notifications: z.array(notification) });
+export const contactPreferences = z.object({ language, whatsappUpdates: z.boolean() });
+export const orderDetail = orderWithHistory.extend({
+  notifications: z.array(notification),
+  contacts: z.record(side, contactPreferences),
+  /** The routes that it has ridden or is planned on, oldest first. */
+  routes: z.array(
+    z.object({ id, number: z.int(), name: z.string(), driverName: z.string().nullable() }),
+  ),
+});
+
+/** `financial` counts today's payments, and lists the orders that they paid. */
+export const homeTab = z.enum([...orderTab.options, 'financial']);
+const orderQuery = z.object({
+  tab: homeTab.optional(),
+  /** Searches every tab. */
+  q: text(100).optional(),
+  cursor: z
+    .string()
+    .regex(/^\d{0,9}$/)
+    .optional(),
+});
+const orderPage = z.object({
+  items: z.array(order),
+  counts: z.record(homeTab, z.int()),
+  nextCursor: z.string().nullable(),
+});
+const withNote = z.object({ note: text(500).optional() });
+const weighing = z.object({
+  id,
+  at: instant,
+  parcels: z
+    .array(z.object({ id, weightKg: parcelFields.shape.weightKg }))
+    .min(1)
+    .max(50),
+});
+
+export type ContactPreferences = z.infer<typeof contactPreferences>;
+export type HomeTab = z.infer<typeof homeTab>;
+export type OrderQuery = z.infer<typeof orderQuery>;
+export type OrderPage = z.infer<typeof orderPage>;
+export type Weighing = z.infer<typeof weighing>;
 export type OrderWithHistory = z.infer<typeof orderWithHistory>;
 export type OrderDetail = z.infer<typeof orderDetail>;
 
@@ -32,16 +72,8 @@ export const ordersApi = {
     method: 'GET',
     path: '/orders',
     access: OFFICE,
-    query: z.object({
-      tab: orderTab.optional(),
-      q: text(100).optional(),
-      cursor: text(100).optional(),
-    }),
-    response: z.object({
-      items: z.array(order),
-      counts: z.record(z.enum([...orderTab.options, 'financial']), z.int()),
-      nextCursor: z.string().nullable(),
-    }),
+    query: orderQuery,
+    response: orderPage,
     reads: ['orders'],
   },
   get: {
@@ -52,5 +84,55 @@ export const ordersApi = {
     params: z.object({ id: text(60) }),
     response: orderDetail,
     reads: ['orders', 'notifications'],
+  },
+  edit: {
+    summary: 'Change some fields of an order',
+    method: 'PATCH',
+    path: '/orders/:id',
+    access: OFFICE,
+    params: byId,
+    body: orderChanges,
+    response: orderDetail,
+    changes: ['orders', 'routes', 'money'],
+  },
+  cancel: {
+    summary: 'Cancel an order, or a return that has not been collected',
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    access: OFFICE,
+    params: byId,
+    body: withNote,
+    response: orderDetail,
+    changes: ['orders', 'routes', 'money'],
+  },
+  return: {
+    summary: 'Send a collected order back to its sender',
+    method: 'POST',
+    path: '/orders/:id/return',
+    access: OFFICE,
+    params: byId,
+    body: withNote,
+    response: orderDetail,
+    changes: ['orders', 'routes', 'money'],
+  },
+  movePin: {
+    summary: "Put a party's pin on its door, and remember it for that address",
+    method: 'POST',
+    path: '/orders/:id/pin',
+    access: EVERY_ROLE,
+    params: byId,
+    body: point.extend({ side }),
+    response: orderDetail,
+    changes: ['orders', 'routes', 'money'],
+  },
+  reweigh: {
+    summary: 'Correct weights; a price from a tariff follows',
+    method: 'POST',
+    path: '/orders/:id/weight',
+    access: EVERY_ROLE,
+    params: byId,
+    body: weighing,
+    response: orderDetail,
+    changes: ['orders', 'routes', 'money'],
   },
 } as const satisfies Contracts;

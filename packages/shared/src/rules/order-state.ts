@@ -15,6 +15,10 @@ interface Journey extends Omit<OrderState, 'tab'> {
   cancelledAt: string | null;
   atTheDoor: boolean;
   failedOnRouteId: string | null;
+  deliveredAt: string | null;
+  returnCalledOff: boolean;
+  /** The route that is to collect it, and the status that it goes back to if that falls through. */
+  assignment: { routeId: string | null; before: Order['status'] };
 }
 
 const WITH_SENDER: Holder = { kind: 'sender', id: null };
@@ -29,7 +33,12 @@ const NOT_STARTED: Journey = {
   cancelledAt: null,
   atTheDoor: false,
   failedOnRouteId: null,
+  deliveredAt: null,
+  returnCalledOff: false,
+  assignment: { routeId: null, before: 'new' },
 };
+
+const REOPENED = { status: 'new', returning: true, endedAt: null } as const;
 
 /** Where an order stands. Events count in the order they happened, however late they arrived. */
 export function orderStateOf(events: readonly StateEvent[]): OrderState {
@@ -50,13 +59,14 @@ export function orderStateOf(events: readonly StateEvent[]): OrderState {
 }
 
 function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
-  const { status, holder } = journey;
+  const { status, holder, assignment } = journey;
   if (status === 'returned') return {};
   // A delivery outranks a cancellation; only a return reopens it.
   if (status === 'delivered') {
-    return event.type === 'return_requested'
-      ? { status: 'new', returning: true, endedAt: null }
-      : {};
+    if (event.type === 'return_requested') return REOPENED;
+    // An offline driver may collect a return that was called off meanwhile.
+    const collected = event.type === 'picked_up' && journey.returnCalledOff;
+    return collected ? { ...REOPENED, status: 'picked_up', holder: carrierOf(event) } : {};
   }
 
   // A phone's clock may run behind the server's, so a route's own news never undoes its failure.
@@ -64,11 +74,15 @@ function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
   const ended = { endedAt: event.at, cancelledAt: null };
 
   switch (event.type) {
-    case 'assigned':
-      return isWithCustomer(holder) && !failedHere ? { status: 'assigned' } : {};
+    case 'assigned': {
+      if (!isWithCustomer(holder) || failedHere) return {};
+      const before = status === 'assigned' ? assignment.before : status;
+      return { status: 'assigned', assignment: { routeId: event.routeId, before } };
+    }
     case 'released':
-      if (status === 'assigned') return { status: journey.attempts > 0 ? 'failed' : 'new' };
-      return status === 'in_transit' ? { atTheDoor: false } : {};
+      if (status !== 'assigned') return status === 'failed' ? {} : { atTheDoor: false };
+      // The old route may let go only after the new one has taken the order.
+      return event.routeId === assignment.routeId ? { status: assignment.before } : {};
     case 'picked_up':
       return { status: 'picked_up', holder: carrierOf(event) };
     case 'moved_on':
@@ -86,6 +100,9 @@ function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
       };
     case 'pickup_failed':
     case 'delivery_failed':
+      // A driver who was offline may call for a parcel that another van has since collected.
+      if (event.type === 'pickup_failed' && holder.kind === 'van' && holder.id !== event.routeId)
+        return {};
       return {
         status: 'failed',
         attempts: journey.attempts + 1,
@@ -96,6 +113,7 @@ function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
       return {
         ...ended,
         status: 'delivered',
+        deliveredAt: event.at,
         holder: WITH_RECIPIENT,
         returning: false,
         atTheDoor: true,
@@ -105,13 +123,28 @@ function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
     case 'return_requested':
       return { returning: true, cancelledAt: null };
     case 'cancelled':
-      return { cancelledAt: event.at };
+      // Calling off a return that was never collected leaves the delivery standing.
+      return holder.kind === 'recipient'
+        ? {
+            status: 'delivered',
+            returning: false,
+            returnCalledOff: true,
+            atTheDoor: true,
+            endedAt: journey.deliveredAt,
+          }
+        : { cancelledAt: journey.cancelledAt ?? event.at };
     default:
       return {};
   }
 }
 
 export const isWithCustomer = ({ kind }: Holder) => kind === 'sender' || kind === 'recipient';
+
+export const canCancel = ({ status }: Pick<Order, 'status'>) =>
+  status !== 'delivered' && status !== 'returned' && status !== 'cancelled';
+
+export const canReturn = ({ holder, tab }: Pick<Order, 'holder' | 'tab'>) =>
+  holder.kind !== 'sender' && tab !== 'return';
 
 const carrierOf = ({ data, routeId }: StateEvent): Holder =>
   data.partnerId ? { kind: 'partner', id: data.partnerId } : { kind: 'van', id: routeId };

@@ -1,0 +1,109 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { NewOrder, Order, PartyFields } from '@drumbun/shared/contracts/order';
+import { orderStateOf } from '@drumbun/shared/rules/order-state';
+import { Injectable } from '@nestjs/common';
+import { uniqBy } from 'es-toolkit';
+import { Clock } from '../../../common/clock.ts';
+import { CountersRepository } from '../../../common/database/counters.repository.ts';
+import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
+import { found } from '../../../common/database/rows.ts';
+import type { Caller } from '../../../common/http/caller.ts';
+import { withIds } from '../../../domain/orders/parcel-ids.ts';
+import { partyAt, pinOf } from '../../../domain/orders/parties.ts';
+import { priceOf } from '../../../domain/orders/price.calculator.ts';
+import { waybillFor } from '../../../domain/orders/waybill.ts';
+import { CompanyService } from '../../company/services/company.service.ts';
+import { TariffsService } from '../../tariffs/services/tariffs.service.ts';
+import { ContactsService } from './contacts.service.ts';
+import { OrderEventsRepository } from './order-events.repository.ts';
+import { OrderSearchRepository } from './order-search.repository.ts';
+import { OrderTalliesRepository } from './order-tallies.repository.ts';
+import { OrdersRepository } from './orders.repository.ts';
+import { OrdersService } from './orders.service.ts';
+
+type Entry = NewOrder & { id: string };
+
+const partiesOf = (entries: Entry[]) =>
+  entries.flatMap(({ sender, recipient }) => [sender, recipient]);
+
+/** Turns what was typed into stored orders. An id that is sent again is stored once. */
+@Injectable()
+export class OrderIntakeService {
+  constructor(
+    private readonly orders: OrdersService,
+    private readonly repository: OrdersRepository,
+    private readonly events: OrderEventsRepository,
+    private readonly search: OrderSearchRepository,
+    private readonly tallies: OrderTalliesRepository,
+    private readonly contacts: ContactsService,
+    private readonly tariffs: TariffsService,
+    private readonly company: CompanyService,
+    private readonly counters: CountersRepository,
+    private readonly directory: DirectoryRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  /** `createdAt` is for an order that a phone took while offline. */
+  async create(caller: Caller, newOrder: NewOrder, createdAt?: string): Promise<Order> {
+    return found(await this.createMany(caller, [newOrder], createdAt));
+  }
+
+  async createMany(caller: Caller, newOrders: NewOrder[], createdAt = this.clock.nowIso()) {
+    const entries = newOrders.map((order) => ({ ...order, id: order.id ?? randomUUID() }));
+    const known = await this.storedAmong(newOrders.flatMap(({ id }) => id ?? []));
+    const fresh = uniqBy(entries, ({ id }) => id).filter(({ id }) => !known.has(id));
+    if (fresh.length > 0) await this.store(caller, fresh, createdAt);
+    return this.orders.getMany(entries.map(({ id }) => id));
+  }
+
+  async storedAmong(ids: string[]): Promise<Set<string>> {
+    return new Set((await this.repository.findBy('id', ids)).map(({ id }) => id));
+  }
+
+  private async store({ userId }: Caller, entries: Entry[], at: string) {
+    const stored = await this.repository.insertNew(await this.complete(entries, at));
+    await this.events.append(
+      stored.map(({ id }) => ({ orderId: id, type: 'created', userId, at })),
+      this.clock.nowIso(),
+    );
+    await this.search.add(stored);
+    await this.tallies.move(stored.map(({ tab }) => ({ to: tab })));
+    await this.directory.claim(
+      'tracking',
+      stored.map((order) => order.trackingToken),
+    );
+    await this.contacts.remember(partiesOf(entries));
+  }
+
+  private async complete(entries: Entry[], createdAt: string) {
+    const company = await this.company.get();
+    const rateFor = await this.tariffs.lookup();
+    const locate = (party: PartyFields) => ({ ...partyAt(party, null), ...pinOf(party) });
+    const { endedAt, ...state } = orderStateOf([]);
+    // Last, since the company's other saves wait from here until this one commits.
+    const firstNumber = await this.counters.take('orders', entries.length);
+
+    return entries.map((entry, index) => {
+      const { sender, recipient, currency } = entry;
+      const parcels = withIds(entry.parcels);
+      return {
+        ...entry,
+        ...state,
+        ...priceOf(entry.price, rateFor(sender.country, recipient.country, currency), parcels),
+        companyId: company.id,
+        number: firstNumber + index,
+        awb: waybillFor(company, firstNumber + index),
+        trackingToken: randomBytes(16).toString('hex'),
+        sender: locate(sender),
+        recipient: locate(recipient),
+        parcels,
+        requestedPickup: entry.requestedPickup ?? null,
+        requestedDelivery: entry.requestedDelivery ?? null,
+        eta: null,
+        version: 1,
+        createdAt,
+        updatedAt: createdAt,
+      };
+    });
+  }
+}
