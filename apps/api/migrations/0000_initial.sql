@@ -152,17 +152,28 @@ CREATE TABLE "order_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "order_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "order_tallies" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"tab" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "order_tallies_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "order_tallies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "order_terms" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"block" integer NOT NULL,
 	"term" text COLLATE "C" NOT NULL,
-	"order_id" uuid NOT NULL,
-	CONSTRAINT "order_terms_company_id_term_order_id_pk" PRIMARY KEY("company_id","term","order_id")
+	"order_number" integer NOT NULL,
+	CONSTRAINT "order_terms_company_id_block_term_order_number_pk" PRIMARY KEY("company_id","block","term","order_number")
 );
 --> statement-breakpoint
 ALTER TABLE "order_terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "orders" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
 	"awb" text NOT NULL,
 	"tracking_token" text NOT NULL,
 	"sender" jsonb NOT NULL,
@@ -171,6 +182,7 @@ CREATE TABLE "orders" (
 	"cod_minor" integer NOT NULL,
 	"price_minor" integer NOT NULL,
 	"tariff" jsonb,
+	"credited" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"payer" text NOT NULL,
 	"currency" text NOT NULL,
 	"payment_method" text NOT NULL,
@@ -188,7 +200,9 @@ CREATE TABLE "orders" (
 	"attempts" integer NOT NULL,
 	"ended_at" timestamptz,
 	CONSTRAINT "orders_company_id_id_pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "orders_companyId_awb_unique" UNIQUE("company_id","awb")
+	CONSTRAINT "orders_companyId_awb_unique" UNIQUE("company_id","awb"),
+	CONSTRAINT "orders_companyId_number_unique" UNIQUE("company_id","number"),
+	CONSTRAINT "orders_companyId_trackingToken_unique" UNIQUE("company_id","tracking_token")
 );
 --> statement-breakpoint
 ALTER TABLE "orders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -380,8 +394,8 @@ ALTER TABLE "contacts" ADD CONSTRAINT "contacts_company_id_companies_id_fk" FORE
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_tallies" ADD CONSTRAINT "order_tallies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_terms" ADD CONSTRAINT "order_terms_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "order_terms" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partners" ADD CONSTRAINT "partners_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -411,8 +425,17 @@ CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "notifications_company_id_status_created_at_index" ON "notifications" USING btree ("company_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
-CREATE INDEX "order_terms_company_id_order_id_index" ON "order_terms" USING btree ("company_id","order_id");--> statement-breakpoint
-CREATE INDEX "orders_company_id_tab_created_at_id_index" ON "orders" USING btree ("company_id","tab","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_company_id_tab_number_index" ON "orders" USING btree ("company_id","tab","number");--> statement-breakpoint
+CREATE INDEX "orders_company_id_status_ended_at_id_index" ON "orders" USING btree ("company_id","status","ended_at","id");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("company_id","created_at") WHERE "orders"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "orders_in_debt" ON "orders" USING btree ("company_id","created_at","id") WHERE case
+  when payment_method <> 'free' and (status in ('delivered', 'returned')
+    or payer = 'sender' and tab not in ('pickup', 'cancelled'))
+  then greatest(0, price_minor - coalesce((credited -> currency ->> 'carriage')::bigint, 0))
+  else 0 end + case
+  when status = 'delivered'
+  then greatest(0, cod_minor - coalesce((credited -> currency ->> 'cod')::bigint, 0))
+  else 0 end > 0;--> statement-breakpoint
 CREATE INDEX "payments_company_id_order_id_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_company_id_route_id_index" ON "payments" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "payments_company_id_recorded_at_index" ON "payments" USING btree ("company_id","recorded_at");--> statement-breakpoint
@@ -433,6 +456,7 @@ CREATE POLICY "own_company" ON "vans" AS PERMISSIVE FOR ALL TO public USING (com
 CREATE POLICY "own_company" ON "notifications" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "contacts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "order_events" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "order_tallies" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "order_terms" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "orders" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "partners" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
