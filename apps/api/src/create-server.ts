@@ -8,6 +8,7 @@ import { AppModule } from './app.module.ts';
 import { CommonModule, type Ports } from './common/common.module.ts';
 import type { Config } from './common/config.ts';
 import { openDatabase } from './common/database/open-database.ts';
+import { Log } from './common/log.ts';
 
 /** The whole server on a migrated database, not yet listening or running jobs. */
 export async function createServer(config: Config, ports: Ports): Promise<NestExpressApplication> {
@@ -22,6 +23,8 @@ export async function createServer(config: Config, ports: Ports): Promise<NestEx
     connectSrc: ["'self'", 'data:', 'blob:'],
     upgradeInsecureRequests: null,
   };
+  app.set('trust proxy', config.env.PROXY_HOPS);
+  app.use(app.get(Log).requests);
   app.use(helmet({ contentSecurityPolicy: { directives } }), compression(), cookieParser());
   // WhatsApp's webhooks reach 3 MB.
   app.useBodyParser('json', { limit: '3mb' });

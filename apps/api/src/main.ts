@@ -3,16 +3,30 @@ import { Jobs } from './common/jobs.ts';
 import { Log } from './common/log.ts';
 import { createServer } from './create-server.ts';
 import { realPorts } from './real-ports.ts';
+import { reportCrashes } from './report-crashes.ts';
+import { serveApiDocs } from './serve-api-docs.ts';
 import { serveConsole } from './serve-console.ts';
 
 try {
   const config = new Config(process.env);
+  const { PORT, SENTRY_DSN } = config.env;
   const app = await createServer(config, realPorts(config, process.env));
+  const log = app.get(Log);
+
+  const flushReports = SENTRY_DSN ? await reportCrashes(SENTRY_DSN, log) : undefined;
+  process.on('uncaughtException', async (error) => {
+    log.fault('crash', error);
+    await flushReports?.();
+    process.exit(1);
+  });
+
   serveConsole(app);
-  app.enableShutdownHooks();
-  await app.listen(config.env.PORT);
+  serveApiDocs(app);
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+  await app.init();
   await app.get(Jobs).start();
-  app.get(Log).pino.info(`Drumbun is listening on port ${config.env.PORT}`);
+  await app.listen(PORT);
+  log.pino.info(`Drumbun is listening on port ${PORT}`);
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;
   process.stderr.write(`${error.message}\n`);

@@ -20,6 +20,10 @@ const environment = z.object({
     .string()
     .default('.data')
     .transform((path) => resolve(path)),
+  /** How many proxies stand in front of the server, and may be believed about a client's address. */
+  PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  SENTRY_DSN: z.url().optional(),
+  SUPPORT_EMAIL: z.email().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -6,7 +6,7 @@ export const directory = pgTable(
   'directory',
   {
     ...ownedColumns(),
-    kind: text().$type<'company' | 'email' | 'tracking'>().notNull(),
+    kind: text().$type<'company' | 'email' | 'tracking' | 'bank_reference'>().notNull(),
     keyHash: text().notNull(),
   },
   (t) => [primaryKey({ columns: [t.kind, t.keyHash] }), index().on(t.companyId)],

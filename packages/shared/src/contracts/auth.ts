@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { email, language, name, nothing } from './common.ts';
 import { EVERY_ROLE, type Contracts } from './endpoint.ts';
-import { password, user } from './users.ts';
+import { password, typedPassword, user } from './users.ts';
 
 const session = z.object({
   accessToken: z.string(),
@@ -15,7 +15,7 @@ export type Session = z.infer<typeof session>;
 const transport = z.object({ useCookie: z.boolean().optional() });
 const heldToken = transport.extend({ refreshToken: z.string().max(2000).nullish() });
 
-export const credentials = transport.extend({ email, password: z.string().min(1).max(200) });
+export const credentials = transport.extend({ email, password: typedPassword });
 export const signUp = transport.extend({
   company: name,
   name,

@@ -2,6 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool } from 'pg';
 import { Log } from '../log.ts';
 
@@ -11,9 +12,7 @@ type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly scope = new AsyncLocalStorage<{ companyId: string; tx?: Transaction }>();
-
-  /** For tables that belong to no company. Company tables read as empty through it. */
-  readonly unscoped: NodePgDatabase;
+  private readonly root: NodePgDatabase;
 
   constructor(
     private readonly pool: Pool,
@@ -24,7 +23,7 @@ export class Database implements OnApplicationShutdown {
       client.on('error', (error) => log.fault('database connection', error)),
     );
     pool.on('error', () => undefined);
-    this.unscoped = drizzle(pool, { casing: 'snake_case' });
+    this.root = drizzle(pool, { casing: 'snake_case' });
   }
 
   get companyId(): string {
@@ -39,19 +38,29 @@ export class Database implements OnApplicationShutdown {
     return tx;
   }
 
+  /** For tables that belong to no company: the open transaction if there is one, else the pool. */
+  get unscoped(): Transaction | NodePgDatabase {
+    return this.scope.getStore()?.tx ?? this.root;
+  }
+
   /** Puts a company in scope, for slow work that opens short transactions of its own. */
   forCompany<T>(companyId: string, work: () => Promise<T>): Promise<T> {
     return this.scope.run({ companyId }, work);
   }
 
   /** Opens a transaction for the company in scope, or joins the one that is open. */
-  transaction<T>(work: () => Promise<T>): Promise<T> {
+  transaction<T>(work: () => Promise<T>, settings?: PgTransactionConfig): Promise<T> {
     if (this.scope.getStore()?.tx) return work();
     const { companyId } = this;
-    return this.unscoped.transaction(async (tx) => {
+    return this.root.transaction(async (tx) => {
       await tx.execute(sql`select set_config('app.company_id', ${companyId}, true)`);
       return this.scope.run({ companyId, tx }, work);
-    });
+    }, settings);
+  }
+
+  /** A transaction whose reads all see one moment, so that a report's parts agree. */
+  snapshot<T>(work: () => Promise<T>): Promise<T> {
+    return this.transaction(work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
   }
 
   transactionFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {

@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import { Database } from '../../../common/database/database.ts';
 import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
+import { AccountMailsService } from '../../account-mails/services/account-mails.service.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { UsersService } from '../../users/services/users.service.ts';
 import { SessionsRepository } from './sessions.repository.ts';
@@ -22,6 +23,7 @@ export class AuthService {
     private readonly users: UsersService,
     private readonly directory: DirectoryRepository,
     private readonly db: Database,
+    private readonly mails: AccountMailsService,
   ) {}
 
   signUp({ company, name, email, password, language }: SignUp): Promise<Session> {
@@ -29,6 +31,7 @@ export class AuthService {
     return this.db.transactionFor(companyId, async () => {
       await this.company.create(companyId, company, language);
       const admin = await this.users.create({ role: 'admin', name, email, password, phone: null });
+      await this.mails.send('confirmation', admin.id);
       return this.sessions.open(admin.id);
     });
   }
