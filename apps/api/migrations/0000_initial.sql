@@ -1,3 +1,16 @@
+CREATE TABLE "audit_entries" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamptz NOT NULL,
+	"user_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"details" jsonb NOT NULL,
+	CONSTRAINT "audit_entries_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "commission_rates" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -334,6 +347,36 @@ CREATE TABLE "stops" (
 );
 --> statement-breakpoint
 ALTER TABLE "stops" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "billing_terms" (
+	"payee" text NOT NULL,
+	"iban" text NOT NULL,
+	"trial_days" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payment_requests" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"plan_name" text NOT NULL,
+	"max_drivers" integer NOT NULL,
+	"months" integer NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"billing" jsonb NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"paid_at" timestamptz,
+	CONSTRAINT "payment_requests_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "payment_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plans" (
+	"name" text PRIMARY KEY NOT NULL,
+	"max_drivers" integer NOT NULL,
+	"monthly_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tariffs" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -347,6 +390,12 @@ CREATE TABLE "tariffs" (
 );
 --> statement-breakpoint
 ALTER TABLE "tariffs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"hits" integer NOT NULL,
+	"expires_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -372,6 +421,9 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "subject_fk" FOREIGN KEY ("company_id","subject_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "commission_rates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,10 +469,12 @@ ALTER TABLE "stops" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_i
 ALTER TABLE "stops" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "depot_fk" FOREIGN KEY ("company_id","depot_id") REFERENCES "public"."depots"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "partner_fk" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_requests" ADD CONSTRAINT "payment_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_company_id_position_index" ON "audit_entries" USING btree ("company_id","position");--> statement-breakpoint
 CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("company_id","route_id") WHERE "conflicts"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "notifications_company_id_status_created_at_index" ON "notifications" USING btree ("company_id","status","created_at");--> statement-breakpoint
@@ -444,7 +498,9 @@ CREATE INDEX "pushes_company_id_user_id_created_at_index" ON "pushes" USING btre
 CREATE INDEX "routes_company_id_status_number_index" ON "routes" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "stops_company_id_route_id_index" ON "stops" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "stops_company_id_order_id_index" ON "stops" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "throttles_expires_at_index" ON "throttles" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_company_id_user_id_index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE POLICY "own_company" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "commission_rates" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "conflicts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -465,6 +521,7 @@ CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING (c
 CREATE POLICY "own_company" ON "pushes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "routes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stops" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "payment_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "tariffs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

@@ -55,9 +55,9 @@ const DRAWINGS = {
 };
 export type DrawingName = keyof typeof DRAWINGS;
 
-export function Drawing({ name }: { name: DrawingName }) {
+export function Drawing({ name, size = 120 }: { name: DrawingName; size?: number }) {
   return (
-    <Svg aria-hidden width={120} height={120} viewBox="0 0 120 120">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 120 120">
       <Circle cx={60} cy={60} r={58} fill={colors.primarySoft} />
       <G
         fill={surface}

@@ -31,6 +31,25 @@ export function TextField({ label, hint, error, grow, value, onChange, ...input 
   );
 }
 
+export const EmailField = (props: TextFieldProps) => (
+  <TextField
+    inputMode="email"
+    autoComplete="email"
+    autoCapitalize="none"
+    autoCorrect={false}
+    {...props}
+  />
+);
+
+export const PasswordField = ({ isNew, ...props }: TextFieldProps & { isNew?: boolean }) => (
+  <TextField
+    secureTextEntry
+    autoCapitalize="none"
+    autoComplete={isNew ? 'new-password' : 'current-password'}
+    {...props}
+  />
+);
+
 const styles = StyleSheet.create({
   multiline: { minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top' },
 });

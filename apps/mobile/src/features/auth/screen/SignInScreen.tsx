@@ -1,17 +1,32 @@
 import { credentials } from '@drumbun/shared/contracts/auth';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
+import { useState } from 'react';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { homeOf } from '../../../navigation/sections';
 import { useServices } from '../../../services/Services';
 import { useSessionUser } from '../../../store/session';
+import { ResetSheet } from '../components/ResetSheet';
 import { SignInView } from './SignInView';
 
 export function SignInScreen() {
-  const { api } = useServices();
+  const { api, WebPage } = useServices();
   const user = useSessionUser();
+  const [resetting, setResetting] = useState(false);
   const form = useSchemaForm(credentials, { email: '', password: '' }, (values) =>
     api.signIn(values),
   );
 
-  return user ? <Redirect href={homeOf(user.role)} /> : <SignInView form={form} />;
+  if (user) return <Redirect href={homeOf(user.role)} />;
+  return (
+    <>
+      <SignInView
+        form={form}
+        onForgot={() => setResetting(true)}
+        onCreateCompany={() => router.push(WebPage ? '/create-company' : '/sign-up')}
+      />
+      {resetting && (
+        <ResetSheet email={form.getValues('email')} onClose={() => setResetting(false)} />
+      )}
+    </>
+  );
 }

@@ -4,42 +4,40 @@ import { FormError } from '../../../components/form/FormError';
 import type { SchemaForm } from '../../../components/form/useSchemaForm';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { TextField } from '../../../components/ui/TextField';
+import { EmailField, PasswordField } from '../../../components/ui/TextField';
 import { DoorPage } from '../components/DoorPage';
 import { useAuthText } from '../text';
 
-export function SignInView({ form }: { form: SchemaForm<Credentials, Credentials> }) {
+interface Props {
+  form: SchemaForm<Credentials, Credentials>;
+  onForgot(): void;
+  onCreateCompany(): void;
+}
+
+export function SignInView({ form, onForgot, onCreateCompany }: Props) {
   const t = useAuthText();
   return (
     <DoorPage>
-      <Card gap="lg">
+      <Card>
         <Bound form={form} name="email">
           {(field) => (
-            <TextField
+            <EmailField
               {...field}
               label={t('email')}
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
               onSubmitEditing={() => form.setFocus('password')}
             />
           )}
         </Bound>
         <Bound form={form} name="password">
           {(field) => (
-            <TextField
-              {...field}
-              label={t('password')}
-              secureTextEntry
-              autoComplete="current-password"
-              autoCapitalize="none"
-              onSubmitEditing={form.submit}
-            />
+            <PasswordField {...field} label={t('password')} onSubmitEditing={form.submit} />
           )}
         </Bound>
         <FormError form={form} />
         <Button main label={t('signIn')} onPress={form.submit} />
+        <Button plain tone="quiet" label={t('forgot')} onPress={onForgot} />
       </Card>
+      <Button label={t('createCompany')} onPress={onCreateCompany} />
     </DoorPage>
   );
 }

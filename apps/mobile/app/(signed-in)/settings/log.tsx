@@ -1,0 +1,1 @@
+export { ActivityLogScreen as default } from '../../../src/features/privacy/screen/ActivityLogScreen';

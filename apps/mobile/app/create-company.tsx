@@ -1,0 +1,1 @@
+export { WebSignUpScreen as default } from '../src/features/auth/screen/WebSignUpScreen';

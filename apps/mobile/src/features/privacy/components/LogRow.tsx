@@ -1,0 +1,31 @@
+import type { AuditEntry } from '@drumbun/shared/contracts/privacy';
+import { ListRow } from '../../../components/ui/List';
+import { useCommonText } from '../../../i18n/common';
+import { useFormat } from '../../../i18n/useFormat';
+import { useCompanyText } from '../../company/text';
+import { usePrivacyText } from '../text';
+
+export function LogRow({
+  entry: { action, at, userName, subjectName, details },
+}: {
+  entry: AuditEntry;
+}) {
+  const t = usePrivacyText();
+  const settingName = useCompanyText();
+  const common = useCommonText();
+  const format = useFormat();
+
+  const facts = [
+    details.role && common(`role.${details.role}`),
+    details.pct != null && `${format.number(details.pct)}%`,
+    details.fields?.map((field) => settingName(field)).join(', '),
+    userName,
+    format.dateTime(at),
+  ];
+  return (
+    <ListRow
+      title={t(action, { subject: subjectName ?? t('theCompany') })}
+      subtitle={facts.filter(Boolean).join(' · ')}
+    />
+  );
+}

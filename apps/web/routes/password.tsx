@@ -1,0 +1,1 @@
+export { ChoosePasswordScreen as default } from '../src/features/account/screen/ChoosePasswordScreen';

@@ -1,0 +1,5 @@
+import { MailedLinkScreen } from '../src/features/account/screen/MailedLinkScreen';
+
+export default function CancelDeletion() {
+  return <MailedLinkScreen purpose="cancelDeletion" />;
+}

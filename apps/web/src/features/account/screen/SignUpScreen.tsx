@@ -1,0 +1,58 @@
+import { Bound } from '@drumbun/mobile/src/components/form/Bound';
+import { FormError } from '@drumbun/mobile/src/components/form/FormError';
+import { useSchemaForm } from '@drumbun/mobile/src/components/form/useSchemaForm';
+import { Button } from '@drumbun/mobile/src/components/ui/Button';
+import { Card } from '@drumbun/mobile/src/components/ui/Card';
+import { EmailField, PasswordField, TextField } from '@drumbun/mobile/src/components/ui/TextField';
+import { DoorPage } from '@drumbun/mobile/src/features/auth/components/DoorPage';
+import { useLanguage } from '@drumbun/mobile/src/i18n/i18n';
+import { useServices } from '@drumbun/mobile/src/services/Services';
+import { useSessionUser } from '@drumbun/mobile/src/store/session';
+import { authApi, signUp } from '@drumbun/shared/contracts/auth';
+import { Redirect, router } from 'expo-router';
+import { useAccountText } from '../text';
+
+export function SignUpScreen() {
+  const t = useAccountText();
+  const language = useLanguage();
+  const { api } = useServices();
+  const form = useSchemaForm(
+    signUp,
+    { company: '', name: '', email: '', password: '', language },
+    async (body) => {
+      await api.call(authApi.signUp, { body: { ...body, useCookie: true } });
+      await api.signIn(body);
+    },
+  );
+
+  if (useSessionUser()) return <Redirect href="/" />;
+  return (
+    <DoorPage>
+      <Card>
+        <Bound form={form} name="company">
+          {(field) => <TextField {...field} label={t('company')} autoComplete="organization" />}
+        </Bound>
+        <Bound form={form} name="name">
+          {(field) => <TextField {...field} label={t('name')} autoComplete="name" />}
+        </Bound>
+        <Bound form={form} name="email">
+          {(field) => <EmailField {...field} label={t('email')} />}
+        </Bound>
+        <Bound form={form} name="password">
+          {(field) => (
+            <PasswordField
+              {...field}
+              isNew
+              label={t('password')}
+              hint={t('passwordHint')}
+              onSubmitEditing={form.submit}
+            />
+          )}
+        </Bound>
+        <FormError form={form} />
+        <Button main label={t('signUp')} onPress={form.submit} />
+      </Card>
+      <Button plain label={t('haveAccount')} onPress={() => router.dismissTo('/sign-in')} />
+    </DoorPage>
+  );
+}
