@@ -11,6 +11,36 @@ CREATE TABLE "audit_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"note" text NOT NULL,
+	"at" timestamptz NOT NULL,
+	"handed_over_at" timestamptz,
+	"voided_at" timestamptz,
+	CONSTRAINT "expenses_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "expenses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "handovers" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid NOT NULL,
+	"currency" text NOT NULL,
+	"collected_minor" bigint NOT NULL,
+	"expenses_minor" bigint NOT NULL,
+	"counted_minor" integer NOT NULL,
+	"counted_by_id" uuid NOT NULL,
+	"at" timestamptz NOT NULL,
+	CONSTRAINT "handovers_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "handovers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "commission_rates" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -237,15 +267,21 @@ CREATE TABLE "payments" (
 	"driver_id" uuid,
 	"route_id" uuid,
 	"stop_id" uuid,
+	"paid_by" text NOT NULL,
 	"carriage_minor" integer NOT NULL,
 	"cod_minor" integer NOT NULL,
 	"currency" text NOT NULL,
 	"method" text NOT NULL,
+	"credit_carriage_minor" integer NOT NULL,
+	"credit_cod_minor" integer NOT NULL,
+	"credit_currency" text NOT NULL,
 	"recorded_at" timestamptz NOT NULL,
 	"received_at" timestamptz NOT NULL,
 	"reverses_id" uuid,
 	"note" text,
+	"handed_over_at" timestamptz,
 	"cleared_at" timestamptz,
+	"paid_over_at" timestamptz,
 	CONSTRAINT "payments_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "payments_companyId_reversesId_unique" UNIQUE("company_id","reverses_id")
 );
@@ -424,6 +460,12 @@ ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "subject_fk" FOREIGN KEY ("company_id","subject_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "counted_by_fk" FOREIGN KEY ("company_id","counted_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "commission_rates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commission_rates" ADD CONSTRAINT "driver_fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -475,6 +517,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FORE
 ALTER TABLE "sessions" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_position_index" ON "audit_entries" USING btree ("company_id","position");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_route_id_index" ON "expenses" USING btree ("company_id","route_id");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_at_index" ON "expenses" USING btree ("company_id","at");--> statement-breakpoint
+CREATE INDEX "expenses_awaiting_handover" ON "expenses" USING btree ("company_id") WHERE expenses.handed_over_at is null and expenses.voided_at is null;--> statement-breakpoint
+CREATE INDEX "handovers_company_id_route_id_index" ON "handovers" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("company_id","route_id") WHERE "conflicts"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "notifications_company_id_status_created_at_index" ON "notifications" USING btree ("company_id","status","created_at");--> statement-breakpoint
@@ -492,7 +538,10 @@ CREATE INDEX "orders_in_debt" ON "orders" USING btree ("company_id","created_at"
   else 0 end > 0;--> statement-breakpoint
 CREATE INDEX "payments_company_id_order_id_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_company_id_route_id_index" ON "payments" USING btree ("company_id","route_id");--> statement-breakpoint
-CREATE INDEX "payments_company_id_recorded_at_index" ON "payments" USING btree ("company_id","recorded_at");--> statement-breakpoint
+CREATE INDEX "payments_company_id_recorded_at_id_index" ON "payments" USING btree ("company_id","recorded_at","id");--> statement-breakpoint
+CREATE INDEX "payments_with_driver" ON "payments" USING btree ("company_id","route_id") WHERE payments.method = 'cash' and payments.driver_id is not null and payments.handed_over_at is null;--> statement-breakpoint
+CREATE INDEX "payments_awaiting_bank" ON "payments" USING btree ("company_id","recorded_at","id") WHERE payments.method = 'transfer' and payments.cleared_at is null and payments.reverses_id is null;--> statement-breakpoint
+CREATE INDEX "payments_awaiting_payout" ON "payments" USING btree ("company_id","order_id") WHERE payments.cod_minor <> 0 and payments.paid_over_at is null;--> statement-breakpoint
 CREATE INDEX "photos_company_id_order_id_index" ON "photos" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "pushes_company_id_user_id_created_at_index" ON "pushes" USING btree ("company_id","user_id","created_at");--> statement-breakpoint
 CREATE INDEX "routes_company_id_status_number_index" ON "routes" USING btree ("company_id","status","number");--> statement-breakpoint
@@ -501,6 +550,8 @@ CREATE INDEX "stops_company_id_order_id_index" ON "stops" USING btree ("company_
 CREATE INDEX "throttles_expires_at_index" ON "throttles" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_company_id_user_id_index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
 CREATE POLICY "own_company" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "handovers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "commission_rates" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "conflicts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

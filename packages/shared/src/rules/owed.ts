@@ -24,6 +24,19 @@ export function owedBy(
   return fromMinor(order.returning ? carriage : carriage + cod);
 }
 
+/** Whoever alone owes something; if both or neither do, whoever the parcel is nearer to. */
+export function likelyPayer(
+  order: Charges & Pick<Order, 'status' | 'holder'>,
+  payments: Earlier,
+): Side {
+  const [sender, recipient] = (['sender', 'recipient'] as const).map((side) => {
+    const { carriage, cod } = unpaidBy(order, payments, side);
+    return carriage + cod > 0;
+  });
+  const atSender = order.holder.kind === 'sender' || order.status === 'picked_up';
+  return (sender === recipient ? atSender : sender) ? 'sender' : 'recipient';
+}
+
 export function needsConfirmation(order: Charges, payments: Earlier, side: Side, offer: Offer) {
   if (offer.method === 'free') return false;
   if (offer.currency !== order.currency) return true;
