@@ -28,6 +28,9 @@ export function formatsFor(language: Language, timeZone: string) {
     number: (value: number) => plain.format(value),
     money: (amount: number, currency: Currency) =>
       `${(Number.isInteger(amount) ? plain : cents).format(amount)}\u00a0${currency}`,
+    /** For a column of figures, whose heading names the currency. */
+    amount: (amount: number) => cents.format(amount),
+    percent: (share: number) => `${Math.round(share * 100)}%`,
     km: (km: number) => `${plain.format(km >= 100 ? Math.round(km) : km)}\u00a0km`,
     kg: (kg: number) => `${plain.format(kg)}\u00a0kg`,
     duration,

@@ -1,0 +1,58 @@
+import type { Span } from '@drumbun/shared/rules/calendar';
+import {
+  and,
+  eq,
+  gte,
+  isNotNull,
+  lt,
+  sql,
+  type Column,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { orders } from '../../../schema/orders.ts';
+import { payments } from '../../../schema/payments.ts';
+
+export const within = (column: Column, { start, end }: Span) =>
+  and(gte(column, start), lt(column, end));
+
+export const total = (value: SQLWrapper) => sql`coalesce(sum(${value}), 0)`.mapWith(Number);
+
+export const countOf = (condition: SQLWrapper) =>
+  sql`count(*) filter (where ${condition})`.mapWith(Number);
+
+export const paidMinor = sql<number>`${payments.carriageMinor} + ${payments.codMinor}`;
+
+export const payerName = sql<string>`(case ${payments.paidBy} when 'sender' then ${orders.sender} else ${orders.recipient} end) ->> 'name'`;
+
+/**
+ * Drivers' payments on delivered orders, where the later of payment and delivery is in the span.
+ * Asked as two halves, because each of them can start from an index.
+ */
+export function commissionable(span: Span, driverId?: string) {
+  const half = (...conditions: (SQL | undefined)[]) =>
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({
+        id: payments.id,
+        driverId: payments.driverId,
+        currency: payments.currency,
+        amountMinor: paidMinor.as('amount_minor'),
+        recordedAt: payments.recordedAt,
+        reversesId: payments.reversesId,
+        endedAt: orders.endedAt,
+      })
+      .from(payments)
+      .innerJoin(orders, eq(orders.id, payments.orderId))
+      .where(
+        and(
+          eq(orders.status, 'delivered'),
+          driverId ? eq(payments.driverId, driverId) : isNotNull(payments.driverId),
+          ...conditions,
+        ),
+      );
+
+  return half(within(orders.endedAt, span), lt(payments.recordedAt, span.end))
+    .unionAll(half(lt(orders.endedAt, span.start), within(payments.recordedAt, span)))
+    .as('commissionable');
+}
