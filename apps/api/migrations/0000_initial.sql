@@ -298,6 +298,42 @@ CREATE TABLE "photos" (
 );
 --> statement-breakpoint
 ALTER TABLE "photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "learned_pins" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"door" text NOT NULL,
+	"area" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "learned_pins_company_id_door_area_pk" PRIMARY KEY("company_id","door","area")
+);
+--> statement-breakpoint
+ALTER TABLE "learned_pins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "localities" (
+	"country" text NOT NULL,
+	"name" text NOT NULL,
+	"keys" text[] NOT NULL,
+	"county" text,
+	"population" integer NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "localities_country_name_lat_lon_pk" PRIMARY KEY("country","name","lat","lon")
+);
+--> statement-breakpoint
+CREATE TABLE "place_imports" (
+	"country" text PRIMARY KEY NOT NULL,
+	"postcodes" integer NOT NULL,
+	"localities" integer NOT NULL,
+	"imported_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"country" text COLLATE "C" NOT NULL,
+	"code" text COLLATE "C" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "postcodes_code_country_pk" PRIMARY KEY("code","country")
+);
+--> statement-breakpoint
 CREATE TABLE "pushes" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -501,6 +537,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop_
 ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop_id") REFERENCES "public"."stops"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learned_pins" ADD CONSTRAINT "learned_pins_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -569,6 +606,7 @@ CREATE POLICY "own_company" ON "orders" AS PERMISSIVE FOR ALL TO public USING (c
 CREATE POLICY "own_company" ON "partners" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "payments" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "photos" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "learned_pins" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "pushes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "routes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "stops" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

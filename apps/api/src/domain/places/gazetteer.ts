@@ -1,0 +1,78 @@
+import type { Point } from '@drumbun/shared/contracts/common';
+import { distanceKm } from '@drumbun/shared/rules/geo';
+import { groupBy, minBy, once, uniq } from 'es-toolkit';
+import { romanianCounty } from './counties.ts';
+import type { Names } from './mentions.ts';
+import { nameKey } from './names.ts';
+import { kmOutside, type Town } from './town.ts';
+
+const CITY_POPULATION = 80_000;
+const SAME_TOWN_KM = 6;
+
+export type ImportedTown = Omit<Town, 'timeZone'>;
+
+/** One country's towns, by name and by position. Each index is built when first used. */
+export class Gazetteer implements Names {
+  private readonly cities: Town[];
+
+  /** `towns` come largest first. */
+  constructor(
+    private readonly country: string,
+    readonly towns: Town[],
+  ) {
+    this.cities = towns.filter((town) => town.population >= CITY_POPULATION);
+  }
+
+  private readonly byKey = once(() => {
+    const index = new Map<string, Town[]>();
+    for (const town of this.towns) {
+      for (const key of town.keys) index.set(key, [...(index.get(key) ?? []), town]);
+    }
+    return index;
+  });
+
+  private readonly counties = once(
+    () => new Set(uniq(this.towns.map((town) => town.county ?? '')).map(nameKey)),
+  );
+
+  townsNamed(key: string) {
+    return this.byKey().get(key) ?? [];
+  }
+
+  isCounty(key: string) {
+    // Bucharest's code, B, is far more often a staircase.
+    if (this.country === 'RO') return key.length > 1 && romanianCounty(key) !== undefined;
+    return this.counties().has(key) || /^\w+shire$/.test(key);
+  }
+
+  /** The city that a point lies in, rather than its borough; or else the closest town. */
+  townAt(point: Point): Town | undefined {
+    const city = this.cities.find((each) => kmOutside(each, point) < 0);
+    return city ?? minBy(this.towns, (town) => distanceKm(town, point));
+  }
+
+  /** With those imported towns that it lacks. `neighbourOf` lends what their file did not say. */
+  extendedBy(imported: ImportedTown[], neighbourOf: (point: Point) => Town): Gazetteer {
+    const byName = groupBy(imported, (town) => `:${town.keys[0]}`);
+    const added = Object.values(byName).flatMap((namesakes) => {
+      const known = this.townsNamed(namesakes[0]?.keys[0] ?? '');
+      const fresh: Town[] = [];
+      for (const town of namesakes) {
+        // Two sources can place one village far apart.
+        const isAlone = namesakes.filter(({ county }) => county === town.county).length === 1;
+        const isSame = (other: Town) =>
+          kmOutside(other, town) < SAME_TOWN_KM || (isAlone && other.county === town.county);
+        if (known.some(isSame) || fresh.some(isSame)) continue;
+        const { county, timeZone } = neighbourOf(town);
+        fresh.push({ ...town, county: town.county ?? county, timeZone });
+      }
+      return fresh;
+    });
+    return new Gazetteer(this.country, [...this.towns, ...added]);
+  }
+}
+
+export const namesOfAll = (gazetteers: Gazetteer[]): Names => ({
+  townsNamed: (key) => gazetteers.flatMap((gazetteer) => gazetteer.townsNamed(key)),
+  isCounty: (key) => gazetteers.some((gazetteer) => gazetteer.isCounty(key)),
+});
