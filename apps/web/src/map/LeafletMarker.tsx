@@ -26,7 +26,11 @@ export function LeafletMarker(props: MapMarker & { map: L.Map }) {
       draggable,
     }).addTo(map);
     marker.on('click', () => press());
-    marker.on('dragend', () => move(marker.getLatLng()));
+    marker.on('dragend', () => {
+      move(marker.getLatLng());
+      // The screen decides whether the marker has moved.
+      marker.setLatLng([lat, lon]);
+    });
     return () => void marker.remove();
   }, [map, holder, lat, lon, layer, draggable, pressable]);
 

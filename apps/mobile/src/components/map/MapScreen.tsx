@@ -16,6 +16,8 @@ import { PinMap, type PinMapProps } from './PinMap';
 
 interface Props {
   title: string;
+  /** Beside the title. */
+  badge?: ReactNode;
   subtitle?: string;
   /** The parent screen. A section's first screen has none, and shows the tab bar. */
   back?: Href;
@@ -27,7 +29,8 @@ interface Props {
 }
 
 /** A full-screen map: under a sheet on a phone, beside a panel on a desk. */
-export function MapScreen({ title, subtitle, back, actions, footer, map, children }: Props) {
+export function MapScreen(props: Props) {
+  const { title, badge, subtitle, back, actions, footer, map, children } = props;
   const common = useCommonText();
   const isDesk = useIsDesk();
   const { top } = useSafeAreaInsets();
@@ -40,9 +43,17 @@ export function MapScreen({ title, subtitle, back, actions, footer, map, childre
         <Button iconOnly icon={ArrowLeft} label={common('back')} onPress={() => goBack(back)} />
       )}
       <Column grow gap="none">
-        <Text role="heading" variant={back ? 'heading' : 'title'} numberOfLines={1}>
-          {title}
-        </Text>
+        <Row>
+          <Text
+            role="heading"
+            variant={back || subtitle ? 'heading' : 'title'}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {badge}
+        </Row>
         {!!subtitle && (
           <Text variant="small" muted numberOfLines={1}>
             {subtitle}
@@ -55,7 +66,11 @@ export function MapScreen({ title, subtitle, back, actions, footer, map, childre
   const body = (
     <View style={[styles.fill, { paddingBottom: clearance }]}>
       <View style={styles.fill}>{children}</View>
-      {footer && <Row style={styles.footer}>{footer}</Row>}
+      {footer && (
+        <Row align="stretch" style={styles.footer}>
+          {footer}
+        </Row>
+      )}
     </View>
   );
 
@@ -91,6 +106,7 @@ export const panelStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flexShrink: 1 },
   desk: { flex: 1, flexDirection: 'row' },
   panel: {
     width: 460,

@@ -1,5 +1,6 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { MapBounds } from '../../services/map';
+import { colors } from '../../theme/theme';
 
 export interface Pin extends Point {
   id: string;
@@ -14,6 +15,14 @@ export interface Pin extends Point {
   selected?: boolean;
   /** Makes the pin draggable. */
   onMove?(point: Point): void;
+}
+
+/** Null for an address that could not be located. */
+export const pointOf = ({ lat, lon }: { lat?: number | null; lon?: number | null }) =>
+  lat == null || lon == null ? null : { lat, lon };
+
+export function depotPin(id: string, { lat, lon }: Point, title: string): Pin {
+  return { id, lat, lon, title, shape: 'depot', color: colors.text };
 }
 
 /** One for each route that shares a map; white text reads on all of them. */

@@ -9,6 +9,9 @@ export const useMapText = defineText('map', {
     panel: 'Details',
     resize: 'Resize the panel',
     unavailable: 'The map is not available',
+    find: 'Place on the map',
+    findHint: 'Type a town or postcode, or paste a map link. Then drag the pin.',
+    chosen: 'The chosen place',
   },
   ro: {
     map: 'Hartă',
@@ -18,5 +21,8 @@ export const useMapText = defineText('map', {
     panel: 'Detalii',
     resize: 'Redimensionează panoul',
     unavailable: 'Harta nu este disponibilă',
+    find: 'Locul pe hartă',
+    findHint: 'Scrie localitatea sau codul poștal, ori lipește un link de hartă. Apoi trage pinul.',
+    chosen: 'Locul ales',
   },
 });

@@ -24,7 +24,7 @@ export interface RecordEditor<Typed extends FieldValues, Valid> {
 export interface EditorProps<Saved> {
   /** Absent while adding one. */
   record?: Saved;
-  onSaved?(id: string): void;
+  onSaved?(record: Saved): void;
   onClose(): void;
 }
 
@@ -32,17 +32,17 @@ export interface EditorProps<Saved> {
 export function useRecordEditor<Typed extends FieldValues, Valid extends FieldValues>(
   api: RecordApi<Typed, Valid>,
   blank: DefaultValues<NoInfer<Typed>>,
-  { record, onSaved, onClose }: EditorProps<DefaultValues<NoInfer<Typed>> & { id: string }>,
+  { record, onSaved, onClose }: EditorProps<NoInfer<Valid> & { id: string }>,
 ): RecordEditor<Typed, Valid> {
   const send = useSend();
   const { create, update, archive }: RecordApi<unknown, unknown> = api;
   // Fixed while the form is open, so that saving again after a lost reply adds nothing.
   const [id] = useState(() => record?.id ?? newId());
 
-  const form = useSchemaForm(api.update.body, record ?? blank, async (body) => {
+  const form = useSchemaForm(api.update.body, { ...blank, ...record }, async (body) => {
     if (record) await send(update, { params: { id }, body });
     else await send(create, { body: { ...body, id } });
-    onSaved?.(id);
+    onSaved?.({ ...body, id });
     onClose();
   });
 

@@ -1,7 +1,13 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+import MapView, {
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapMarker as NativeMarker,
+} from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapMarker, MapSurfaceProps } from '../map';
 
@@ -66,8 +72,16 @@ function GoogleMarker({ title, mark, layer, onPress, onMove, ...point }: MapMark
     return () => clearTimeout(timer);
   }, []);
 
+  const marker = useRef<NativeMarker>(null);
+  function drop(at: LatLng) {
+    onMove?.(toPoint(at));
+    // The screen decides whether the marker has moved.
+    marker.current?.setCoordinates(toLatLng(point));
+  }
+
   return (
     <Marker
+      ref={marker}
       accessibilityLabel={title}
       coordinate={toLatLng(point)}
       anchor={{ x: 0.5, y: 0.5 }}
@@ -75,7 +89,7 @@ function GoogleMarker({ title, mark, layer, onPress, onMove, ...point }: MapMark
       tracksViewChanges={drawing}
       draggable={!!onMove}
       onPress={() => onPress?.()}
-      onDragEnd={({ nativeEvent }) => onMove?.(toPoint(nativeEvent.coordinate))}
+      onDragEnd={({ nativeEvent }) => drop(nativeEvent.coordinate)}
     >
       {mark}
     </Marker>

@@ -1,0 +1,1 @@
+export { AddOrdersScreen as default } from '../../../../src/features/route-builder/screen/AddOrdersScreen';

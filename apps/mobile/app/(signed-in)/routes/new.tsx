@@ -1,0 +1,1 @@
+export { NewRouteScreen as default } from '../../../src/features/route-builder/screen/NewRouteScreen';

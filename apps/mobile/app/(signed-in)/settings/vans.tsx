@@ -1,0 +1,1 @@
+export { VansScreen as default } from '../../../src/features/fleet/screen/VansScreen';

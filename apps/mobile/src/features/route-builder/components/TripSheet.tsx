@@ -1,0 +1,117 @@
+import { depotsApi, vansApi } from '@drumbun/shared/contracts/fleet';
+import type { Terminus } from '@drumbun/shared/contracts/route';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { Chips } from '../../../components/ui/Chips';
+import { MomentField } from '../../../components/ui/DateField';
+import { Field } from '../../../components/ui/Field';
+import { Row } from '../../../components/ui/Layout';
+import { SelectField } from '../../../components/ui/SelectField';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useCommonText } from '../../../i18n/common';
+import { useFormat } from '../../../i18n/useFormat';
+import { useRead } from '../../../store/queries';
+import { DepotSheet } from '../../fleet/components/DepotSheet';
+import type { Trip } from '../model/trip';
+import { useBuilderText } from '../text';
+
+interface Props {
+  trip: Trip;
+  /** Where and when it left can no longer change. */
+  started?: boolean;
+  onSave(changes: Partial<Trip>): unknown;
+  onClose(): void;
+}
+
+export function TripSheet({ trip, started, onSave, onClose }: Props) {
+  const t = useBuilderText();
+  const common = useCommonText();
+  const format = useFormat();
+  const depots = useRead(depotsApi.list, {}).data ?? [];
+  const vans = useRead(vansApi.list, {}).data ?? [];
+  const [changes, setChanges] = useState<Partial<Trip>>({});
+  const [addingDepot, setAddingDepot] = useState(false);
+  const { depot, end, startAt, vanId, crew } = { ...trip, ...changes };
+  const change = (more: Partial<Trip>) => setChanges({ ...changes, ...more });
+
+  /** The chosen place stays on offer even if it is a bare point or a removed depot. */
+  const placesWith = (chosen: Terminus | null) =>
+    [chosen ?? [], depots.filter(({ id }) => id !== chosen?.id)]
+      .flat()
+      .map((place: Terminus) => ({
+        value: place,
+        label: place.name ?? `${place.lat}, ${place.lon}`,
+      }));
+
+  async function save() {
+    if (Object.keys(changes).length > 0) await onSave(changes);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('trip')}
+      onClose={onClose}
+      footer={<Button main label={common('save')} onPress={save} />}
+    >
+      {!started && (
+        <>
+          <Row align="flex-end">
+            <SelectField
+              grow
+              label={t('depot')}
+              options={placesWith(depot)}
+              value={depot}
+              onChange={(next) => change({ depot: next })}
+            />
+            <Button
+              iconOnly
+              icon={Plus}
+              label={t('addDepot')}
+              onPress={() => setAddingDepot(true)}
+            />
+          </Row>
+          <MomentField
+            label={t('startAt')}
+            value={startAt}
+            onChange={(next) => change({ startAt: next ?? undefined })}
+          />
+        </>
+      )}
+      <SelectField
+        label={t('end')}
+        options={[{ value: null, label: t('lastStop') }, ...placesWith(end)]}
+        value={end}
+        onChange={(next) => change({ end: next })}
+      />
+      <SelectField
+        label={t('van')}
+        options={[
+          { value: null, label: t('noVan') },
+          ...vans.map((van) => ({
+            value: van.id,
+            label: van.plate,
+            detail: format.kg(van.capacityKg),
+          })),
+        ]}
+        value={vanId}
+        onChange={(next) => change({ vanId: next })}
+      />
+      <Field label={t('crew')} hint={t('crewHint')}>
+        <Chips
+          label={t('crew')}
+          options={([1, 2] as const).map((value) => ({ value, label: t(`crew.${value}`) }))}
+          value={crew}
+          onChange={(next) => change({ crew: next })}
+        />
+      </Field>
+      {addingDepot && (
+        <DepotSheet
+          onSaved={(added) => change({ depot: added })}
+          onClose={() => setAddingDepot(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+import { depotsApi, vansApi } from '@drumbun/shared/contracts/fleet';
+import { routesApi } from '@drumbun/shared/contracts/routes';
+import { router, useLocalSearchParams } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState } from 'react';
+import { MapScreen } from '../../../components/map/MapScreen';
+import { depotPin, routeColor } from '../../../components/map/pins';
+import { Button } from '../../../components/ui/Button';
+import { ListRow } from '../../../components/ui/List';
+import { useFormat } from '../../../i18n/useFormat';
+import { newId } from '../../../services/newId';
+import { useRead, useSend } from '../../../store/queries';
+import { DepotSheet } from '../../fleet/components/DepotSheet';
+import { useRoutesText } from '../../routes/text';
+import { DestinationChips } from '../components/picker/DestinationChips';
+import { OrderPicker } from '../components/picker/OrderPicker';
+import { TripSheet } from '../components/TripSheet';
+import { useOrderChoice } from '../hooks/useOrderChoice';
+import { doorPinsOf } from '../model/orderPins';
+import type { Trip } from '../model/trip';
+import { useBuilderText } from '../text';
+
+export function NewRouteScreen() {
+  const t = useBuilderText();
+  const routes = useRoutesText();
+  const format = useFormat();
+  const send = useSend();
+  const choice = useOrderChoice(useLocalSearchParams<{ orderIds?: string }>().orderIds?.split(','));
+  const firstDepot = useRead(depotsApi.list, {}).data?.[0];
+  const vans = useRead(vansApi.list, {}).data;
+  // Fixed, so that optimising again after a lost reply plans the same draft.
+  const [routeId] = useState(newId);
+  const [changes, setChanges] = useState<Partial<Trip>>({});
+  const [toDepotId, setToDepotId] = useState<string | null>(null);
+  const [editing, setEditing] = useState(false);
+
+  const depot = changes.depot ?? firstDepot;
+  const trip: Trip | undefined = depot && { end: null, vanId: null, crew: 1, ...changes, depot };
+  const pins = doorPinsOf(choice.chosen, toDepotId, routeColor(0));
+  const start = depot ? [depotPin('start', depot, depot.name ?? routes('start'))] : [];
+  const summaryOf = ({ startAt, vanId, crew }: Trip) => [
+    startAt ? format.dateTime(startAt) : t('now'),
+    vans?.find(({ id }) => id === vanId)?.plate ?? [],
+    t(`crew.${crew}`),
+  ];
+
+  async function optimise() {
+    if (!trip) return setEditing(true);
+    const orderIds = choice.chosen.map(({ id }) => id);
+    await send(routesApi.optimise, { body: { ...trip, routeId, orderIds, toDepotId } });
+    router.replace(`/routes/${routeId}`);
+  }
+
+  return (
+    <>
+      <MapScreen
+        title={routes('newRoute')}
+        back="/routes"
+        map={{ pins: [...start, ...pins], focus: { key: `${depot?.id} ${pins.length}` } }}
+        footer={
+          <Button
+            main
+            grow
+            icon={Sparkles}
+            label={t('optimise')}
+            disabled={!choice.ready}
+            onPress={optimise}
+          />
+        }
+      >
+        <OrderPicker choice={choice}>
+          <ListRow
+            icon={Warehouse}
+            tone={trip ? 'calm' : 'warning'}
+            title={depot?.name ?? t('firstDepot')}
+            subtitle={trip ? summaryOf(trip).flat().join(' · ') : t('firstDepotBody')}
+            onPress={() => setEditing(true)}
+          />
+          <DestinationChips value={toDepotId} onChange={setToDepotId} />
+        </OrderPicker>
+      </MapScreen>
+      {editing && !trip && <DepotSheet onClose={() => setEditing(false)} />}
+      {editing && trip && (
+        <TripSheet
+          trip={trip}
+          onSave={(more) => setChanges({ ...changes, ...more })}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { formatPhone } from '@drumbun/shared/rules/phone';
+import { isOpen } from '@drumbun/shared/rules/stops';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import Package from 'lucide-react-native/icons/package';
+import Phone from 'lucide-react-native/icons/phone';
+import { Button } from '../../../components/ui/Button';
+import { Column, Row } from '../../../components/ui/Layout';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/useFormat';
+import { StopPills } from '../../routes/components/StopPills';
+import { StopTime } from '../../routes/components/StopTime';
+import type { Visit } from '../../routes/model/visits';
+import { addressOf } from '../model/address';
+import { useStopText } from '../text';
+
+/** `onLeave` is called before another screen opens. */
+export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void }) {
+  const t = useStopText();
+  const format = useFormat();
+  const { stop, party, orders } = visit;
+  const requested =
+    party && orders[0]?.[stop.kind === 'pickup' ? 'requestedPickup' : 'requestedDelivery'];
+  const edge = (at: string | null) => (at ? format.dateTime(at, stop.timeZone) : '…');
+
+  function openOrder(id: string) {
+    onLeave();
+    router.push(`/orders/${id}`);
+  }
+
+  return (
+    <>
+      <Row align="flex-start" gap="lg">
+        <Column grow gap="xs">
+          {party && <Text selectable>{addressOf(party)}</Text>}
+          {requested && (
+            <Text variant="small" muted>
+              {t('requested', { window: `${edge(requested.from)} – ${edge(requested.to)}` })}
+            </Text>
+          )}
+          <StopPills visit={visit} />
+        </Column>
+        <StopTime at={isOpen(stop) ? stop.eta : stop.arrivedAt} zone={stop.timeZone} />
+      </Row>
+      <Row wrap>
+        {party && (
+          <Button
+            icon={Phone}
+            label={formatPhone(party.phone)}
+            onPress={() => openURL(`tel:${party.phone}`)}
+          />
+        )}
+        {orders.map(({ id, awb }) => (
+          <Button key={id} tone="quiet" icon={Package} label={awb} onPress={() => openOrder(id)} />
+        ))}
+      </Row>
+    </>
+  );
+}

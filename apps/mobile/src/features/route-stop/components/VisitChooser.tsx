@@ -1,0 +1,32 @@
+import { Mark } from '../../../components/map/Mark';
+import { List, ListRow } from '../../../components/ui/List';
+import { Sheet } from '../../../components/ui/Sheet';
+import { useVisitWords } from '../../routes/hooks/useVisitWords';
+import { lookOf } from '../../routes/model/stopLook';
+import type { Visit } from '../../routes/model/visits';
+
+interface Props {
+  title: string;
+  visits: Visit[];
+  onChoose(visit: Visit, index: number): void;
+  onClose(): void;
+}
+
+export function VisitChooser({ title, visits, onChoose, onClose }: Props) {
+  const words = useVisitWords();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <List>
+        {visits.map((visit, index) => (
+          <ListRow
+            key={visit.id}
+            title={words.name(visit)}
+            subtitle={`${words.kind(visit.stop)} · ${words.where(visit)}`}
+            trailing={<Mark {...lookOf(visit.stop)} label={String(visit.stop.seq)} />}
+            onPress={() => onChoose(visit, index)}
+          />
+        ))}
+      </List>
+    </Sheet>
+  );
+}

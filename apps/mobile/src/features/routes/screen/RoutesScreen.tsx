@@ -1,0 +1,26 @@
+import type { RouteStatus, RouteSummary } from '@drumbun/shared/contracts/route';
+import { routesApi } from '@drumbun/shared/contracts/routes';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useReadPages } from '../../../store/queries';
+import { hasEnded } from '../model/status';
+import { RoutesView } from './RoutesView';
+
+const open = (route: RouteSummary) =>
+  router.push(hasEnded(route) ? `/routes/${route.id}/history` : `/routes/${route.id}`);
+
+export function RoutesScreen() {
+  const [status, setStatus] = useState<RouteStatus>();
+  const routes = useReadPages(routesApi.list, { query: { status } });
+  return (
+    <RoutesView
+      routes={routes}
+      counts={routes.latest?.counts}
+      status={status}
+      onStatus={setStatus}
+      onEndReached={routes.loadMore}
+      onOpen={open}
+      onNew={() => router.push('/routes/new')}
+    />
+  );
+}
