@@ -19,5 +19,6 @@ export const photos = pgTable(
     pointsTo('order', t, t.orderId, orders),
     pointsTo('stop', t, t.stopId, stops),
     index().on(t.companyId, t.orderId),
+    index().on(t.companyId, t.stopId),
   ],
 );

@@ -15,7 +15,7 @@ export function browserServices(apiUrl: string): Services {
     documents,
     DateInput,
     WebPage: null,
-    ...deviceServices(api),
+    ...deviceServices,
     ...pushServices(api),
     ...mapServices,
     ...scannerServices,

@@ -1,4 +1,16 @@
-import type { ApiClient } from '@drumbun/mobile/src/services/api/ApiClient';
 import type { DeviceServices } from '@drumbun/mobile/src/services/device';
+import { camera } from './camera';
+import { locator } from './locator';
+import { files, records } from './storage';
 
-export const deviceServices: (api: ApiClient) => DeviceServices = () => ({});
+export const deviceServices: DeviceServices = {
+  records,
+  files,
+  camera,
+  locator,
+  openSettings: null,
+  watchNetwork(onOnline) {
+    addEventListener('online', onOnline);
+    return () => removeEventListener('online', onOnline);
+  },
+};

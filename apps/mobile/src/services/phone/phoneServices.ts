@@ -17,7 +17,7 @@ export function phoneServices(): Services {
     documents,
     DateInput,
     WebPage,
-    ...deviceServices(api),
+    ...deviceServices,
     ...pushServices(api),
     ...mapServices,
     ...scannerServices,
