@@ -580,6 +580,7 @@ CREATE INDEX "payments_with_driver" ON "payments" USING btree ("company_id","rou
 CREATE INDEX "payments_awaiting_bank" ON "payments" USING btree ("company_id","recorded_at","id") WHERE payments.method = 'transfer' and payments.cleared_at is null and payments.reverses_id is null;--> statement-breakpoint
 CREATE INDEX "payments_awaiting_payout" ON "payments" USING btree ("company_id","order_id") WHERE payments.cod_minor <> 0 and payments.paid_over_at is null;--> statement-breakpoint
 CREATE INDEX "photos_company_id_order_id_index" ON "photos" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "photos_company_id_stop_id_index" ON "photos" USING btree ("company_id","stop_id");--> statement-breakpoint
 CREATE INDEX "pushes_company_id_user_id_created_at_index" ON "pushes" USING btree ("company_id","user_id","created_at");--> statement-breakpoint
 CREATE INDEX "routes_company_id_status_number_index" ON "routes" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "stops_company_id_route_id_index" ON "stops" USING btree ("company_id","route_id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import type { User } from '@drumbun/shared/contracts/users';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createContext, use } from 'react';
 import { useSelector } from 'react-redux';
+import { offlineSlice } from './offline';
 import { useRead } from './queries';
 
 /** `user` is undefined until storage has been read. */
@@ -26,4 +27,8 @@ export function useUser(): User {
   return user;
 }
 
-export const useCompany = () => useRead(companyApi.get, useSessionUser() ? {} : null).data;
+/** With no connection, a driver's comes from the copy on their phone. */
+export function useCompany() {
+  const { data } = useRead(companyApi.get, useSessionUser() ? {} : null);
+  return useSelector(data ? () => data : offlineSlice.selectors.company);
+}

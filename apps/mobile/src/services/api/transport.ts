@@ -2,6 +2,7 @@ import { pathOf, type Contract } from '@drumbun/shared/contracts/endpoint';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { isErrorCode, type ErrorDetails } from '@drumbun/shared/errors/catalogue';
 import axios, { type AxiosResponse } from 'axios';
+import { isPassing } from '../queue/refusal';
 import type { Upload } from './ApiClient';
 
 const TIMEOUT_MS = 45_000;
@@ -53,7 +54,7 @@ export async function exchange<Data>(
   // No envelope: a proxy or a Wi-Fi login page answered, whatever its status says.
   if (success !== false || typeof error?.code !== 'string') throw new AppError('UNREACHABLE');
   if (isErrorCode(error.code)) throw new AppError(error.code, error.details);
-  throw new AppError(response.status < 500 ? 'INVALID' : 'INTERNAL');
+  throw new AppError(isPassing(response.status) ? 'INTERNAL' : 'INVALID');
 }
 
 function envelopeOf({ data }: AxiosResponse<string | ArrayBuffer>): Envelope {

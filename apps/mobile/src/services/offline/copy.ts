@@ -1,0 +1,42 @@
+import { cashApi, type RouteCash } from '@drumbun/shared/contracts/cash';
+import { companyApi, type Company } from '@drumbun/shared/contracts/company';
+import { depotsApi, type Depot } from '@drumbun/shared/contracts/fleet';
+import type { Route } from '@drumbun/shared/contracts/route';
+import { routesApi } from '@drumbun/shared/contracts/routes';
+import type { ApiClient } from '../api/ApiClient';
+
+/** A stop as the driver last saw it, to tell what dispatch has changed since. */
+export interface SeenStop {
+  id: string;
+  orderId: string;
+  name: string;
+  details: string;
+}
+
+/** All that a driver needs from the server to work with no signal. */
+export interface Copy {
+  company: Company;
+  depots: Depot[];
+  routes: Route[];
+  cash: Record<string, RouteCash>;
+  seen: Record<string, SeenStop[] | undefined>;
+}
+
+export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
+  const [company, depots, routes] = await Promise.all([
+    api.call(companyApi.get, {}),
+    api.call(depotsApi.list, {}),
+    api.call(routesApi.mine, {}),
+  ]);
+  const cash = await Promise.all(
+    routes.map(
+      async ({ id }) => [id, await api.call(cashApi.ofRoute, { params: { id } })] as const,
+    ),
+  );
+  return { company, depots, routes, cash: Object.fromEntries(cash) };
+}
+
+export const photoIdsIn = (copy: Pick<Copy, 'routes'> | null) =>
+  (copy?.routes ?? [])
+    .flatMap(({ orders }) => orders)
+    .flatMap(({ photos }) => photos.map(({ id }) => id));

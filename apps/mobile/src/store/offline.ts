@@ -1,0 +1,47 @@
+import { AppError } from '@drumbun/shared/errors/app-error';
+import {
+  createSlice,
+  type PayloadAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import type { OfflineState, OfflineWork } from '../services/offline/OfflineWork';
+
+export interface HoldsWork {
+  /** The signed-in user's. */
+  work?: OfflineWork;
+}
+
+const initialState: OfflineState = { items: [], undoable: null, copy: null, failure: null };
+
+export const offlineSlice = createSlice({
+  name: 'offline',
+  initialState,
+  reducers: {
+    changed: (state, { payload }: PayloadAction<Partial<OfflineState>>) =>
+      void Object.assign(state, payload),
+    cleared: () => initialState,
+  },
+  selectors: {
+    items: (state) => state.items,
+    undoable: (state) => state.undoable,
+    copy: (state) => state.copy,
+    failure: (state) => state.failure,
+    company: (state) => state.copy?.company,
+  },
+});
+
+/** For signed-in screens, which are mounted anew for each user. */
+export function useOfflineWork(): OfflineWork {
+  const dispatch = useDispatch<ThunkDispatch<unknown, HoldsWork, UnknownAction>>();
+  const [work] = useState(() => dispatch((_dispatch, _getState, extra) => extra.work));
+  if (!work) throw new AppError('UNAUTHENTICATED');
+  return work;
+}
+
+export const useCopy = () => useSelector(offlineSlice.selectors.copy);
+
+/** A driver's routes as the server last gave them, with or without a connection. */
+export const useSavedRoutes = () => useCopy()?.routes;
