@@ -7,6 +7,7 @@ import { NotificationsRepository } from './services/notifications.repository.ts'
 import { NotificationsService } from './services/notifications.service.ts';
 import { OptOutsRepository } from './services/opt-outs.repository.ts';
 import { SendingService } from './services/sending.service.ts';
+import { WebhookService } from './services/webhook.service.ts';
 
 @Module({
   imports: [CompanyModule, OrdersModule],
@@ -17,6 +18,7 @@ import { SendingService } from './services/sending.service.ts';
     NotificationsService,
     OptOutsRepository,
     SendingService,
+    WebhookService,
   ],
   exports: [NotificationsService],
 })

@@ -1,23 +1,22 @@
-import { createTransport } from 'nodemailer';
-import { z } from 'zod';
 import { readSettings } from '../../../common/config.ts';
+import type { Log } from '../../../common/log.ts';
 import type { MessageSender } from '../../../common/message-sender.ts';
+import { senderSettings } from './sender-settings.ts';
+import { smtpClient } from './smtp.client.ts';
+import { whatsAppClient } from './whatsapp.client.ts';
 
-const settings = z.object({ SMTP_URL: z.url().optional(), MAIL_FROM: z.email().optional() });
-
-export function createMessageSender(variables: NodeJS.ProcessEnv): MessageSender {
-  const { SMTP_URL, MAIL_FROM } = readSettings(settings, variables);
+export function createMessageSender(variables: NodeJS.ProcessEnv, log?: Log): MessageSender {
+  const settings = readSettings(senderSettings, variables);
+  const providers = { email: smtpClient(settings), whatsapp: whatsAppClient(settings) };
   return {
-    isSetUp: (channel) => channel === 'email' && Boolean(SMTP_URL && MAIL_FROM),
+    isSetUp: (channel) => providers[channel] !== null,
     async send(message) {
-      if (message.channel !== 'email' || !SMTP_URL || !MAIL_FROM) return 'refused';
-      const from = { name: message.fromName, address: MAIL_FROM };
-      return createTransport(SMTP_URL)
-        .sendMail({ ...message, from, replyTo: message.replyTo ?? undefined })
-        .then(
-          () => 'sent' as const,
-          () => 'unreachable' as const,
-        );
+      const { channel } = message;
+      const result = await (channel === 'email'
+        ? providers.email?.(message)
+        : providers.whatsapp?.(message));
+      if (result?.cause) log?.pino.warn({ channel, ...result }, 'A message was not sent');
+      return result?.outcome ?? 'refused';
     },
   };
 }
