@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { Message, NewMessage, Thread } from '@drumbun/shared/contracts/messages';
+import { AppError } from '@drumbun/shared/errors/app-error';
+import { Injectable } from '@nestjs/common';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
+import { compact, without } from 'es-toolkit';
+import { Clock } from '../../../common/clock.ts';
+import type { Caller } from '../../../common/http/caller.ts';
+import { PushesService } from '../../pushes/services/pushes.service.ts';
+import { MessagesRepository } from './messages.repository.ts';
+import { ThreadsRepository } from './threads.repository.ts';
+
+const LISTED_DAYS = 7;
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly messages: MessagesRepository,
+    private readonly threads: ThreadsRepository,
+    private readonly pushes: PushesService,
+    private readonly clock: Clock,
+  ) {}
+
+  listThreads(caller: Caller): Promise<Thread[]> {
+    return this.threads.listFor(caller, subDays(this.clock.now(), LISTED_DAYS).toISOString());
+  }
+
+  async list(caller: Caller, routeId: string): Promise<Message[]> {
+    await this.requireReader(caller, routeId);
+    return this.messages.ofRoute(routeId);
+  }
+
+  async send(caller: Caller, routeId: string, { id = randomUUID(), text, at }: NewMessage) {
+    const route = await this.threads.route(routeId);
+    // What a driver wrote offline is kept, even if the route has since gone to another.
+    requireOneOf(caller, [route.driverId, ...route.formerDriverIds]);
+    const receivedAt = this.clock.nowIso();
+    const isNew = await this.messages.insert({
+      id,
+      routeId,
+      fromUserId: caller.userId,
+      text,
+      at: min([at ?? receivedAt, receivedAt]).toISOString(),
+      receivedAt,
+    });
+    const message = await this.messages.get(routeId, id);
+    if (isNew) {
+      await this.pushes.send(
+        caller.role === 'driver' ? 'office' : without(compact([route.driverId]), caller.userId),
+        { kind: 'message', routeId, fromName: message.fromName, text },
+      );
+    }
+    return message;
+  }
+
+  async markRead(caller: Caller, routeId: string, messageId: string) {
+    await this.requireReader(caller, routeId);
+    await this.threads.markRead(caller.userId, routeId, messageId);
+  }
+
+  private async requireReader(caller: Caller, routeId: string) {
+    requireOneOf(caller, [(await this.threads.route(routeId)).driverId]);
+  }
+}
+
+function requireOneOf({ role, userId }: Caller, driverIds: (string | null)[]) {
+  if (role === 'driver' && !driverIds.includes(userId)) throw new AppError('NOT_FOUND');
+}
