@@ -1,0 +1,103 @@
+import type { Language, Side } from '@drumbun/shared/contracts/common';
+import type { Company } from '@drumbun/shared/contracts/company';
+import type { Order } from '@drumbun/shared/contracts/order';
+import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
+import type { Stop } from '@drumbun/shared/contracts/stops';
+import { accentOf, inkOn } from '@drumbun/shared/rules/brand';
+import { dayIn } from '@drumbun/shared/rules/calendar';
+import { formatsFor } from '@drumbun/shared/rules/formats';
+import { formatPhone } from '@drumbun/shared/rules/phone';
+import { arrivalWindow } from './arrival-window.calculator.ts';
+import { progressOf, stageOf, type Milestone } from './progress.policy.ts';
+import { TRACKING_WORDS } from './tracking-words.ts';
+
+const STOPS_COUNTED_DOWN = 9;
+const AT_THE_RECIPIENT: Milestone[] = ['out_for_delivery', 'delivered'];
+
+/** The van's next call at either customer's door. `stopsBefore` is null until the route starts. */
+export type NextVisit = Pick<Stop, 'kind' | 'eta' | 'timeZone'> & { stopsBefore: number | null };
+
+interface Parcel {
+  order: Order;
+  events: OrderEvent[];
+  visit?: NextVisit;
+  company: Company;
+}
+
+/** All that the public page is given, and so all that it can ever show. */
+export function trackingView(
+  { order, events, visit, company }: Parcel,
+  language: Language,
+  now: Date,
+) {
+  const words = TRACKING_WORDS[language];
+  const stage = stageOf(order);
+  const [headline, note] = words.stages[stage];
+  const { name, logoUrl, phone, replyEmail, brandColor: color } = company;
+  const brand = { color, ink: inkOn(color), accent: accentOf(color) };
+  const outline = {
+    language,
+    words,
+    headline,
+    note,
+    awb: order.awb,
+    status: order.status,
+    company: { name, logoUrl, phone, replyEmail, ...brand },
+  };
+  if (stage === 'cancelled') return outline;
+
+  const format = formatsFor(language, company.timeZone);
+  const zoneAt = (milestone: Milestone) =>
+    order[AT_THE_RECIPIENT.includes(milestone) ? 'recipient' : 'sender'].timeZone ?? undefined;
+  return {
+    ...outline,
+    window: visit && windowView(visit, language, now),
+    ends: [endView(order, 'sender', language), endView(order, 'recipient', language)],
+    progress: progressOf(stage, events).map(({ milestone, state, at }) => ({
+      state,
+      label: words.milestones[milestone],
+      time: at && format.dateTime(at, zoneAt(milestone)),
+    })),
+  };
+}
+
+export function missingView(language: Language) {
+  const words = TRACKING_WORDS[language];
+  return { language, words, headline: words.missing, note: words.missingNote };
+}
+
+function windowView(
+  { kind, eta, timeZone, stopsBefore }: NextVisit,
+  language: Language,
+  now: Date,
+) {
+  if (!eta) return undefined;
+  const words = TRACKING_WORDS[language];
+  const { time } = formatsFor(language, timeZone);
+  const { from, to } = arrivalWindow(eta, now);
+  const days = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+    timeZone,
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
+  const isNear = stopsBefore !== null && stopsBefore <= STOPS_COUNTED_DOWN;
+  return {
+    label: kind === 'pickup' ? words.expectedPickup : words.expectedDelivery,
+    day: dayIn(timeZone, to) === dayIn(timeZone, now) ? words.today : days.formatRange(from, to),
+    from: { iso: from.toISOString(), time: time(from) },
+    to: { iso: to.toISOString(), time: time(to) },
+    countdown: isNear ? words.stopsBefore(stopsBefore) : null,
+  };
+}
+
+function endView(order: Order, side: Side, language: Language) {
+  const { locality, town, country, phone } = order[side];
+  const [dialCode] = formatPhone(phone).match(/^\+\d{1,3}/) ?? [''];
+  return {
+    label: TRACKING_WORDS[language][side],
+    town: locality ?? town,
+    country: new Intl.DisplayNames(language, { type: 'region' }).of(country),
+    phone: `${dialCode} ••• ••• ${phone.slice(-3)}`,
+  };
+}
