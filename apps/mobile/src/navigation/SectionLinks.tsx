@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
+import { AllUnreadBadge } from '../features/messages/components/UnreadBadge';
 import { useUser } from '../store/session';
 import { colors, layout, radius, space } from '../theme/theme';
 import { sectionAt, sectionsFor } from './sections';
@@ -33,6 +34,7 @@ export function SectionLinks({ look }: { look: 'tab' | 'rail' }) {
         >
           {t(name)}
         </Text>
+        {name === 'messages' && <AllUnreadBadge style={styles[`${look}Badge`]} />}
       </Touchable>
     );
   });
@@ -55,5 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.sm,
   },
+  tabBadge: { position: 'absolute', top: space.xs, left: '55%' },
+  railBadge: { marginLeft: 'auto' },
   current: { backgroundColor: colors.primarySoft },
 });

@@ -1,1 +1,42 @@
-export const PushListener = () => null;
+import type { Push } from '@drumbun/shared/contracts/pushes';
+import { router } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import type { PushTarget } from '../../../services/push';
+import { useServices } from '../../../services/Services';
+import { useUser } from '../../../store/session';
+import { useIncomingPushes } from '../hooks/useIncomingPushes';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useLocalReminders } from '../hooks/useLocalReminders';
+import { screenFor } from '../model/pushTargets';
+import { PushToast } from './PushToast';
+
+const TOAST_MS = 6000;
+
+export function PushListener() {
+  const { notifier } = useServices();
+  const { role } = useUser();
+  const isForeground = useIsForeground();
+  const [latest, setLatest] = useState<Push>();
+  useIncomingPushes(setLatest);
+  useLocalReminders();
+
+  const open = useCallback(
+    (target: PushTarget) => {
+      setLatest(undefined);
+      router.navigate(screenFor(target, role));
+    },
+    [role],
+  );
+  useEffect(() => notifier.onTap(open), [notifier, open]);
+
+  useEffect(() => {
+    if (!latest || !isForeground) return;
+    const timer = setTimeout(() => setLatest(undefined), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [latest, isForeground]);
+
+  if (!latest) return null;
+  return (
+    <PushToast push={latest} onOpen={() => open(latest)} onClose={() => setLatest(undefined)} />
+  );
+}

@@ -1,0 +1,57 @@
+import type { Push } from '@drumbun/shared/contracts/pushes';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Route from 'lucide-react-native/icons/route';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/ui/Button';
+import { Column, Row } from '../../../components/ui/Layout';
+import { ListRow } from '../../../components/ui/List';
+import { colors, radius, shadows, space, type Tone } from '../../../theme/theme';
+import { useMessagesText } from '../text';
+
+const LOOKS: Record<Push['kind'], { icon: LucideIcon; tone: Tone }> = {
+  assigned: { icon: Route, tone: 'calm' },
+  unassigned: { icon: Route, tone: 'warning' },
+  route_changed: { icon: Route, tone: 'warning' },
+  message: { icon: MessageCircle, tone: 'calm' },
+  failed_stop: { icon: TriangleAlert, tone: 'urgent' },
+  reminder: { icon: Bell, tone: 'warning' },
+  direct: { icon: Bell, tone: 'warning' },
+};
+
+interface Props {
+  push: Push;
+  onOpen(): void;
+  onClose(): void;
+}
+
+export function PushToast({ push: { kind, title, body }, onOpen, onClose }: Props) {
+  const t = useMessagesText();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row role="status" gap="none" style={[styles.toast, { top: top + space.sm }]}>
+      <Column grow>
+        <ListRow {...LOOKS[kind]} title={title} subtitle={body} trailing={false} onPress={onOpen} />
+      </Column>
+      <Button plain iconOnly tone="quiet" icon={X} label={t('dismiss')} onPress={onClose} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...shadows.floating,
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: 440,
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+});
