@@ -13,7 +13,6 @@ export const pushes = pgTable(
     tag: text().notNull(),
     title: text().notNull(),
     body: text().notNull(),
-    /** No foreign key: the news that a route was discarded outlives it. */
     routeId: uuid(),
     orderId: uuid(),
     shownInSessions: uuid().array().notNull().default([]),

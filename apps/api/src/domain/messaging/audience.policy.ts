@@ -2,6 +2,7 @@ import type { Side } from '@drumbun/shared/contracts/common';
 import type { Notification } from '@drumbun/shared/contracts/notifications';
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { isOpen } from '@drumbun/shared/rules/stops';
 import { uniqBy } from 'es-toolkit';
 
 /** Who hears of an event, and how. Someone who sends a parcel to themselves hears once. */
@@ -32,5 +33,5 @@ export function isStillTrue(
 ) {
   if (event === 'delivered') return order.status === 'delivered';
   if (event === 'picked_up') return order.holder.kind !== 'sender';
-  return !!stop && !stop.voidedAt && (stop.state === 'pending' || stop.state === 'arrived');
+  return !!stop && !stop.voidedAt && isOpen(stop);
 }

@@ -7,6 +7,7 @@ import { subDays } from 'date-fns/subDays';
 import { compact, without } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import type { Caller } from '../../../common/http/caller.ts';
+import { mayReportOn, maySee } from '../../../domain/routes/access.policy.ts';
 import { PushesService } from '../../pushes/services/pushes.service.ts';
 import { MessagesRepository } from './messages.repository.ts';
 import { ThreadsRepository } from './threads.repository.ts';
@@ -33,8 +34,7 @@ export class MessagesService {
 
   async send(caller: Caller, routeId: string, { id = randomUUID(), text, at }: NewMessage) {
     const route = await this.threads.route(routeId);
-    // What a driver wrote offline is kept, even if the route has since gone to another.
-    requireOneOf(caller, [route.driverId, ...route.formerDriverIds]);
+    if (!mayReportOn(caller, route)) throw new AppError('NOT_FOUND');
     const receivedAt = this.clock.nowIso();
     const isNew = await this.messages.insert({
       id,
@@ -60,10 +60,6 @@ export class MessagesService {
   }
 
   private async requireReader(caller: Caller, routeId: string) {
-    requireOneOf(caller, [(await this.threads.route(routeId)).driverId]);
+    if (!maySee(caller, await this.threads.route(routeId))) throw new AppError('NOT_FOUND');
   }
-}
-
-function requireOneOf({ role, userId }: Caller, driverIds: (string | null)[]) {
-  if (role === 'driver' && !driverIds.includes(userId)) throw new AppError('NOT_FOUND');
 }
