@@ -2,7 +2,8 @@ import type { Language, Side } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
 import type { Order, Party } from '@drumbun/shared/contracts/order';
 import { formatsFor } from '@drumbun/shared/rules/formats';
-import { compact, sumBy } from 'es-toolkit';
+import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
+import { compact } from 'es-toolkit';
 import type { Letter } from '../../common/email.ts';
 
 const WORDS = {
@@ -64,8 +65,8 @@ export function deliveryLetter({ order, side, deliveredAt, company, language }: 
       [words.deliveredAt, format.dateTime(deliveredAt)],
       [words.from, nameAndTown(order.sender)],
       [words.to, nameAndTown(order.recipient)],
-      [words.pieces, format.number(sumBy(order.parcels, (parcel) => parcel.count))],
-      [words.weight, format.kg(sumBy(order.parcels, (parcel) => parcel.weightKg))],
+      [words.pieces, format.number(piecesOf(order.parcels))],
+      [words.weight, format.kg(weightOf(order.parcels))],
     ],
     button: { label: words.button, url: order.trackingUrl },
     footnote: words.footnote(company.name),

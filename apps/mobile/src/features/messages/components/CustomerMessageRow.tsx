@@ -1,9 +1,8 @@
 import { notificationsApi, type Notification } from '@drumbun/shared/contracts/notifications';
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/List';
@@ -55,7 +54,9 @@ export function CustomerMessageRow({ notification }: { notification: Notificatio
           </Text>
           {reason !== 'outdated' && (
             <Row wrap>
-              {manualUrl && <Button label={t('sendByHand')} onPress={() => openURL(manualUrl)} />}
+              {manualUrl && (
+                <Button label={t('sendByHand')} onPress={() => Linking.openURL(manualUrl)} />
+              )}
               <Button tone="quiet" {...resend} />
             </Row>
           )}

@@ -11,6 +11,7 @@ import { useUser } from '../../../store/session';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { useThreadHeading } from '../hooks/useThreadHeading';
 import { useMessagesText } from '../text';
+import { UnreadBadge } from './UnreadBadge';
 
 interface Props {
   thread: Thread;
