@@ -43,7 +43,6 @@ export const useRoutesText = defineText('routes', {
     'action.failed': 'Failed',
     'action.depot': 'Left at depot',
     return: 'Return',
-    openOrder: 'Open order {{awb}}',
     messages: 'Messages',
   },
   ro: {
@@ -88,7 +87,6 @@ export const useRoutesText = defineText('routes', {
     'action.failed': 'Nereușit',
     'action.depot': 'Lăsat în depozit',
     return: 'Retur',
-    openOrder: 'Deschide comanda {{awb}}',
     messages: 'Mesaje',
   },
 });

@@ -24,14 +24,12 @@ export function SettledVisits({ visits, last, foldable, onOpen }: Props) {
   return (
     <>
       {shown.length < visits.length && (
-        <View role="listitem">
-          <Button
-            tone="quiet"
-            icon={ChevronsUpDown}
-            label={t('showEarlier')}
-            onPress={() => setUnfolded(true)}
-          />
-        </View>
+        <Button
+          tone="quiet"
+          icon={ChevronsUpDown}
+          label={t('showEarlier')}
+          onPress={() => setUnfolded(true)}
+        />
       )}
       {shown.map((visit) => (
         <VisitRow

@@ -1,8 +1,7 @@
-import { Mark } from '../../../components/map/Mark';
 import { List, ListRow } from '../../../components/ui/List';
 import { Sheet } from '../../../components/ui/Sheet';
+import { VisitMark } from '../../routes/components/VisitMark';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
-import { lookOf } from '../../routes/model/stopLook';
 import type { Visit } from '../../routes/model/visits';
 
 interface Props {
@@ -21,8 +20,8 @@ export function VisitChooser({ title, visits, onChoose, onClose }: Props) {
           <ListRow
             key={visit.id}
             title={words.name(visit)}
-            subtitle={`${words.kind(visit.stop)} · ${words.where(visit)}`}
-            trailing={<Mark {...lookOf(visit.stop)} label={String(visit.stop.seq)} />}
+            subtitle={words.subtitle(visit)}
+            trailing={<VisitMark visit={visit} />}
             onPress={() => onChoose(visit, index)}
           />
         ))}

@@ -1,5 +1,6 @@
 import type { Route } from '@drumbun/shared/contracts/route';
 import { owedBy } from '@drumbun/shared/rules/owed';
+import { piecesOf } from '@drumbun/shared/rules/parcels';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { useCommonText } from '../../../i18n/common';
@@ -22,7 +23,7 @@ export function usePartnerList(leg: Route) {
   function linesOf(visit: Visit) {
     const { stop, party, orders } = visit;
     const parcels = orders.flatMap((order) => {
-      const count = order.parcels.reduce((sum, parcel) => sum + parcel.count, 0);
+      const count = piecesOf(order.parcels);
       const owed = stop.side ? owedBy(order, order.payments, stop.side) : 0;
       return [
         `${order.awb} · ${common('pieces', { count })} · ${format.kg(kilogramsOf([order]))}`,

@@ -19,7 +19,7 @@ export function Timeline({ route, terminusAction, children }: Props) {
   const t = useRoutesText();
   const mark = <Mark shape="depot" color={colors.text} />;
   return (
-    <View role="list" aria-label={t('stops')}>
+    <View role="region" aria-label={t('stops')}>
       <TimelineRow
         edge="first"
         mark={mark}

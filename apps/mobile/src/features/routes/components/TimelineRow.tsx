@@ -27,7 +27,7 @@ export function TimelineRow(props: Props) {
   const { leg, mark, title, subtitle, pills, time, edge, handle, onPress } = props;
   const Body = onPress ? Touchable : View;
   return (
-    <View role="listitem" style={styles.row}>
+    <View role="group" aria-label={title} style={styles.row}>
       <View style={[styles.rail, edge && styles[edge]]} />
       {leg && (
         <View style={styles.leg}>

@@ -1,15 +1,13 @@
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import type { ReactNode } from 'react';
-import { Mark } from '../../../components/map/Mark';
-import { rangeLabel } from '../../../components/map/pins';
 import { useFormat } from '../../../i18n/useFormat';
 import { useVisitWords } from '../hooks/useVisitWords';
 import { kilogramsOf } from '../model/cargo';
-import { lookOf } from '../model/stopLook';
 import type { Visit } from '../model/visits';
 import { StopPills } from './StopPills';
 import { StopTime } from './StopTime';
 import { TimelineRow } from './TimelineRow';
+import { VisitMark } from './VisitMark';
 
 interface Props {
   visit: Visit;
@@ -22,14 +20,14 @@ interface Props {
 export function VisitRow({ visit, last, handle, onPress }: Props) {
   const format = useFormat();
   const words = useVisitWords();
-  const { stop, stops, orders } = visit;
+  const { stop, orders } = visit;
   const at = isOpen(stop) ? stop.eta : stop.arrivedAt;
   return (
     <TimelineRow
       leg={isByVan(stop) && at ? stop : null}
-      mark={<Mark {...lookOf(stop)} label={rangeLabel(stops.map(({ seq }) => seq))} />}
+      mark={<VisitMark visit={visit} />}
       title={words.name(visit)}
-      subtitle={[words.kind(stop), words.where(visit), format.kg(kilogramsOf(orders))].join(' · ')}
+      subtitle={`${words.subtitle(visit)} · ${format.kg(kilogramsOf(orders))}`}
       pills={<StopPills visit={visit} />}
       time={<StopTime at={at} zone={stop.timeZone} />}
       edge={last || !isByVan(stop) ? 'last' : undefined}

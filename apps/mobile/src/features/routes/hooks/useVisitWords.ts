@@ -19,6 +19,7 @@ export function useVisitWords() {
         ? (party.town ?? party.locality ?? party.address)
         : common('orders', { count: orders.length });
     const title = (visit: Visit) => `${visit.stop.seq}. ${kind(visit.stop)}: ${name(visit)}`;
-    return { kind, name, where, title };
+    const subtitle = (visit: Visit) => `${kind(visit.stop)} · ${where(visit)}`;
+    return { name, where, title, subtitle };
   }, [t, common]);
 }

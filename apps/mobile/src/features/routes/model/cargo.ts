@@ -1,4 +1,5 @@
 import type { Order } from '@drumbun/shared/contracts/order';
+import { weightOf } from '@drumbun/shared/rules/parcels';
 
 export const kilogramsOf = (orders: readonly Order[]) =>
-  orders.flatMap((order) => order.parcels).reduce((sum, parcel) => sum + parcel.weightKg, 0);
+  weightOf(orders.flatMap((order) => order.parcels));

@@ -1,0 +1,23 @@
+import type { LiveVan } from '@drumbun/shared/contracts/live';
+import { reminderEvening } from '@drumbun/shared/rules/reminder';
+
+export const MOST_OF_A_KIND = 100;
+
+// Longer than the five minutes that grey a pin: a village without signal needs no phone call.
+const SILENT_AFTER_MIN = 15;
+const FAILED_MESSAGE_MATTERS_MIN = 3 * 24 * 60;
+
+const minutesBefore = (now: Date, minutes: number) =>
+  new Date(now.getTime() - minutes * 60_000).toISOString();
+
+export const thresholdsAt = (now: Date, timeZone: string) => ({
+  messagesSince: minutesBefore(now, FAILED_MESSAGE_MATTERS_MIN),
+  lastEvening: reminderEvening(timeZone, now).at,
+});
+
+/** When a van that still has stops to make was last heard from, if that is too long ago. */
+export function silentSince({ fix, startedAt, openStopCount }: LiveVan, now: Date) {
+  const heardAt = fix?.at ?? startedAt;
+  const isSilent = heardAt !== null && heardAt < minutesBefore(now, SILENT_AFTER_MIN);
+  return isSilent && openStopCount > 0 ? heardAt : null;
+}

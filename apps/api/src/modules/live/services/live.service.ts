@@ -1,0 +1,46 @@
+import type { Concern, LiveVan } from '@drumbun/shared/contracts/live';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../../common/clock.ts';
+import { silentSince, thresholdsAt } from '../../../domain/live/attention.policy.ts';
+import { CompanyService } from '../../company/services/company.service.ts';
+import { OrderWatchRepository } from './order-watch.repository.ts';
+import { RouteWatchRepository } from './route-watch.repository.ts';
+
+const as = <Kind extends Concern['kind'], Row>(kind: Kind, rows: Row[]) =>
+  rows.map((row) => ({ kind, ...row }));
+
+@Injectable()
+export class LiveService {
+  constructor(
+    private readonly routes: RouteWatchRepository,
+    private readonly orders: OrderWatchRepository,
+    private readonly company: CompanyService,
+    private readonly clock: Clock,
+  ) {}
+
+  async vans() {
+    return { vans: await this.routes.vans(), now: this.clock.nowIso() };
+  }
+
+  async attention(): Promise<Concern[]> {
+    const now = this.clock.now();
+    const { messagesSince, lastEvening } = thresholdsAt(now, (await this.company.get()).timeZone);
+    return [
+      ...as('conflict', await this.routes.conflicts()),
+      ...as('failure', await this.orders.failures()),
+      ...as('late', await this.routes.late(now.toISOString())),
+      ...as('silent_van', silentOnes(await this.routes.vans(), now)),
+      ...as('unlocated', await this.orders.unlocated('sender')),
+      ...as('unlocated', await this.orders.unlocated('recipient')),
+      ...as('failed_message', await this.orders.failedMessages(messagesSince)),
+      ...as('open_route', await this.routes.leftOpen(lastEvening)),
+    ];
+  }
+}
+
+const silentOnes = (vans: LiveVan[], now: Date) =>
+  vans.flatMap((van) => {
+    const { routeId, routeNumber, routeName, driverName, driverPhone } = van;
+    const at = silentSince(van, now);
+    return at ? { id: routeId, at, routeId, routeNumber, routeName, driverName, driverPhone } : [];
+  });

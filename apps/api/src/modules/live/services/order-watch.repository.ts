@@ -1,0 +1,75 @@
+import type { Side } from '@drumbun/shared/contracts/common';
+import type { FailReason } from '@drumbun/shared/contracts/order-events';
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
+import { Database } from '../../../common/database/database.ts';
+import { MOST_OF_A_KIND } from '../../../domain/live/attention.policy.ts';
+import { notifications } from '../../../schema/notifications.ts';
+import { orders } from '../../../schema/orders.ts';
+import { stops } from '../../../schema/routes.ts';
+
+const onOrder = { orderId: orders.id, awb: orders.awb };
+
+@Injectable()
+export class OrderWatchRepository {
+  constructor(private readonly db: Database) {}
+
+  /** Failed orders that no route has taken up again. */
+  failures() {
+    const itsStops = this.db.tx
+      .select({
+        claimed:
+          sql`bool_or(${stops.state} in ('pending', 'arrived') and ${stops.voidedAt} is null)`.as(
+            'claimed',
+          ),
+        reason:
+          sql<FailReason | null>`(array_agg(${stops.failReason} order by ${stops.actedAt} desc nulls last))[1]`.as(
+            'reason',
+          ),
+      })
+      .from(stops)
+      .where(eq(stops.orderId, orders.id))
+      .as('its_stops');
+    return this.db.tx
+      .select({ ...onOrder, id: orders.id, at: orders.updatedAt, reason: itsStops.reason })
+      .from(orders)
+      .innerJoinLateral(itsStops, sql`${itsStops.claimed} is not true`)
+      .where(and(eq(orders.status, 'failed'), isNull(orders.endedAt)))
+      .orderBy(desc(orders.updatedAt))
+      .limit(MOST_OF_A_KIND);
+  }
+
+  /** Addresses on this side that a van has yet to call at, and that are not on the map. */
+  async unlocated(side: Side) {
+    const isDestination = eq(orders.returning, side === 'sender');
+    const rows = await this.db.tx
+      .select({ ...onOrder, at: orders.createdAt, party: orders[side] })
+      .from(orders)
+      .where(
+        and(
+          isNull(orders.endedAt),
+          sql`${orders[side]} ->> 'lat' is null`,
+          sql`(${isDestination} or ${orders.holder} ->> 'kind' = ${side})`,
+        ),
+      )
+      .orderBy(desc(orders.createdAt))
+      .limit(MOST_OF_A_KIND / 2);
+    return rows.map(({ party, ...row }) => ({
+      ...row,
+      id: `${row.orderId} ${side}`,
+      side,
+      address: [party.address, party.locality].filter(Boolean).join(', '),
+    }));
+  }
+
+  failedMessages(since: string) {
+    const { id, side, channel, createdAt: at } = notifications;
+    return this.db.tx
+      .select({ ...onOrder, id, at, side, channel })
+      .from(notifications)
+      .innerJoin(orders, eq(orders.id, notifications.orderId))
+      .where(and(eq(notifications.status, 'failed'), gte(at, since)))
+      .orderBy(desc(at))
+      .limit(MOST_OF_A_KIND);
+  }
+}

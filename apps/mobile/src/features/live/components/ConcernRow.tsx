@@ -1,0 +1,44 @@
+import type { Concern } from '@drumbun/shared/contracts/live';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MessageCircleX from 'lucide-react-native/icons/message-circle-x';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Wallet from 'lucide-react-native/icons/wallet';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { ActionRow } from '../../../components/ui/ActionRow';
+import type { Tone } from '../../../theme/theme';
+import { useConcernWords } from '../hooks/useConcernWords';
+import { useLiveText } from '../text';
+
+const LOOKS: Record<Concern['kind'], { icon: LucideIcon; tone: Tone }> = {
+  conflict: { icon: GitCompareArrows, tone: 'urgent' },
+  failure: { icon: PackageX, tone: 'urgent' },
+  late: { icon: Clock, tone: 'warning' },
+  silent_van: { icon: WifiOff, tone: 'warning' },
+  unlocated: { icon: MapPinOff, tone: 'warning' },
+  failed_message: { icon: MessageCircleX, tone: 'warning' },
+  open_route: { icon: Wallet, tone: 'quiet' },
+};
+
+interface Props {
+  concern: Concern;
+  now: number;
+  onOpen(): void;
+  onRemedy(): unknown;
+}
+
+export function ConcernRow({ concern, now, onOpen, onRemedy }: Props) {
+  const t = useLiveText();
+  const [title, ...details] = useConcernWords(concern, now);
+  return (
+    <ActionRow
+      {...LOOKS[concern.kind]}
+      title={title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onPress={onOpen}
+      action={{ label: t(`remedy.${concern.kind}`), onPress: onRemedy }}
+    />
+  );
+}
