@@ -51,8 +51,8 @@ export const newPayment = z.object({
   stopId: id.optional(),
   /** Who paid, where no stop says so. */
   paidBy: side.optional(),
-  /** Lets the office enter money that a driver took. */
-  driverId: id.nullish(),
+  /** Lets the office enter money that this route's driver took. */
+  routeId: id.nullish(),
   /** How much of the debt, in the order's currency, a free or other-currency payment stands for. */
   covers: amount.optional(),
   /** What the driver was shown as owed, so that a later office edit cannot get this refused. */

@@ -39,7 +39,7 @@ export const tariffsApi = {
     path: '/tariffs/:id',
     access: ADMIN,
     params: byId,
-    body: tariffFields.pick({ perKg: true, minimum: true }),
+    body: tariffFields,
     response: tariff,
     changes: ['tariffs'],
   },

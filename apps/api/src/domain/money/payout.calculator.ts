@@ -1,7 +1,7 @@
 import type { Payout } from '@drumbun/shared/contracts/ledger';
 import type { Payment } from '@drumbun/shared/contracts/payments';
-import { awaitsBank, toMinor } from '@drumbun/shared/rules/money';
-import { sumsOf } from './totals.calculator.ts';
+import { awaitsBank, sumsOf } from '@drumbun/shared/rules/ledger';
+import { toMinor } from '@drumbun/shared/rules/money';
 
 /** What one order's sender is still due, per currency. `payments` come oldest first. */
 export function payoutsOf(payments: Payment[]): Omit<Payout, 'orderId' | 'awb' | 'sender'>[] {

@@ -4,15 +4,11 @@ import {
   type Currency,
   type PaymentMethod,
 } from '@drumbun/shared/contracts/common';
-import type { MethodTotal, MoneyTotal, Sum } from '@drumbun/shared/contracts/stats';
+import type { MethodTotal, MoneyTotal } from '@drumbun/shared/contracts/stats';
+import { sumsOf, type MinorSum } from '@drumbun/shared/rules/ledger';
 import { fromMinor } from '@drumbun/shared/rules/money';
 import { groupBy, sumBy } from 'es-toolkit';
 import { commissionOf } from './commission.calculator.ts';
-
-export interface MinorSum {
-  currency: Currency;
-  amountMinor: number;
-}
 
 export interface Taking extends MinorSum {
   driverId: string | null;
@@ -40,12 +36,6 @@ export function partOf(
     expenses: expenses.filter(matches),
   };
 }
-
-export const sumsOf = (rows: MinorSum[]): Sum[] =>
-  currencies.options.flatMap((currency) => {
-    const own = rows.filter((row) => row.currency === currency);
-    return own.length > 0 ? { currency, amount: total(own) } : [];
-  });
 
 export const methodTotalsOf = (takings: Taking[]): MethodTotal[] =>
   paymentMethod.options.flatMap((method) => {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuditModule } from '../audit/audit.module.ts';
 import { CommissionModule } from '../commission/commission.module.ts';
 import { CompanyModule } from '../company/company.module.ts';
 import { DocumentsModule } from '../documents/documents.module.ts';
@@ -17,7 +18,14 @@ import { WorkRepository } from './services/work.repository.ts';
 import { StatsController } from './stats.controller.ts';
 
 @Module({
-  imports: [CommissionModule, CompanyModule, DocumentsModule, PaymentsModule, UsersModule],
+  imports: [
+    AuditModule,
+    CommissionModule,
+    CompanyModule,
+    DocumentsModule,
+    PaymentsModule,
+    UsersModule,
+  ],
   controllers: [LedgerController, StatsController],
   providers: [
     DebtsRepository,

@@ -1,13 +1,13 @@
 import { side as sides } from '@drumbun/shared/contracts/common';
 import type { DebtAge } from '@drumbun/shared/contracts/ledger';
 import { dayIn, daysBetween } from '@drumbun/shared/rules/calendar';
+import { sumsOf } from '@drumbun/shared/rules/ledger';
 import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
 import { pick, sumBy } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { ageLimitsOn } from '../../../domain/money/debt-age.policy.ts';
 import { payoutsOf } from '../../../domain/money/payout.calculator.ts';
-import { sumsOf } from '../../../domain/money/totals.calculator.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { PaymentsService } from '../../payments/services/payments.service.ts';
 import { DebtsRepository } from './debts.repository.ts';

@@ -4,6 +4,7 @@ import { spanOf } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../../common/database/database.ts';
 import type { Caller } from '../../../common/http/caller.ts';
+import { AuditRepository } from '../../audit/services/audit.repository.ts';
 import { DocumentsService, type Letterhead } from '../../documents/services/documents.service.ts';
 import { column } from '../../documents/table.ts';
 import { MAX_SHEET_ROWS, workbookFile } from '../../documents/workbook.ts';
@@ -23,11 +24,13 @@ export class ReportsService {
     private readonly ledger: LedgerService,
     private readonly rows: ExportRowsRepository,
     private readonly documents: DocumentsService,
+    private readonly audit: AuditRepository,
     private readonly db: Database,
   ) {}
 
   /** From one snapshot, so that the rows add up to the totals even while payments arrive. */
-  export(caller: Caller, { format, ...period }: Period & { format: 'xlsx' | 'pdf' }) {
+  async export(caller: Caller, { format, ...period }: Period & { format: 'xlsx' | 'pdf' }) {
+    await this.audit.record(caller, 'report_exported');
     return this.db.snapshot(async () => {
       const letterhead = await this.documents.letterheadFor(caller);
       if (format === 'xlsx') return this.workbook(letterhead, period);

@@ -2,6 +2,7 @@ import type { Period } from '@drumbun/shared/contracts/period';
 import type { Collector, Stats, Takings } from '@drumbun/shared/contracts/stats';
 import { dayIn, momentAt, spanOf, type Span } from '@drumbun/shared/rules/calendar';
 import { pctOn } from '@drumbun/shared/rules/commission';
+import { sumsOf } from '@drumbun/shared/rules/ledger';
 import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
 import { groupBy, sortBy, uniq } from 'es-toolkit';
@@ -12,7 +13,6 @@ import {
   methodTotalsOf,
   moneyTotalsOf,
   partOf,
-  sumsOf,
   type Books,
 } from '../../../domain/money/totals.calculator.ts';
 import { workOf } from '../../../domain/money/work.calculator.ts';

@@ -33,13 +33,14 @@ export class PaymentsService {
   }
 
   async record(caller: Caller, payment: NewPayment): Promise<Payment> {
-    const { id, orderId } = payment;
+    const { id, orderId, routeId } = payment;
     // The lock makes two payments for one order see each other.
     const order = found(await this.orders.lockMany([orderId]));
     if (await this.repository.row(id)) return this.madeBy(caller, id);
 
     const earlier = await this.ofOrders([orderId]);
-    const driverId = onlyDriverFor(caller) ?? payment.driverId;
+    const driverId =
+      onlyDriverFor(caller) ?? (routeId && (await this.collectors.route(routeId)).driverId);
     const collectorId = driverId ?? caller.userId;
     const place = placeOfPayment({
       ...payment,

@@ -1,0 +1,1 @@
+export { CashBagsScreen as default } from '../../../src/features/money/screen/CashBagsScreen';

@@ -1,0 +1,1 @@
+export { PayoutsScreen as default } from '../../../src/features/money/screen/PayoutsScreen';

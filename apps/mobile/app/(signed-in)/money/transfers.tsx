@@ -1,0 +1,1 @@
+export { TransfersScreen as default } from '../../../src/features/money/screen/TransfersScreen';

@@ -1,0 +1,1 @@
+export { MyCashScreen as default } from '../../src/features/money/screen/MyCashScreen';

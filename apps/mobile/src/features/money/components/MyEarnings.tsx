@@ -1,0 +1,43 @@
+import { statsApi } from '@drumbun/shared/contracts/stats';
+import { Card } from '../../../components/ui/Card';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Text } from '../../../components/ui/Text';
+import { useLanguage } from '../../../i18n/i18n';
+import { useRead } from '../../../store/queries';
+import { usePeriod } from '../hooks/usePeriod';
+import { useCashText } from '../text/cash';
+import { NoPayments } from './NoPayments';
+import { PeriodPicker } from './PeriodPicker';
+import { CurrencyTable } from './stats/CurrencyTable';
+
+export function MyEarnings() {
+  const t = useCashText();
+  const language = useLanguage();
+  const choice = usePeriod('month');
+  const earnings = useRead(statsApi.mine, { query: choice.period });
+  return (
+    <Card title={t('myEarnings')}>
+      <PeriodPicker {...choice} />
+      <Loaded query={earnings}>
+        {({ money, commissionPct }) => (
+          <>
+            {money.length === 0 ? (
+              <NoPayments />
+            ) : (
+              <CurrencyTable
+                money={money}
+                period={choice.period}
+                figures={['cash', 'transfer', 'commission']}
+              />
+            )}
+            {commissionPct > 0 && (
+              <Text variant="small" muted>
+                {t('myRate', { pct: commissionPct.toLocaleString(language) })}
+              </Text>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Payment } from '@drumbun/shared/contracts/payments';
+import { awaitsBank } from '@drumbun/shared/rules/ledger';
+import { Column } from '../../../../components/ui/Layout';
+import { ListRow } from '../../../../components/ui/List';
+import { Pill } from '../../../../components/ui/Pill';
+import { Text } from '../../../../components/ui/Text';
+import { useCommonText } from '../../../../i18n/common';
+import { useFormat } from '../../../../i18n/useFormat';
+import { usePaymentText } from '../../text/payments';
+
+interface Props {
+  title: string;
+  payment: Payment;
+  onPress(): void;
+}
+
+export function PaymentRow({ title, payment, onPress }: Props) {
+  const common = useCommonText();
+  const format = useFormat();
+  const details = [
+    common(`method.${payment.method}`),
+    payment.driverName ?? payment.takenByName,
+    format.dateTime(payment.recordedAt),
+  ];
+  return (
+    <ListRow
+      title={title}
+      subtitle={details.join(' · ')}
+      onPress={onPress}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <Text variant="strong">{format.money(payment.amount, payment.currency)}</Text>
+          <PaymentPill payment={payment} />
+        </Column>
+      }
+    />
+  );
+}
+
+export function PaymentPill({ payment }: { payment: Payment }) {
+  const t = usePaymentText();
+  if (payment.reversesId) return <Pill tone="urgent" label={t('reversal')} />;
+  if (payment.reversed) return <Pill tone="quiet" label={t('reversed')} />;
+  return awaitsBank(payment) ? <Pill tone="warning" label={t('awaitingBank')} /> : null;
+}
