@@ -1,5 +1,6 @@
 import { commissionApi } from '@drumbun/shared/contracts/commission';
 import { Controller } from '@nestjs/common';
+import { SignedIn, type Caller } from '../../common/http/caller.ts';
 import { Endpoint, Input, type In } from '../../common/http/endpoint.ts';
 import { CommissionService } from './services/commission.service.ts';
 
@@ -13,12 +14,12 @@ export class CommissionController {
   }
 
   @Endpoint(commissionApi.set)
-  set(@Input() { body }: In<typeof commissionApi.set>) {
-    return this.commission.setRate(body);
+  set(@SignedIn() caller: Caller, @Input() { body }: In<typeof commissionApi.set>) {
+    return this.commission.setRate(caller, body);
   }
 
   @Endpoint(commissionApi.remove)
-  remove(@Input() { params }: In<typeof commissionApi.remove>) {
-    return this.commission.removeRate(params.id);
+  remove(@SignedIn() caller: Caller, @Input() { params }: In<typeof commissionApi.remove>) {
+    return this.commission.removeRate(caller, params.id);
   }
 }

@@ -27,7 +27,9 @@ export class CommissionRepository {
     return found(rows);
   }
 
-  async remove(id: string) {
-    found(await this.db.tx.delete(commissionRates).where(eq(columns.id, id)).returning());
+  async remove(id: string): Promise<CommissionRate> {
+    return found(
+      await this.db.tx.delete(commissionRates).where(eq(columns.id, id)).returning(columns),
+    );
   }
 }

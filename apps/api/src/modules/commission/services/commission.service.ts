@@ -1,7 +1,10 @@
 import type { CommissionRate, RateChange } from '@drumbun/shared/contracts/commission';
 import { dayIn } from '@drumbun/shared/rules/calendar';
+import { pctOn } from '@drumbun/shared/rules/commission';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
+import type { Caller } from '../../../common/http/caller.ts';
+import { AuditRepository } from '../../audit/services/audit.repository.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { CommissionRepository } from './commission.repository.ts';
 
@@ -10,6 +13,7 @@ export class CommissionService {
   constructor(
     private readonly repository: CommissionRepository,
     private readonly company: CompanyService,
+    private readonly audit: AuditRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -19,12 +23,15 @@ export class CommissionService {
   }
 
   /** Replaces a change made earlier for the same driver and day. */
-  async setRate({ since, ...rate }: RateChange): Promise<CommissionRate> {
+  async setRate(caller: Caller, { since, ...rate }: RateChange): Promise<CommissionRate> {
     const { timeZone } = await this.company.get();
+    await this.audit.record(caller, 'rate_changed', { subjectId: rate.driverId, pct: rate.pct });
     return this.repository.upsert({ ...rate, since: since ?? dayIn(timeZone, this.clock.now()) });
   }
 
-  removeRate(id: string) {
-    return this.repository.remove(id);
+  async removeRate(caller: Caller, id: string) {
+    const { driverId, since } = await this.repository.remove(id);
+    const pct = pctOn(await this.rates(), driverId, since);
+    await this.audit.record(caller, 'rate_changed', { subjectId: driverId, pct });
   }
 }

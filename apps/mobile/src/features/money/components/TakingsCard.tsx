@@ -41,7 +41,7 @@ export function TakingsCard({ collectors, period }: { collectors: Collector[]; p
         subject={{ header: t('driver'), cell: nameOf }}
         columns={paymentMethod.options.map((method) => ({
           header: common(`method.${method}`),
-          cell: (collector) => cell(collector, method),
+          cell: (collector: Collector) => cell(collector, method),
         }))}
       />
     </Card>

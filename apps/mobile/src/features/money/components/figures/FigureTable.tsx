@@ -16,8 +16,8 @@ export interface FigureColumn<Item> {
 interface Props<Item> {
   items: Item[];
   keyOf(item: Item): string | null;
-  subject: FigureColumn<Item>;
-  columns: FigureColumn<Item>[];
+  subject: FigureColumn<NoInfer<Item>>;
+  columns: FigureColumn<NoInfer<Item>>[];
 }
 
 /** A table on a desk; on a phone, each row becomes a block of labelled figures. */

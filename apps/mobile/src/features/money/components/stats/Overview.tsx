@@ -44,3 +44,5 @@ export function Overview({ stats, period }: { stats: Stats; period: Period }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ work: { columnGap: space.xl, marginTop: space.sm } });
