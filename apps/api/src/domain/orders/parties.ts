@@ -28,7 +28,7 @@ export const partyAt = (typed: PartyFields, place: Place | null): Party => ({
 export function editParty(
   stored: Party,
   changes: Partial<PartyFields>,
-): { party: Party; place: Point | 'keep' | 'look up' } {
+): { party: Party; place: Point | 'keep' | 'look up' | 'unpin' } {
   const { lat, lon, language, whatsappUpdates, ...typed } = changes;
   // The old postcode must not outlive a whole new address, which it would drag to the old place.
   const cleared =
@@ -42,6 +42,6 @@ export function editParty(
   if (pin && wasPinned) return { party, place: 'keep' };
 
   const moved = ADDRESS_FIELDS.some((field) => party[field] !== stored[field]);
-  const unpinned = wasPinned && lat === null;
-  return { party, place: moved || unpinned || !stored.precision ? 'look up' : 'keep' };
+  if (moved || !stored.precision) return { party, place: 'look up' };
+  return { party, place: wasPinned && lat === null ? 'unpin' : 'keep' };
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CompanyModule } from '../company/company.module.ts';
 import { PlacesModule } from '../places/places.module.ts';
+import { SubscriptionsModule } from '../subscriptions/subscriptions.module.ts';
 import { TariffsModule } from '../tariffs/tariffs.module.ts';
 import { OrdersController } from './orders.controller.ts';
 import { ContactsRepository } from './services/contacts.repository.ts';
@@ -24,7 +25,7 @@ const services = [
 ];
 
 @Module({
-  imports: [CompanyModule, PlacesModule, TariffsModule],
+  imports: [CompanyModule, PlacesModule, SubscriptionsModule, TariffsModule],
   controllers: [OrdersController],
   providers: [
     ...services,

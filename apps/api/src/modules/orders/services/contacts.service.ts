@@ -1,3 +1,5 @@
+import type { Side } from '@drumbun/shared/contracts/common';
+import type { Order } from '@drumbun/shared/contracts/order';
 import type { ContactPreferences } from '@drumbun/shared/contracts/orders';
 import { Injectable } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
@@ -14,6 +16,14 @@ export class ContactsService {
 
   preferencesOf(phones: readonly string[]): Promise<Map<string, ContactPreferences>> {
     return this.repository.byPhone(phones);
+  }
+
+  async ofOrder({ sender, recipient }: Order): Promise<Record<Side, ContactPreferences>> {
+    const known = await this.preferencesOf([sender.phone, recipient.phone]);
+    return {
+      sender: known.get(sender.phone) ?? (await this.defaults()),
+      recipient: known.get(recipient.phone) ?? (await this.defaults()),
+    };
   }
 
   /** Does nothing for a number that the company does not know. */

@@ -17,6 +17,7 @@ import { withIds } from '../../../domain/orders/parcel-ids.ts';
 import { editParty, partyAt } from '../../../domain/orders/parties.ts';
 import { priceAfterEdit } from '../../../domain/orders/price.calculator.ts';
 import { termsOf } from '../../../domain/orders/search-terms.ts';
+import { PlacesService } from '../../places/services/places.service.ts';
 import { TariffsService } from '../../tariffs/services/tariffs.service.ts';
 import { ContactsService } from './contacts.service.ts';
 import type { NewOrderEvent } from './order-events.repository.ts';
@@ -34,6 +35,7 @@ export class OrderEditsService {
     private readonly repository: OrdersRepository,
     private readonly search: OrderSearchRepository,
     private readonly contacts: ContactsService,
+    private readonly places: PlacesService,
     private readonly tariffs: TariffsService,
   ) {}
 
@@ -108,11 +110,14 @@ export class OrderEditsService {
     const { party, place } = editParty(stored, changes);
     if (!hasValidPostcode(party)) throw new AppError('BAD_POSTCODE');
     if (place === 'keep') return party;
-    return place === 'look up' ? partyAt(party, null) : this.pin(party, place);
+    if (typeof place === 'object') return this.pin(party, place);
+    if (place === 'unpin') await this.places.forget([party]);
+    return partyAt(party, await this.places.locate(party));
   }
 
   private async pin(party: Party, point: Point): Promise<Party> {
-    return { ...party, ...point, precision: 'pin' };
+    await this.places.learn(party, point);
+    return partyAt(party, this.places.pinAt(point, party.country));
   }
 
   private async staleEdit(current: Order, seenVersion: number) {

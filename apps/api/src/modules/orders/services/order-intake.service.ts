@@ -13,6 +13,8 @@ import { partyAt, pinOf } from '../../../domain/orders/parties.ts';
 import { priceOf } from '../../../domain/orders/price.calculator.ts';
 import { waybillFor } from '../../../domain/orders/waybill.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
+import { PlacesService } from '../../places/services/places.service.ts';
+import { StandingService } from '../../subscriptions/services/standing.service.ts';
 import { TariffsService } from '../../tariffs/services/tariffs.service.ts';
 import { ContactsService } from './contacts.service.ts';
 import { OrderEventsRepository } from './order-events.repository.ts';
@@ -36,8 +38,10 @@ export class OrderIntakeService {
     private readonly search: OrderSearchRepository,
     private readonly tallies: OrderTalliesRepository,
     private readonly contacts: ContactsService,
+    private readonly places: PlacesService,
     private readonly tariffs: TariffsService,
     private readonly company: CompanyService,
+    private readonly standing: StandingService,
     private readonly counters: CountersRepository,
     private readonly directory: DirectoryRepository,
     private readonly clock: Clock,
@@ -60,7 +64,9 @@ export class OrderIntakeService {
     return new Set((await this.repository.findBy('id', ids)).map(({ id }) => id));
   }
 
-  private async store({ userId }: Caller, entries: Entry[], at: string) {
+  private async store({ userId, role }: Caller, entries: Entry[], at: string) {
+    // A parcel that a driver has already taken at the door is never turned away.
+    if (role !== 'driver') await this.standing.assertMayAddOrders();
     const stored = await this.repository.insertNew(await this.complete(entries, at));
     await this.events.append(
       stored.map(({ id }) => ({ orderId: id, type: 'created', userId, at })),
@@ -78,7 +84,7 @@ export class OrderIntakeService {
   private async complete(entries: Entry[], createdAt: string) {
     const company = await this.company.get();
     const rateFor = await this.tariffs.lookup();
-    const locate = (party: PartyFields) => ({ ...partyAt(party, null), ...pinOf(party) });
+    const locate = await this.locatorFor(partiesOf(entries));
     const { endedAt, ...state } = orderStateOf([]);
     // Last, since the company's other saves wait from here until this one commits.
     const firstNumber = await this.counters.take('orders', entries.length);
@@ -105,5 +111,18 @@ export class OrderIntakeService {
         updatedAt: createdAt,
       };
     });
+  }
+
+  private async locatorFor(parties: PartyFields[]) {
+    const unpinned = parties.filter((party) => !pinOf(party));
+    const places = await this.places.locateMany(unpinned);
+    const placeOf = new Map(unpinned.map((party, index) => [party, places[index]]));
+    return (party: PartyFields) => {
+      const pin = pinOf(party);
+      return partyAt(
+        party,
+        pin ? this.places.pinAt(pin, party.country) : (placeOf.get(party) ?? null),
+      );
+    };
   }
 }
