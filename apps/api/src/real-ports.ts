@@ -3,9 +3,11 @@ import type { Ports } from './common/common.module.ts';
 import type { Config } from './common/config.ts';
 import { DiskFileStore } from './common/file-store.ts';
 import { createMessageSender } from './modules/notifications/integrations/create-message-sender.ts';
+import { LocalRoadNetwork } from './modules/roads/local-road-network.ts';
 
 export const realPorts = (config: Config, variables: NodeJS.ProcessEnv): Ports => ({
   clock: new Clock(),
   files: new DiskFileStore(config.env.DATA_DIR),
+  roads: new LocalRoadNetwork(),
   sender: createMessageSender(variables),
 });

@@ -13,11 +13,13 @@ import { ErrorFilter } from './http/error.filter.ts';
 import { Jobs } from './jobs.ts';
 import { Log } from './log.ts';
 import { MessageSender } from './message-sender.ts';
+import { RoadNetwork } from './road-network.ts';
 
 /** What an entry point hands in. */
 export interface Ports {
   clock: Clock;
   files: FileStore;
+  roads: RoadNetwork;
   sender: MessageSender;
 }
 
@@ -30,6 +32,7 @@ export class CommonModule {
       { provide: Clock, useValue: ports.clock },
       { provide: FileStore, useValue: ports.files },
       { provide: MessageSender, useValue: ports.sender },
+      { provide: RoadNetwork, useValue: ports.roads },
       Changes,
       CountersRepository,
       Database,

@@ -1,0 +1,18 @@
+export const ROADS_FILE = new URL('../data/roads.json.br', import.meta.url);
+export const LAND_FILE = new URL('../data/land.json.br', import.meta.url);
+export const BUILT_UP_FILE = new URL('../data/built-up.json.br', import.meta.url);
+
+export type RoadKind = 'motorway' | 'main' | 'minor' | 'ferry';
+
+/** A two-way road or ferry between two numbered junctions. */
+export interface StoredRoad {
+  kind: RoadKind;
+  from: number;
+  to: number;
+  /** It enters or leaves a country outside the EU and the UK. */
+  customs: boolean;
+  line: string;
+}
+
+/** Encoded rings: the outline, then any holes. */
+export type StoredArea = string[];
