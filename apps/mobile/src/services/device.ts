@@ -50,6 +50,9 @@ export interface DeviceServices {
   locator: Locator;
   /** Calls back whenever the network returns, until the returned function is called. */
   watchNetwork(onOnline: () => void): () => void;
+  openLink(url: string): Promise<unknown>;
+  /** Opens the device's own maps app on an address, or on `lat,lon`. */
+  navigateTo(destination: string): Promise<unknown>;
   /** Null in a browser, whose settings no page can open. */
   openSettings: (() => Promise<void>) | null;
 }

@@ -14,13 +14,16 @@ export interface HoldsWork {
   work?: OfflineWork;
 }
 
-const initialState: OfflineState = { items: [], undoable: null, copy: null, failure: null };
+/** `locationAllowed` is undefined until a route needs it. */
+type State = OfflineState & { locationAllowed?: boolean };
+
+const initialState: State = { items: [], undoable: null, copy: null, failure: null };
 
 export const offlineSlice = createSlice({
   name: 'offline',
   initialState,
   reducers: {
-    changed: (state, { payload }: PayloadAction<Partial<OfflineState>>) =>
+    changed: (state, { payload }: PayloadAction<Partial<State>>) =>
       void Object.assign(state, payload),
     cleared: () => initialState,
   },
@@ -29,6 +32,7 @@ export const offlineSlice = createSlice({
     undoable: (state) => state.undoable,
     copy: (state) => state.copy,
     failure: (state) => state.failure,
+    locationAllowed: (state) => state.locationAllowed,
     company: (state) => state.copy?.company,
   },
 });

@@ -1,7 +1,13 @@
 import type { DeviceServices } from '@drumbun/mobile/src/services/device';
+import { Linking } from 'react-native';
 import { camera } from './camera';
 import { locator } from './locator';
 import { files, records } from './storage';
+
+const MAPS = 'https://www.google.com/maps/dir/?api=1&travelmode=driving&destination=';
+
+// In a new tab; expo-linking would leave the console.
+const openLink = (url: string) => Linking.openURL(url);
 
 export const deviceServices: DeviceServices = {
   records,
@@ -9,6 +15,8 @@ export const deviceServices: DeviceServices = {
   camera,
   locator,
   openSettings: null,
+  openLink,
+  navigateTo: (destination) => openLink(MAPS + encodeURIComponent(destination)),
   watchNetwork(onOnline) {
     addEventListener('online', onOnline);
     return () => removeEventListener('online', onOnline);

@@ -1,0 +1,1 @@
+export { MyRouteScreen as default } from '../../../src/features/driver/screen/MyRouteScreen';

@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Play from 'lucide-react-native/icons/play';
+import { Button } from '../../../components/ui/Button';
+import { useEnqueue } from '../../../store/queue';
+import { useStopActions } from '../hooks/useStopActions';
+import type { Visits } from '../hooks/useVisits';
+import { routeItem } from '../model/items';
+import { canBeDone, type Job } from '../model/visits';
+import type { WorkedRoute } from '../model/worked-route';
+import { useRouteText } from '../text/route';
+import { useVisitText } from '../text/visit';
+
+interface Props {
+  route: WorkedRoute;
+  visits: Visits;
+  jobs: Job[];
+  onHandover(): void;
+  onFinish(): void;
+}
+
+/** The one button under the thumb: whatever comes next. */
+export function MainAction({ route, visits: { shown, show }, jobs, onHandover, onFinish }: Props) {
+  const t = useRouteText();
+  const visitText = useVisitText();
+  const enqueue = useEnqueue();
+  const { act } = useStopActions(jobs);
+
+  if (route.status === 'assigned') {
+    const start = () => enqueue([routeItem('start', route.id, route.name)], t('started'));
+    return <Button main icon={Play} label={t('start')} onPress={start} />;
+  }
+  if (!shown) {
+    if (route.status !== 'active') return null;
+    return <Button main icon={Flag} label={t('finish')} onPress={onFinish} />;
+  }
+  if (route.status !== 'active' || shown.awaitsPickup || !jobs.every(canBeDone))
+    return <Button main label={t('backToNext')} onPress={() => show()} />;
+
+  const { kind } = shown.stop;
+  const atDepot = () => act({ action: kind === 'load' ? 'picked_up' : 'depot' });
+  return (
+    <Button
+      main
+      icon={Check}
+      label={visitText(`do.${kind}`)}
+      disabled={jobs.length === 0}
+      onPress={shown.party ? onHandover : atDepot}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { expenseFields, expenseKind } from '@drumbun/shared/contracts/expenses';
+import { Bound } from '../../../../components/form/Bound';
+import { FormSheet } from '../../../../components/form/FormSheet';
+import { useSchemaForm } from '../../../../components/form/useSchemaForm';
+import { Chips } from '../../../../components/ui/Chips';
+import { Field } from '../../../../components/ui/Field';
+import { NumberField } from '../../../../components/ui/NumberField';
+import { TextField } from '../../../../components/ui/TextField';
+import { useFormat } from '../../../../i18n/useFormat';
+import { newId } from '../../../../services/newId';
+import { useEnqueue } from '../../../../store/queue';
+import { tapTime } from '../../model/items';
+import { useRouteText } from '../../text/route';
+import { useVisitText } from '../../text/visit';
+import { CurrencyChips } from './CurrencyChips';
+
+export function ExpenseSheet({ routeId, onClose }: { routeId: string; onClose(): void }) {
+  const t = useRouteText();
+  const visitText = useVisitText();
+  const format = useFormat();
+  const enqueue = useEnqueue();
+  const kinds = expenseKind.options.map((value) => ({ value, label: t(`expense.${value}`) }));
+
+  // No currency is chosen at first: on a trip through three, a default would often be wrong.
+  const form = useSchemaForm(expenseFields, { kind: 'fuel', note: '' }, async (fields) => {
+    const about = t(`expense.${fields.kind}`);
+    const body = { ...fields, id: newId(), routeId, at: tapTime() };
+    await enqueue(
+      [{ kind: 'expense', about, request: { body } }],
+      `${about} · ${format.money(fields.amount, fields.currency)}`,
+    );
+    onClose();
+  });
+
+  return (
+    <FormSheet title={t('expense')} form={form} onClose={onClose}>
+      <Bound form={form} name="kind">
+        {(field) => <Chips {...field} label={t('expenseKind')} options={kinds} />}
+      </Bound>
+      <Bound form={form} name="amount">
+        {(field) => <NumberField {...field} label={visitText('amount')} hint={t('expenseHint')} />}
+      </Bound>
+      <Bound form={form} name="currency">
+        {(field) => (
+          <Field label={visitText('currency')} error={field.error}>
+            <CurrencyChips {...field} />
+          </Field>
+        )}
+      </Bound>
+      <Bound form={form} name="note">
+        {(field) => <TextField {...field} label={visitText('note')} />}
+      </Bound>
+    </FormSheet>
+  );
+}

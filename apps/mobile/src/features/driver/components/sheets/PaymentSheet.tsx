@@ -1,0 +1,58 @@
+import { paymentMethod } from '@drumbun/shared/contracts/common';
+import { useWatch } from 'react-hook-form';
+import { Bound } from '../../../../components/form/Bound';
+import { FormSheet } from '../../../../components/form/FormSheet';
+import { Checkbox } from '../../../../components/ui/Checkbox';
+import { Chips } from '../../../../components/ui/Chips';
+import { Confirm } from '../../../../components/ui/Confirm';
+import { NumberField } from '../../../../components/ui/NumberField';
+import { useCommonText } from '../../../../i18n/common';
+import { useFormat } from '../../../../i18n/useFormat';
+import { usePaymentForm } from '../../hooks/usePaymentForm';
+import { useVisitText } from '../../text/visit';
+import { CurrencyChips } from './CurrencyChips';
+import type { JobSheetProps } from './props';
+
+export function PaymentSheet({ job, onClose }: JobSheetProps) {
+  const t = useVisitText();
+  const common = useCommonText();
+  const format = useFormat();
+  const { form, owed, question } = usePaymentForm(job, onClose);
+  const sum = format.money(owed, job.order.currency);
+  const isForeign = useWatch({ control: form.control, name: 'currency' }) !== job.order.currency;
+  const methods = paymentMethod.options.map((value) => ({
+    value,
+    label: common(`method.${value}`),
+  }));
+
+  return (
+    <FormSheet title={t('payment')} form={form} onClose={onClose}>
+      <Bound form={form} name="amount">
+        {(field) => <NumberField {...field} label={t('amount')} hint={t('owed', { sum })} />}
+      </Bound>
+      <Bound form={form} name="currency">
+        {(field) => <CurrencyChips {...field} />}
+      </Bound>
+      {isForeign && owed > 0 && (
+        <Bound form={form} name="settlesAll">
+          {(field) => <Checkbox {...field} label={t('settlesAll', { sum })} />}
+        </Bound>
+      )}
+      <Bound form={form} name="method">
+        {(field) => <Chips {...field} label={t('paidHow')} options={methods} />}
+      </Bound>
+      {question && (
+        <Confirm
+          tone="warning"
+          title={t('confirmTitle', {
+            sum: format.money(question.sum.amount, question.sum.currency),
+          })}
+          body={t(isForeign ? 'confirmCurrency' : 'confirmMore', { owed: sum })}
+          confirmLabel={t('confirm')}
+          onConfirm={question.onConfirm}
+          onClose={question.onClose}
+        />
+      )}
+    </FormSheet>
+  );
+}

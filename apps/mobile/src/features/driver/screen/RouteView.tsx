@@ -1,0 +1,131 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Fuel from 'lucide-react-native/icons/fuel';
+import ListIcon from 'lucide-react-native/icons/list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Layout';
+import { Screen } from '../../../components/ui/Screen';
+import { useCommonText } from '../../../i18n/common';
+import { useFormat } from '../../../i18n/useFormat';
+import { space } from '../../../theme/theme';
+import { useIsDesk } from '../../../theme/useIsDesk';
+import { MainAction } from '../components/MainAction';
+import {
+  ConnectionNotice,
+  PendingBadge,
+  RejectedNotice,
+  TrackingNotice,
+} from '../components/Notices';
+import { OnVanCard } from '../components/OnVanCard';
+import { OtherActions } from '../components/OtherActions';
+import { ProgressRail } from '../components/ProgressRail';
+import { RouteChanges } from '../components/RouteChanges';
+import { RouteEndCard } from '../components/RouteEndCard';
+import type { StopSheetName } from '../components/sheets/stopSheets';
+import { StopList } from '../components/StopList';
+import { UndoBar } from '../components/UndoBar';
+import { VisitCard } from '../components/VisitCard';
+import type { ChosenJobs } from '../hooks/useChosenJobs';
+import type { Visits } from '../hooks/useVisits';
+import { leftOnVan, type Job } from '../model/visits';
+import type { WorkedRoute } from '../model/worked-route';
+import { useRouteText } from '../text/route';
+
+export type RouteSheetName = 'stops' | 'expense' | 'finish';
+
+interface Props {
+  route: WorkedRoute;
+  visits: Visits;
+  chosen: ChosenJobs;
+  /** Leads to the driver's other routes. */
+  switcher: ReactNode;
+  onOpen(sheet: RouteSheetName): void;
+  onOpenFor(sheet: StopSheetName, jobs: Job[]): void;
+}
+
+export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }: Props) {
+  const t = useRouteText();
+  const common = useCommonText();
+  const format = useFormat();
+  const isDesk = useIsDesk();
+  const { all, shown } = visits;
+  const isActive = route.status === 'active';
+
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [shown?.stop.id]);
+
+  const nextStep = (
+    <>
+      <UndoBar />
+      <MainAction
+        {...{ route, visits, jobs: chosen.jobs }}
+        onHandover={() => onOpenFor('handover', chosen.jobs)}
+        onFinish={() => onOpen('finish')}
+      />
+    </>
+  );
+  const allStops = <Button icon={ListIcon} label={t('allStops')} onPress={() => onOpen('stops')} />;
+
+  return (
+    <Screen
+      wide={isDesk}
+      scroll={false}
+      title={t('title')}
+      subtitle={`${common('routeNumber', { number: route.number })} · ${route.name}`}
+      actions={<PendingBadge />}
+      footer={!isDesk && nextStep}
+    >
+      <Row grow align="stretch" gap="xl">
+        <ScrollView ref={scroller} style={styles.scroller} contentContainerStyle={styles.cards}>
+          {switcher}
+          <RejectedNotice />
+          <ConnectionNotice />
+          {isActive && <TrackingNotice />}
+          {route.status === 'assigned' && (
+            <Banner tone="calm" text={t('startsAt', { time: format.dateTime(route.startAt) })} />
+          )}
+          {route.status !== 'finished' && <RouteChanges routeId={route.id} visits={all} />}
+
+          {shown ? (
+            <VisitCard visit={shown} total={all.length} chosen={chosen}>
+              {route.status !== 'assigned' && (
+                <OtherActions
+                  visit={shown}
+                  disabled={chosen.jobs.length === 0}
+                  onOpen={(sheet) => onOpenFor(sheet, chosen.jobs)}
+                />
+              )}
+            </VisitCard>
+          ) : (
+            <RouteEndCard route={route} />
+          )}
+          {isDesk && nextStep}
+
+          <ProgressRail visits={all} action={!isDesk && allStops} />
+          <OnVanCard jobs={leftOnVan(route)} onUnload={(jobs) => onOpenFor('depot', jobs)} />
+          <Row wrap>
+            <Button grow icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
+            {isActive && shown && (
+              <Button grow icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />
+            )}
+          </Row>
+        </ScrollView>
+        {isDesk && (
+          <Card grow title={t('allStops')} style={styles.list}>
+            <StopList visits={all} shown={shown} onPick={visits.show} />
+          </Card>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the margins, so that the cards' shadows are not cut off.
+  scroller: { flex: 1, marginHorizontal: -space.lg },
+  cards: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  list: { marginBottom: space.xxl },
+});
