@@ -388,6 +388,7 @@ CREATE TABLE "routes" (
 	"end_leg" jsonb,
 	"end_travel" jsonb,
 	"to_place" uuid[],
+	"dragged" boolean DEFAULT false NOT NULL,
 	"ordering" text NOT NULL,
 	"start_at" timestamptz NOT NULL,
 	"total_km" double precision NOT NULL,
@@ -612,6 +613,8 @@ CREATE INDEX "payments_awaiting_payout" ON "payments" USING btree ("company_id",
 CREATE INDEX "photos_company_id_order_id_index" ON "photos" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "photos_company_id_stop_id_index" ON "photos" USING btree ("company_id","stop_id");--> statement-breakpoint
 CREATE INDEX "pushes_company_id_user_id_created_at_index" ON "pushes" USING btree ("company_id","user_id","created_at");--> statement-breakpoint
+CREATE INDEX "routes_company_id_number_index" ON "routes" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "routes_company_id_started_at_index" ON "routes" USING btree ("company_id","started_at");--> statement-breakpoint
 CREATE INDEX "routes_company_id_status_number_index" ON "routes" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "stops_company_id_route_id_index" ON "stops" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "stops_company_id_order_id_index" ON "stops" USING btree ("company_id","order_id");--> statement-breakpoint

@@ -14,7 +14,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Terminal, Travel } from '../domain/routes/travel.ts';
+import type { Terminal } from '../domain/routes/route-state.ts';
+import type { Travel } from '../domain/routes/travel.ts';
 import { moment } from './columns.ts';
 import { companyScope, pointsTo, recordColumns } from './company-scope.ts';
 import { depots, vans } from './fleet.ts';
@@ -43,6 +44,8 @@ export const routes = pgTable(
     endTravel: jsonb().$type<Travel>(),
     /** The stops that the optimiser has yet to place; null once the route is planned. */
     toPlace: uuid().array(),
+    /** A dispatcher has ordered its stops, so replanning only inserts. */
+    dragged: boolean().notNull().default(false),
     ordering: text().$type<Route['ordering']>().notNull(),
     startAt: moment().notNull(),
     totalKm: doublePrecision().notNull(),
@@ -61,6 +64,8 @@ export const routes = pgTable(
     ...companyScope(t, t.id),
     pointsTo('driver', t, t.driverId, users),
     pointsTo('van', t, t.vanId, vans),
+    index().on(t.companyId, t.number),
+    index().on(t.companyId, t.startedAt),
     index().on(t.companyId, t.status, t.number),
   ],
 );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countedCash } from './cash.ts';
 import { byId, id, instant, nothing, point, text } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { order } from './order.ts';
@@ -54,7 +55,13 @@ export const routesApi = {
     method: 'GET',
     path: '/routes',
     access: OFFICE,
-    query: z.object({ status: routeStatus.optional(), cursor: text(100).optional() }),
+    query: z.object({
+      status: routeStatus.optional(),
+      cursor: z
+        .string()
+        .regex(/^\d{0,9}$/)
+        .optional(),
+    }),
     response: z.object({
       items: z.array(routeSummary),
       counts: z.record(routeStatus, z.int()),
@@ -195,5 +202,12 @@ export const routesApi = {
     path: '/routes/:id/finish',
     access: EVERY_ROLE,
     body: tap,
+  },
+  close: {
+    ...change,
+    summary: 'Take in the counted cash and close the route, finishing it first if need be',
+    path: '/routes/:id/close',
+    body: z.object({ counted: countedCash.optional() }),
+    changes: ['routes', 'orders', 'money'],
   },
 } as const satisfies Contracts;

@@ -34,7 +34,7 @@ export const stop = z.object({
   legMin: z.number(),
   leg,
   eta: instant.nullable(),
-  /** The ETA as it stood when the route was assigned. */
+  /** The ETA as it stood when the route set off, or when the stop was added after that. */
   plannedEta: instant.nullable(),
   problems: z.array(z.enum(['unlocated', 'unreachable', 'late', 'overweight'])),
   state: z.enum(['pending', 'arrived', 'done', 'failed', 'depot']),

@@ -51,6 +51,11 @@ export const routeErrors = {
     en: 'A delivery cannot come before its pickup.',
     ro: 'Livrarea nu poate fi înaintea ridicării.',
   },
+  OPTIMISATION_UNAVAILABLE: {
+    status: 409,
+    en: 'Optimisation unavailable',
+    ro: 'Optimizare indisponibilă',
+  },
   ROUTE_CHANGED: {
     status: 409,
     en: 'The route has changed in the meantime. Look at it again.',

@@ -1,0 +1,45 @@
+import type { Order } from '@drumbun/shared/contracts/order';
+import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
+import { AppError } from '@drumbun/shared/errors/app-error';
+import { isCollection, isOpen } from '@drumbun/shared/rules/stops';
+import { dropWhile } from 'es-toolkit';
+import { withoutVanWork } from './lifecycle.policy.ts';
+import { areObsolete } from './order-stops.policy.ts';
+import { hasEnded, openStopsOf, type RouteState, type RouteStop } from './route-state.ts';
+import { withoutOrders } from './sequence.policy.ts';
+import { byTime } from './time.ts';
+
+const DONE_AT_STOPS: OrderEvent['type'][] = [
+  'picked_up',
+  'loaded',
+  'at_depot',
+  'delivered',
+  'returned',
+  'pickup_failed',
+  'delivery_failed',
+];
+
+/**
+ * The ids of the events that correcting this stop strikes out. An order's journey is undone from
+ * its end, so nothing may have been done or planned on the strength of them, but their own drop.
+ */
+export function eventsToVoid(stop: RouteStop, events: OrderEvent[], openStops: RouteStop[]) {
+  if (isOpen(stop)) return [];
+  const voided = new Set(events.flatMap(({ data }) => data.voids ?? []));
+  const actions = events
+    .filter(({ id, type }) => DONE_AT_STOPS.includes(type) && !voided.has(id))
+    .sort(byTime);
+  const since = dropWhile(actions, ({ stopId }) => stopId !== stop.id);
+  const isOwnDrop = (open: RouteStop) =>
+    open.routeId === stop.routeId && isCollection(stop) && !isCollection(open);
+
+  if (since.some(({ stopId }) => stopId !== stop.id) || !openStops.every(isOwnDrop))
+    throw new AppError('CORRECT_LATER_FIRST');
+  return since.map(({ id }) => id);
+}
+
+/** A correction reopens nothing on a route that has ended, or for an order that no longer needs it. */
+export function withoutLapsedWork(route: RouteState, order: Order): RouteState {
+  const lapsed = areObsolete(openStopsOf(route, order.id), order) ? [order.id] : [];
+  return withoutOrders(hasEnded(route) ? withoutVanWork(route) : route, lapsed);
+}

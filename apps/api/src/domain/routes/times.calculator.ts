@@ -1,0 +1,119 @@
+import type { Fix } from '@drumbun/shared/contracts/fixes';
+import type { Leg, Stop } from '@drumbun/shared/contracts/stops';
+import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
+import { clamp, round, sum, sumBy } from 'es-toolkit';
+import { dutyAfter, RESTED } from './duty.calculator.ts';
+import {
+  cargoOf,
+  crossesBorder,
+  lastDeparture,
+  pointOf,
+  stopsAhead,
+  stopsBehind,
+  withStops,
+  type RouteState,
+  type RouteStop,
+} from './route-state.ts';
+import { bareLeg, minutesOf, scheduleOf, type Visit } from './schedule.calculator.ts';
+import { minutesBetween, plusMinutes } from './time.ts';
+import { minutesBy, NO_TRAVEL, type Travel } from './travel.ts';
+
+/** What the fixes say of an active route. */
+export interface Progress {
+  /** The road from the latest fix to the next stop. */
+  remaining: { at: string; travel: Travel } | null;
+  trace: Fix[];
+}
+
+const LONGEST_WAIT_MIN = 6 * 60;
+
+/** The open stops that the van can drive to, and so the ones that get a time. */
+export const timedStops = (route: RouteState) =>
+  stopsAhead(route).filter(
+    (stop): stop is RouteStop & { travel: Travel } => !!stop.travel && !stop.travel.unreachable,
+  );
+
+/** Lays the schedule over the open stops. Settled ones keep the times they had. */
+export function withTimes(route: RouteState, now: string, progress: Progress): RouteState {
+  const ahead = timedStops(route);
+  const visits: Visit[] = ahead.map((stop) => ({
+    ...stop,
+    loadsKg: isCollection(stop) ? stop.weightKg : -stop.weightKg,
+  }));
+  if (route.end && route.endTravel && !route.endTravel.unreachable)
+    visits.push({ ...route.end, travel: route.endTravel, side: null, requested: null, loadsKg: 0 });
+
+  const legs = legsOf(route, visits, now, progress);
+  const legByStop = new Map(ahead.map((stop, index) => [stop.id, legs[index]]));
+  const { stops } = withStops(route, (stop) =>
+    isOpen(stop) ? (legByStop.get(stop.id) ?? untimed(stop)) : { problems: [] },
+  );
+  const last = legs[ahead.length];
+  const endLeg = last && { legKm: last.legKm, legMin: last.legMin, leg: last.leg, eta: last.eta };
+  const driven = endLeg ? [...stops, endLeg] : stops;
+
+  return {
+    ...route,
+    stops,
+    endLeg: endLeg ?? null,
+    totalKm: round(
+      sumBy(driven, ({ legKm }) => legKm),
+      1,
+    ),
+    totalMin: sumBy(driven, ({ legMin }) => legMin),
+  };
+}
+
+/** The leg under way is timed from the latest fix, and keeps the minutes already spent on it. */
+function legsOf(route: RouteState, visits: Visit[], now: string, { remaining, trace }: Progress) {
+  const leftAt = lastDeparture(route);
+  const spentMin = remaining ? Math.max(0, Math.round(minutesBetween(leftAt, remaining.at))) : 0;
+  const crew = crossesBorder(route) ? route.crew : null;
+  const timings = scheduleOf(
+    {
+      ...route,
+      at: plusMinutes(leftAt, spentMin),
+      notBefore: route.status === 'active' ? now : null,
+      crew,
+      duty: crew ? dutyAfter([...tapsOf(route), ...trace], crew) : RESTED,
+      loadKg: sum([...cargoOf(route).values()]),
+    },
+    visits.map((visit, index) =>
+      index === 0 && remaining ? { ...visit, travel: remaining.travel } : visit,
+    ),
+  );
+
+  return timings.map((timing, index) => {
+    const whole = visits[index]?.travel ?? NO_TRAVEL;
+    const leg = index === 0 && remaining ? withSpent(timing.leg, whole, spentMin) : timing.leg;
+    return { ...timing, leg, legKm: whole.km, legMin: minutesOf(leg) };
+  });
+}
+
+function withSpent(left: Leg, whole: Travel, spentMin: number): Leg {
+  const sailed = clamp(minutesBy('ferry', whole) - left.ferryMin, 0, spentMin);
+  const driven = clamp(minutesBy('drive', whole) - left.driveMin, 0, spentMin - sailed);
+  const stood = spentMin - sailed - driven;
+  const standing = stood > LONGEST_WAIT_MIN ? 'restMin' : 'waitMin';
+  return {
+    ...left,
+    estimated: whole.estimated,
+    ferryMin: left.ferryMin + sailed,
+    driveMin: left.driveMin + driven,
+    [standing]: left[standing] + stood,
+  };
+}
+
+function tapsOf(route: RouteState) {
+  const taps = [{ ...route.depot, actedAt: route.startedAt }, ...stopsBehind(route)];
+  return taps.flatMap((tap) => {
+    const point = pointOf(tap);
+    return point && tap.actedAt ? { ...point, at: tap.actedAt, isTap: true } : [];
+  });
+}
+
+function untimed(stop: RouteStop) {
+  const problem = pointOf(stop) ? 'unreachable' : 'unlocated';
+  const problems: Stop['problems'] = isByVan(stop) ? [problem] : [];
+  return { leg: bareLeg(NO_TRAVEL), legKm: 0, legMin: 0, eta: null, problems };
+}

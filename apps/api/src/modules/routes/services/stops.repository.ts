@@ -1,0 +1,112 @@
+import { Injectable } from '@nestjs/common';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  notExists,
+  sql,
+} from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { insertMany } from '../../../common/database/bulk.ts';
+import { Database } from '../../../common/database/database.ts';
+import { found } from '../../../common/database/rows.ts';
+import type { RouteStop } from '../../../domain/routes/route-state.ts';
+import { depots } from '../../../schema/fleet.ts';
+import { orderEvents, orders } from '../../../schema/orders.ts';
+import { partners } from '../../../schema/partners.ts';
+import { routes, stops } from '../../../schema/routes.ts';
+
+const { companyId, ...storedColumns } = getTableColumns(stops);
+const { voidedAt, ...stopColumns } = storedColumns;
+
+const isClaim = and(isNull(voidedAt), inArray(stops.state, ['pending', 'arrived']));
+
+const overwrite = Object.keys(storedColumns)
+  .map(toSnakeCase)
+  .map((column) => `${column} = excluded.${column}`);
+const OR_UPDATE = sql.raw(`on conflict (company_id, id) do update set ${overwrite.join()}`);
+
+@Injectable()
+export class StopsRepository {
+  constructor(private readonly db: Database) {}
+
+  ofRoute(routeId: string) {
+    return this.select()
+      .where(and(eq(stops.routeId, routeId), isNull(voidedAt)))
+      .orderBy(stops.seq);
+  }
+
+  /** Voided or not. */
+  async get(id: string): Promise<RouteStop> {
+    const { order, ...stop } = found(await this.select().where(eq(stops.id, id)));
+    return stop;
+  }
+
+  /** The drop that went when the order's collection failed. */
+  async lastVoidedDrop(routeId: string, orderId: string): Promise<RouteStop[]> {
+    const isDrop = inArray(stops.kind, ['delivery', 'unload']);
+    const rows = await this.select()
+      .where(
+        and(eq(stops.orderId, orderId), eq(stops.routeId, routeId), isDrop, isNotNull(voidedAt)),
+      )
+      .orderBy(desc(voidedAt))
+      .limit(1);
+    return rows.map(({ order, ...stop }) => stop);
+  }
+
+  /** The routes that have an open stop for any of these orders. */
+  claimsOn(orderIds: string[]) {
+    return this.db.tx
+      .selectDistinct({ orderId: stops.orderId, routeId: routes.id, number: routes.number })
+      .from(stops)
+      .innerJoin(routes, eq(routes.id, stops.routeId))
+      .where(and(inArray(stops.orderId, orderIds), isClaim));
+  }
+
+  async unclaimedOrderIds(limit: number): Promise<string[]> {
+    const claims = this.db.tx
+      .select({ id: stops.id })
+      .from(stops)
+      .where(and(eq(stops.orderId, orders.id), isClaim));
+    const rows = await this.db.tx
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(isNull(orders.endedAt), notExists(claims)))
+      .orderBy(desc(orders.createdAt))
+      .limit(limit);
+    return rows.map(({ id }) => id);
+  }
+
+  /** An action or correction is stored as the order event with its id. */
+  async hasRecorded(actionId: string): Promise<boolean> {
+    return (await this.db.tx.$count(orderEvents, eq(orderEvents.id, actionId))) > 0;
+  }
+
+  /** A voided stop that is stored again is back on its route. */
+  async upsert(changed: RouteStop[]) {
+    await insertMany(this.db.tx, stops, changed, OR_UPDATE);
+  }
+
+  async void(ids: string[], at: string) {
+    if (ids.length > 0)
+      await this.db.tx.update(stops).set({ voidedAt: at }).where(inArray(stops.id, ids));
+  }
+
+  private select() {
+    return this.db.tx
+      .select({
+        ...stopColumns,
+        depotName: depots.name,
+        partnerName: partners.name,
+        order: { id: orders.id, status: orders.status, holder: orders.holder },
+      })
+      .from(stops)
+      .innerJoin(orders, eq(orders.id, stops.orderId))
+      .leftJoin(depots, eq(depots.id, stops.depotId))
+      .leftJoin(partners, eq(partners.id, stops.partnerId));
+  }
+}
