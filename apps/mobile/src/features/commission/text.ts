@@ -1,0 +1,38 @@
+import { defineText } from '../../i18n/i18n';
+
+export const useCommissionText = defineText('commission', {
+  en: {
+    title: 'Commission',
+    subtitle: 'A share of what a driver collects on delivered orders',
+    company: 'Company rate',
+    drivers: 'Drivers',
+    everyone: 'For every driver without a rate of their own',
+    own: 'Own rate',
+    changes: 'Changes',
+    pct: 'Commission (%)',
+    since: 'Applies from',
+    sinceHint: 'Commission earned before this day keeps its rate.',
+    sinceDay: 'From {{day}}',
+    blankHint: 'Leave it empty to use the company rate.',
+    undoTitle: 'Take back this change?',
+    undoBody: 'Commission from {{day}} is worked out again at the rate before it.',
+    undo: 'Take back',
+  },
+  ro: {
+    title: 'Comision',
+    subtitle: 'O parte din ce încasează șoferul pe comenzile livrate',
+    company: 'Comisionul firmei',
+    drivers: 'Șoferi',
+    everyone: 'Pentru toți șoferii fără comision propriu',
+    own: 'Comision propriu',
+    changes: 'Modificări',
+    pct: 'Comision (%)',
+    since: 'Se aplică din',
+    sinceHint: 'Comisionul câștigat înainte de această zi rămâne neschimbat.',
+    sinceDay: 'Din {{day}}',
+    blankHint: 'Lasă gol ca să se aplice comisionul firmei.',
+    undoTitle: 'Anulezi modificarea?',
+    undoBody: 'Începând cu {{day}}, comisionul se recalculează cu procentul anterior.',
+    undo: 'Anulează',
+  },
+});
