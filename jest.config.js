@@ -1,5 +1,19 @@
 // Nest and a few others ship only ES modules, which Jest has to compile like our own code.
-const ES_MODULES = ['@nestjs', 'jose', 'nodemailer'];
+const ES_MODULES = [
+  '@nestjs',
+  'jose',
+  'nodemailer',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'flatbush',
+  'flatqueue',
+  'geojson-vt',
+  'p-limit',
+  'yocto-queue',
+  'pbf',
+  '@mapbox',
+];
 
 const server = {
   displayName: 'server',

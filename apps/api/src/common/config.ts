@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-const environment = z.object({
+export const environment = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }),
   AUTH_SECRET: z
     .string('is missing; make one with `openssl rand -hex 32`')
@@ -47,7 +47,7 @@ export function readSettings<Schema extends z.ZodType>(
 export class Config {
   readonly env: z.output<typeof environment>;
 
-  constructor(variables: NodeJS.ProcessEnv) {
+  constructor(readonly variables: NodeJS.ProcessEnv) {
     this.env = readSettings(environment, variables);
   }
 }

@@ -36,6 +36,7 @@ export function formatsFor(language: Language, timeZone: string) {
     duration,
     time: pattern('HH:mm'),
     date,
+    weekday: pattern('EEE d MMM'),
     dateTime: pattern('EEE d MMM, HH:mm'),
     /** A YYYY-MM-DD day, which belongs to no zone. */
     day: (day: string) => date(`${day}T00:00:00Z`, 'UTC'),

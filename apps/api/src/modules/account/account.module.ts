@@ -3,8 +3,8 @@ import { Tokens } from '../../common/tokens.ts';
 import { AccountMailsModule } from '../account-mails/account-mails.module.ts';
 import { AuditModule } from '../audit/audit.module.ts';
 import { AuthModule } from '../auth/auth.module.ts';
+import { CommissionModule } from '../commission/commission.module.ts';
 import { CompanyModule } from '../company/company.module.ts';
-import { FinanceModule } from '../finance/finance.module.ts';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { LinksController } from './links.controller.ts';
@@ -22,8 +22,8 @@ import { SupportController } from './support.controller.ts';
     AccountMailsModule,
     AuditModule,
     AuthModule,
+    CommissionModule,
     CompanyModule,
-    FinanceModule,
     SubscriptionsModule,
     UsersModule,
   ],

@@ -8,6 +8,7 @@ import { isEqual } from 'es-toolkit';
 import type { Caller } from '../../../common/http/caller.ts';
 import { AccountMailsService } from '../../account-mails/services/account-mails.service.ts';
 import { AuditRepository } from '../../audit/services/audit.repository.ts';
+import { CommissionService } from '../../commission/services/commission.service.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { LogosService } from '../../company/services/logos.service.ts';
 
@@ -16,6 +17,7 @@ export class SettingsService {
   constructor(
     private readonly company: CompanyService,
     private readonly logos: LogosService,
+    private readonly commission: CommissionService,
     private readonly mails: AccountMailsService,
     private readonly audit: AuditRepository,
   ) {}
@@ -31,6 +33,8 @@ export class SettingsService {
 
     const { commissionPct, ...columns } = settings;
     await this.company.update({ ...columns, id: before.id });
+    if (commissionPct !== undefined && fields.includes('commissionPct'))
+      await this.commission.setRate(caller, { driverId: null, pct: commissionPct });
     await this.audit.record(caller, 'settings_changed', { fields });
     return this.company.get();
   }
