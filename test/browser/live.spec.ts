@@ -78,7 +78,8 @@ test('history shows the money at each stop; a stop is corrected and the route cl
   await expect(page.getByText('Still on the van')).toHaveCount(0);
 
   await button(page, 'Close route').click();
-  await button(page.getByRole('dialog'), /^Close (the )?route/).click();
+  await button(page, 'As expected').click();
+  await button(page.getByRole('dialog'), 'Close route').click();
   await expect
     .poll(() => getRoute(dispatcher, route))
     .toMatchObject({ status: 'closed', orders: [{ status: 'delivered' }] });

@@ -14,7 +14,7 @@ export function StopTime({ at, zone }: { at: string | null | undefined; zone?: s
     <Column gap="none" align="flex-end">
       <Text variant="strong">{time}</Text>
       <Text variant="caption" color={colors.textMuted}>
-        {format.date(at, zone)}
+        {format.weekday(at, zone)}
       </Text>
       {time !== format.time(at) && (
         <Text variant="caption" color={colors.primaryDark}>
