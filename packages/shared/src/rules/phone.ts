@@ -5,10 +5,13 @@ import metadata from 'libphonenumber-js/min/metadata';
 // A national number has ten digits in Romania and eleven in Britain, which tells them apart.
 const HOME_COUNTRIES = ['RO', 'GB'] as const;
 
+/** Romania also has six-digit service numbers, which would let a postcode pass for a phone. */
+const MIN_DIGITS = 7;
+
 export function toE164(typed: string): string | null {
   for (const defaultCountry of HOME_COUNTRIES) {
     const parsed = parsePhoneNumberFromString(typed, { defaultCountry }, metadata);
-    if (parsed?.isValid()) return parsed.number;
+    if (parsed?.isValid() && parsed.nationalNumber.length >= MIN_DIGITS) return parsed.number;
   }
   return null;
 }

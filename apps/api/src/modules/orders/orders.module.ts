@@ -3,10 +3,12 @@ import { CompanyModule } from '../company/company.module.ts';
 import { PlacesModule } from '../places/places.module.ts';
 import { SubscriptionsModule } from '../subscriptions/subscriptions.module.ts';
 import { TariffsModule } from '../tariffs/tariffs.module.ts';
+import { OrderEntryController } from './order-entry.controller.ts';
 import { OrdersController } from './orders.controller.ts';
 import { ContactsRepository } from './services/contacts.repository.ts';
 import { ContactsService } from './services/contacts.service.ts';
 import { OrderEditsService } from './services/order-edits.service.ts';
+import { OrderEntryService } from './services/order-entry.service.ts';
 import { OrderEventsRepository } from './services/order-events.repository.ts';
 import { OrderIntakeService } from './services/order-intake.service.ts';
 import { OrderLinksRepository } from './services/order-links.repository.ts';
@@ -26,10 +28,11 @@ const services = [
 
 @Module({
   imports: [CompanyModule, PlacesModule, SubscriptionsModule, TariffsModule],
-  controllers: [OrdersController],
+  controllers: [OrderEntryController, OrdersController],
   providers: [
     ...services,
     ContactsRepository,
+    OrderEntryService,
     OrderEventsRepository,
     OrderLinksRepository,
     OrderSearchRepository,

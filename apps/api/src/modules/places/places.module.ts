@@ -8,6 +8,6 @@ import { PlacesService } from './services/places.service.ts';
 @Module({
   controllers: [PlacesController],
   providers: [AtlasService, ImportedPlacesRepository, PinsRepository, PlacesService],
-  exports: [PlacesService],
+  exports: [AtlasService, PlacesService],
 })
 export class PlacesModule {}
