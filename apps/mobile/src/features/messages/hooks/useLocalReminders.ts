@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { useLanguage } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../services/Services';
+import { useSavedRoutes } from '../../../store/offline';
 import { sessionSlice } from '../../../store/session';
 import { useIsForeground } from './useIsForeground';
 import { useThreads } from './useThreads';
@@ -19,11 +20,14 @@ export function useLocalReminders() {
   const language = useLanguage();
   const { timeZone } = useFormat();
   const isForeground = useIsForeground();
+  const threads = useThreads().data;
+  // A driver's saved routes are refreshed more often than their threads.
+  const known = useSavedRoutes() ?? threads?.map(({ route }) => route);
   // As text, so that the schedule is rewritten only when the set of open routes changes.
   const openRoutes = JSON.stringify(
-    useThreads()
-      .data?.filter(({ route }) => LEFT_OPEN.includes(route.status))
-      .map(({ route: { id, number } }) => ({ id, number }))
+    known
+      ?.filter(({ status }) => LEFT_OPEN.includes(status))
+      .map(({ id, number }) => ({ id, number }))
       .sort((a, b) => a.number - b.number) ?? null,
   );
 
