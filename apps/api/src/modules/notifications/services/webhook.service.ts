@@ -2,12 +2,12 @@ import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable, type RawBodyRequest } from '@nestjs/common';
 import type { Request } from 'express';
-import { readSettings } from '../../../common/config.ts';
+import { Config, readSettings } from '../../../common/config.ts';
 import { Database } from '../../../common/database/database.ts';
 import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
 import { wishIn } from '../../../domain/messaging/opt-out.policy.ts';
 import { ContactsService } from '../../orders/services/contacts.service.ts';
-import { senderSettings } from '../integrations/sender-settings.ts';
+import { senderSettings, type SenderSettings } from '../integrations/sender-settings.ts';
 import { readWebhook } from '../integrations/whatsapp-webhook.ts';
 import { OptOutsRepository } from './opt-outs.repository.ts';
 import { SendingService } from './sending.service.ts';
@@ -21,7 +21,7 @@ function requireMatch(given: string | undefined, expected: string | undefined) {
 
 @Injectable()
 export class WebhookService {
-  private readonly settings = readSettings(senderSettings, process.env);
+  private readonly settings: SenderSettings;
 
   constructor(
     private readonly sending: SendingService,
@@ -29,7 +29,10 @@ export class WebhookService {
     private readonly contacts: ContactsService,
     private readonly directory: DirectoryRepository,
     private readonly db: Database,
-  ) {}
+    config: Config,
+  ) {
+    this.settings = readSettings(senderSettings, config.variables);
+  }
 
   answerChallenge(verifyToken: string, challenge: string) {
     requireMatch(verifyToken, this.settings.WHATSAPP_VERIFY_TOKEN);
