@@ -8,6 +8,6 @@ import { LocalRoadNetwork } from './modules/roads/local-road-network.ts';
 export const realPorts = (config: Config, variables: NodeJS.ProcessEnv): Ports => ({
   clock: new Clock(),
   files: new DiskFileStore(config.env.DATA_DIR),
-  roads: new LocalRoadNetwork(),
+  roads: new LocalRoadNetwork(config.env.DATA_DIR),
   sender: createMessageSender(variables),
 });

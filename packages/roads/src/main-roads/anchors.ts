@@ -31,7 +31,7 @@ export interface Anchor {
 
 const ROADS_TRIED = 20;
 const ROADS_KEPT = 3;
-const REACH_KM = { overLand: 80, overWater: 25 };
+const REACH_KM = { overLand: 80, overWater: 45 };
 
 export class Anchors {
   private readonly roads: Road[];
@@ -69,7 +69,7 @@ export class Anchors {
     return { point, land, offRoadKm, adrift: land !== undefined && overLand.length === 0, ramps };
   }
 
-  private landAt({ lon, lat }: Point) {
+  landAt({ lon, lat }: Point) {
     return this.lands([lon, lat])?.id;
   }
 }

@@ -2,7 +2,7 @@ import { distanceKm } from '@drumbun/shared/rules/geo';
 import { sortBy } from 'es-toolkit';
 import { ROADS_FILE, type StoredRoad } from '../bundled-files.ts';
 import { readDataFile } from '../data-file.ts';
-import { partOf } from '../geometry.ts';
+import { partOf, pointAlong } from '../geometry.ts';
 import { legOf } from '../leg.ts';
 import { emptyMatrix } from '../matrix.ts';
 import type { Point, RoadLeg, RoadMatrix, Segment } from '../types.ts';
@@ -16,6 +16,8 @@ type Way = Effort & { entry?: Ramp; exit?: Ramp };
 
 /** Under this, streets and lanes are quicker than any main road that we know. */
 const LOCAL_KM = 10;
+/** Up to this, lanes are taken where the main roads go too far round. */
+const CROSS_COUNTRY_KM = 80;
 
 const driving = ({ km, minutes }: Effort): Segment => ({ kind: 'drive', km, minutes });
 const lineOf = ({ road, at, junction }: Ramp) =>
@@ -87,6 +89,19 @@ export class MainRoads {
       : crowKm < LOCAL_KM && (from.land === undefined || to.land === undefined);
     if (isLocal) return estimateOver(crowKm);
 
+    const byRoad = this.byRoad(from, to);
+    if (!onOneLand) return byRoad;
+    const byLanes = estimateOver(crowKm);
+    if (!byRoad) return byLanes;
+    if (crowKm > CROSS_COUNTRY_KM || byRoad.cost < byLanes.cost) return byRoad;
+    // A long way round may be the way round an estuary.
+    const isOverWater =
+      byRoad.km > 2 * crowKm &&
+      this.anchors.landAt(pointAlong([from.point, to.point], 0.5)) !== from.land;
+    return isOverWater ? byRoad : byLanes;
+  }
+
+  private byRoad(from: Anchor, to: Anchor): Way | undefined {
     let best: Way | undefined = this.search.arriveAt(to);
     for (const entry of from.ramps) {
       for (const exit of to.ramps) {
@@ -99,6 +114,6 @@ export class MainRoads {
         if (!best || direct.cost < best.cost) best = { ...direct, entry, exit };
       }
     }
-    return best ?? (onOneLand ? estimateOver(crowKm) : undefined);
+    return best;
   }
 }

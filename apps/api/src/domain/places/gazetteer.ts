@@ -1,6 +1,7 @@
 import type { Point } from '@drumbun/shared/contracts/common';
-import { distanceKm } from '@drumbun/shared/rules/geo';
-import { groupBy, minBy, once, uniq } from 'es-toolkit';
+import { groupBy, once, uniq } from 'es-toolkit';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 import { romanianCounty } from './counties.ts';
 import type { Names } from './mentions.ts';
 import { nameKey } from './names.ts';
@@ -35,6 +36,12 @@ export class Gazetteer implements Names {
     () => new Set(uniq(this.towns.map((town) => town.county ?? '')).map(nameKey)),
   );
 
+  private readonly positions = once(() => {
+    const index = new KDBush(this.towns.length);
+    for (const { lon, lat } of this.towns) index.add(lon, lat);
+    return index.finish();
+  });
+
   townsNamed(key: string) {
     return this.byKey().get(key) ?? [];
   }
@@ -48,7 +55,7 @@ export class Gazetteer implements Names {
   /** The city that a point lies in, rather than its borough; or else the closest town. */
   townAt(point: Point): Town | undefined {
     const city = this.cities.find((each) => kmOutside(each, point) < 0);
-    return city ?? minBy(this.towns, (town) => distanceKm(town, point));
+    return city ?? this.towns[around(this.positions(), point.lon, point.lat, 1)[0] ?? -1];
   }
 
   /** With those imported towns that it lacks. `neighbourOf` lends what their file did not say. */

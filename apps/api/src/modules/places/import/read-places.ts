@@ -1,0 +1,71 @@
+import { basename } from 'node:path';
+import { pipeline } from 'node:stream';
+import { parse } from 'csv-parse';
+import { noop } from 'es-toolkit';
+import { formatOf, type Format, type PlaceRow } from './formats.ts';
+import { tablesIn, type TextFile } from './unpack.ts';
+
+const BATCH_ROWS = 10_000;
+/** A table that has shown no format by this row is a licence, a guide or a list of codes. */
+const TITLE_ROWS = 20;
+
+/** The places in one downloaded file or archive, a batch at a time. */
+export async function* readPlaces(path: string): AsyncGenerator<PlaceRow[]> {
+  let isEmpty = true;
+  for await (const table of tablesIn(path)) {
+    for await (const batch of batchesOf(table)) {
+      isEmpty = false;
+      yield batch;
+    }
+  }
+  if (isEmpty) {
+    throw new Error(
+      `${basename(path)} holds no places of Code-Point Open, ONSPD, NSPL or GeoNames`,
+    );
+  }
+}
+
+async function* batchesOf(table: TextFile): AsyncGenerator<PlaceRow[]> {
+  let format: Format | undefined;
+  let batch: PlaceRow[] = [];
+  let line = 0;
+  for await (const cells of await rowsOf(table)) {
+    line += 1;
+    if (!format && line <= TITLE_ROWS) format = formatOf(cells);
+    if (!format || !cells.some(Boolean)) continue;
+    const row = format(cells);
+    if (!row)
+      throw new Error(
+        `${table.name}, line ${line}: cannot read "${cells.join(', ').slice(0, 80)}"`,
+      );
+    if (row.postcode || row.town) batch.push(row);
+    if (batch.length < BATCH_ROWS) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+async function rowsOf({ bytes }: TextFile): Promise<AsyncIterable<string[]>> {
+  const chunks = bytes[Symbol.asyncIterator]();
+  const start = ((await chunks.next()).value as Buffer | undefined) ?? Buffer.alloc(0);
+  const delimiter = ['\t', ';', '|'].find((each) => start.includes(each)) ?? ',';
+  async function* whole() {
+    yield start;
+    yield* { [Symbol.asyncIterator]: () => chunks };
+  }
+  // GeoNames, which uses tabs, has stray quotation marks in its names.
+  const quote = delimiter !== '\t';
+  return pipeline(
+    whole(),
+    parse({
+      delimiter,
+      quote,
+      bom: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+    }),
+    noop,
+  );
+}

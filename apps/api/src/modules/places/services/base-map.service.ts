@@ -1,0 +1,23 @@
+import type { Tile } from '@drumbun/shared/contracts/places';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import pLimit from 'p-limit';
+import { Config } from '../../../common/config.ts';
+import { workerPool } from '../../../common/worker-pool.ts';
+import type { TileRequest } from './base-map.worker.ts';
+
+@Injectable()
+export class BaseMapService implements OnApplicationShutdown {
+  private readonly pool = workerPool<TileRequest, string>('base-map.worker', import.meta.url);
+  /** Keeps the pool to one thread, as each would hold its own copy of the map. */
+  private readonly inTurn = pLimit(1);
+
+  constructor(private readonly config: Config) {}
+
+  draw(tile: Tile): Promise<string> {
+    return this.inTurn(() => this.pool.run({ tile, dataDir: this.config.env.DATA_DIR }));
+  }
+
+  onApplicationShutdown() {
+    return this.pool.destroy();
+  }
+}
