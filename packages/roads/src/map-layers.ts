@@ -18,14 +18,17 @@ import type { Streets } from './streets/streets.ts';
 /** The width of a tile in the units of its lines. */
 export const TILE_EXTENT = 4096;
 
+/** The slicer keeps every tile that it makes, so it is not taken further. */
 const DEEPEST_SLICE = 9;
-const STREETS_FROM_ZOOM = 11;
+const STREET_ZOOMS = { from: 11, to: 15 };
 /** By Valhalla's road class, which runs from motorway down to service road. */
 const STREET_KINDS = ['motorway', 'main', 'main', 'minor', 'minor'] as const;
 
+type Corner = [x: number, y: number];
+
 export interface Drawn {
   kind: RoadKind | 'street' | 'land' | 'builtUp';
-  lines: [x: number, y: number][][];
+  lines: Corner[][];
 }
 
 const sliced = (features: FeatureCollection) =>
@@ -53,7 +56,7 @@ export class MapLayers {
   constructor(private readonly streets: Streets) {}
 
   async within(tile: Tile): Promise<Drawn[]> {
-    const streets = tile.z >= STREETS_FROM_ZOOM ? await this.streetsWithin(tile) : [];
+    const streets = tile.z >= STREET_ZOOMS.from ? await this.streetsWithin(tile) : [];
     return [
       ...cut(this.land, tile, 'land'),
       ...cut(this.builtUp, tile, 'builtUp'),
@@ -62,34 +65,36 @@ export class MapLayers {
   }
 
   private async streetsWithin(tile: Tile): Promise<Drawn[]> {
-    const bytes = await (await this.streets.engine())?.vectorTile(tile);
+    const { ancestor, enlarge } = zoomedOut(tile, STREET_ZOOMS.to);
+    const bytes = await (await this.streets.engine())?.vectorTile(ancestor);
     const edges = bytes && new VectorTile(new PbfReader(bytes)).layers.edges;
     if (!edges) return [];
     return Array.from({ length: edges.length }, (_, index) => {
       const edge = edges.feature(index);
       return {
         kind: STREET_KINDS[Number(edge.properties.road_class)] ?? 'street',
-        lines: edge.loadGeometry().map((line) => line.map(({ x, y }) => [x, y])),
+        lines: edge.loadGeometry().map((line) => line.map(({ x, y }) => enlarge([x, y]))),
       };
     });
   }
 }
 
-/** The slicer keeps every tile that it makes, so closer views enlarge a part of their ancestor. */
-function cut(layer: GeoJSONVT, { z, x, y }: Tile, kind?: Drawn['kind']): Drawn[] {
-  const scale = 2 ** Math.max(0, z - DEEPEST_SLICE);
-  const ancestor = layer.getTile(
-    Math.min(z, DEEPEST_SLICE),
-    Math.floor(x / scale),
-    Math.floor(y / scale),
-  );
-  const [left, top] = [(x % scale) * TILE_EXTENT, (y % scale) * TILE_EXTENT];
-  return (ancestor?.features ?? [])
+function cut(layer: GeoJSONVT, tile: Tile, kind?: Drawn['kind']): Drawn[] {
+  const { ancestor, enlarge } = zoomedOut(tile, DEEPEST_SLICE);
+  return (layer.getTile(ancestor.z, ancestor.x, ancestor.y)?.features ?? [])
     .filter((feature) => feature.type !== 1)
     .map(({ tags, geometry }) => ({
       kind: kind ?? (tags?.kind as RoadKind),
-      lines: geometry.map((line) =>
-        line.map(([across, down]) => [across * scale - left, down * scale - top]),
-      ),
+      lines: geometry.map((line) => line.map(enlarge)),
     }));
+}
+
+/** A tile closer in than its source goes is an enlarged part of an ancestor. */
+function zoomedOut({ z, x, y }: Tile, deepest: number) {
+  const scale = 2 ** Math.max(0, z - deepest);
+  const [left, top] = [(x % scale) * TILE_EXTENT, (y % scale) * TILE_EXTENT];
+  return {
+    ancestor: { z: Math.min(z, deepest), x: Math.floor(x / scale), y: Math.floor(y / scale) },
+    enlarge: ([across, down]: Corner): Corner => [across * scale - left, down * scale - top],
+  };
 }

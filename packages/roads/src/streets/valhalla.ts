@@ -71,6 +71,9 @@ export class Valhalla {
     call: (actor: Actor) => Promise<Answer>,
     algorithm: MatrixAlgorithm = 'costmatrix',
   ) {
-    return inTurn(async () => call(await this.actorFor(algorithm)));
+    return inTurn(async () => call(await this.actorFor(algorithm))).catch(
+      // Valhalla rejects with plain objects, which a log would not describe.
+      (cause: { message: string }) => Promise.reject(new Error(cause.message, { cause })),
+    );
   }
 }
