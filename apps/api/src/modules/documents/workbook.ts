@@ -7,6 +7,7 @@ import { finished } from 'node:stream/promises';
 import { tzOffset } from '@date-fns/tz';
 import { XLSX_TYPE } from '@drumbun/shared/contracts/stats';
 import { StreamableFile } from '@nestjs/common';
+import { memoize } from 'es-toolkit';
 import ExcelJS from 'exceljs';
 import type { CellKind, Column } from './table.ts';
 
@@ -28,6 +29,7 @@ const LOOK: Record<CellKind, { width: number; style: Partial<ExcelJS.Style> }> =
   percent: { width: 10, style: { numFmt: '0.0%' } },
 };
 const FILTER_BUTTON_WIDTH = 4;
+const HALF_HOUR_MS = 1_800_000;
 
 /**
  * Rows go through a nameless temporary file, so that memory stays flat, and their transaction
@@ -35,16 +37,16 @@ const FILTER_BUTTON_WIDTH = 4;
  */
 export async function workbookFile(name: string, sheets: Sheet[], timeZone: string) {
   const path = join(tmpdir(), `drumbun-${randomUUID()}.xlsx`);
-  const file = await open(path, 'wx+', 0o600);
-  const output = file.createWriteStream({ autoClose: false });
+  const output = (await open(path, 'wx', 0o600)).createWriteStream();
+  const download = (await open(path)).createReadStream();
   try {
     await unlink(path);
     await Promise.all([finished(output), writeWorkbook(output, sheets, timeZone)]);
   } catch (error) {
     output.destroy();
+    download.destroy();
     throw error;
   }
-  const download = file.createReadStream({ start: 0 });
   return new StreamableFile(download, {
     type: XLSX_TYPE,
     disposition: `attachment; filename="${name}.xlsx"`,
@@ -55,6 +57,7 @@ export async function workbookFile(name: string, sheets: Sheet[], timeZone: stri
 async function writeWorkbook(stream: Writable, sheets: Sheet[], timeZone: string) {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   workbook.creator = workbook.lastModifiedBy = 'Drumbun';
+  const wallClock = wallClockIn(timeZone);
 
   for (const { title, columns, rows } of sheets) {
     const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
@@ -71,7 +74,7 @@ async function writeWorkbook(stream: Writable, sheets: Sheet[], timeZone: string
         const value = column.value(item);
         if (value == null || value === '') return;
         const cell = row.getCell(index + 1);
-        cell.value = typeof value === 'number' ? value : cellValue(column.kind, value, timeZone);
+        cell.value = typeof value === 'number' ? value : cellValue(column.kind, value, wallClock);
         cell.style = LOOK[column.kind].style;
       });
       row.commit();
@@ -81,11 +84,16 @@ async function writeWorkbook(stream: Writable, sheets: Sheet[], timeZone: string
   await workbook.commit();
 }
 
-function cellValue(kind: CellKind, value: string, timeZone: string) {
+function cellValue(kind: CellKind, value: string, wallClock: (moment: number) => Date) {
   // Excel reads _x0041_ as an escape for "A", and XML forbids these two characters.
   if (kind === 'text')
     return value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_').replace(/[\ufffe\uffff]/g, '');
-  const date = new Date(value);
-  // A workbook's dates have no zone, so they are written as the company's clock showed them.
-  return kind === 'day' ? date : new Date(+date + tzOffset(timeZone, date) * 60_000);
+  return kind === 'day' ? new Date(value) : wallClock(Date.parse(value));
+}
+
+/** A workbook's dates have no zone, so they are written as the company's clock showed them. */
+function wallClockIn(timeZone: string) {
+  // Asking for an offset is slow, and clocks change only on the half hour.
+  const offsetAt = memoize((moment: number) => tzOffset(timeZone, new Date(moment)) * 60_000);
+  return (moment: number) => new Date(moment + offsetAt(moment - (moment % HALF_HOUR_MS)));
 }

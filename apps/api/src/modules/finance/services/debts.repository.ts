@@ -69,17 +69,17 @@ export class DebtsRepository {
 
   ordersAwaitingPayout(cursor: string | undefined, limit: number) {
     const awaiting = this.db.tx
-      .selectDistinct({ orderId: payments.orderId })
+      .select({ orderId: payments.orderId })
       .from(payments)
       .where(awaitsPayout)
       .groupBy(payments.orderId, payments.currency)
-      .having(ne(total(payments.codMinor), 0))
-      .as('awaiting');
+      .having(ne(total(payments.codMinor), 0));
+    // As an array: in a join the planner expects many, and reads every order.
+    const isAwaiting = sql`${orders.id} = any(array${awaiting})`;
     return this.db.tx
       .select({ orderId: orders.id, awb: orders.awb, sender: orders.sender })
-      .from(awaiting)
-      .innerJoin(orders, eq(orders.id, awaiting.orderId))
-      .where(cursor ? enteredAfter(cursor) : undefined)
+      .from(orders)
+      .where(and(isAwaiting, cursor ? enteredAfter(cursor) : undefined))
       .orderBy(orders.createdAt, orders.id)
       .limit(limit);
   }

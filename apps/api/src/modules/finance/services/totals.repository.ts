@@ -42,13 +42,19 @@ export class TotalsRepository {
       .groupBy(day, payments.currency);
   }
 
+  /** Lateral, or the planner reads every payment that the company ever took. */
   byRoute(started: Span) {
+    const ofRoute = this.db.tx
+      .select({ currency: payments.currency, amountMinor: total(paidMinor).as('amount_minor') })
+      .from(payments)
+      .where(eq(payments.routeId, routes.id))
+      .groupBy(payments.currency)
+      .as('of_route');
     return this.db.tx
-      .select({ ...paid, routeId: routes.id })
+      .select({ routeId: routes.id, currency: ofRoute.currency, amountMinor: ofRoute.amountMinor })
       .from(routes)
-      .innerJoin(payments, eq(payments.routeId, routes.id))
-      .where(within(routes.startedAt, started))
-      .groupBy(routes.id, payments.currency);
+      .crossJoinLateral(ofRoute)
+      .where(within(routes.startedAt, started));
   }
 
   /** What earns commission, by how many of the ascending `rateChanges` came before it. */

@@ -1,15 +1,18 @@
 import type { Span } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { ON_TIME_GRACE_MINUTES } from '../../../domain/money/work.calculator.ts';
 import { routes, stops } from '../../../schema/routes.ts';
 import { countOf, total, within } from './money-sql.ts';
 
-const atDoor = isNotNull(stops.side);
-const deadline = sql`coalesce((${stops.requested} ->> 'to')::timestamptz, ${stops.plannedEta} + make_interval(mins => ${ON_TIME_GRACE_MINUTES}))`;
-/** Null for a stop that had no time to keep, or that the van never reached. */
-const wasOnTime = sql`case when ${atDoor} and ${stops.state} <> 'depot' then coalesce(${stops.arrivedAt}, ${stops.actedAt}) <= ${deadline} end`;
+const atDoor = sql`${stops.side} is not null`;
+const calledAt = sql`${atDoor} and ${stops.state} <> 'depot'`;
+const promised = sql`${stops.requested} ->> 'to'`;
+const grace = sql`make_interval(mins => ${ON_TIME_GRACE_MINUTES})`;
+const hadDeadline = sql`(${stops.plannedEta} is not null or ${promised} is not null)`;
+const keptDeadline = sql`coalesce(${stops.arrivedAt}, ${stops.actedAt})
+  <= coalesce((${promised})::timestamptz, ${stops.plannedEta} + ${grace})`;
 const homeKm = sql`case when ${routes.finishedAt} is not null then (${routes.endLeg} ->> 'legKm')::float end`;
 
 @Injectable()
@@ -18,6 +21,7 @@ export class WorkRepository {
 
   /** The routes that started in the span, newest first, with what their own van has done so far. */
   routes(started: Span) {
+    const settled = this.settledStops();
     return this.db.tx
       .select({
         id: routes.id,
@@ -26,17 +30,32 @@ export class WorkRepository {
         driverId: routes.driverId,
         startedAt: sql`${routes.startedAt}`.mapWith(routes.startedAt),
         counts: {
-          km: sql`${total(stops.legKm)} + coalesce(${homeKm}, 0)`.mapWith(Number),
-          stops: countOf(atDoor),
-          done: countOf(sql`${atDoor} and ${stops.state} = 'done'`),
-          failed: countOf(sql`${atDoor} and ${stops.state} = 'failed'`),
-          timed: countOf(isNotNull(wasOnTime)),
-          onTime: countOf(wasOnTime),
+          km: sql`${settled.km} + coalesce(${homeKm}, 0)`.mapWith(Number),
+          stops: settled.stops,
+          done: settled.done,
+          failed: settled.failed,
+          timed: settled.timed,
+          onTime: settled.onTime,
         },
       })
       .from(routes)
-      .leftJoin(
-        stops,
+      .crossJoinLateral(settled)
+      .where(and(within(routes.startedAt, started), isNull(routes.discardedAt)))
+      .orderBy(desc(routes.startedAt));
+  }
+
+  private settledStops() {
+    return this.db.tx
+      .select({
+        km: total(stops.legKm).as('km'),
+        stops: count(stops.side).as('doors'),
+        done: countOf(sql`${atDoor} and ${stops.state} = 'done'`).as('done'),
+        failed: countOf(sql`${atDoor} and ${stops.state} = 'failed'`).as('failed'),
+        timed: countOf(sql`${calledAt} and ${hadDeadline}`).as('timed'),
+        onTime: countOf(sql`${calledAt} and ${keptDeadline}`).as('on_time'),
+      })
+      .from(stops)
+      .where(
         and(
           eq(stops.routeId, routes.id),
           inArray(stops.state, ['done', 'failed', 'depot']),
@@ -44,8 +63,6 @@ export class WorkRepository {
           isNull(stops.voidedAt),
         ),
       )
-      .where(and(within(routes.startedAt, started), isNull(routes.discardedAt)))
-      .groupBy(routes.companyId, routes.id)
-      .orderBy(desc(routes.startedAt));
+      .as('settled');
   }
 }
