@@ -46,6 +46,16 @@ test('a window holds the estimate, is never over, and narrows as the van nears',
 });
 
 test.each([
+  ['07:00', '07:00', '10:00'],
+  ['21:30', '18:30', '22:00'],
+  ['05:00', '02:00', '08:00'],
+])('with doors open 07:00 to 22:00, a far-off call at %s is told as %s to %s', (...times) => {
+  const [eta, from, to] = times.map((time) => new Date(`2027-07-10T${time}+01:00`));
+  const doors = { from: '07:00', to: '22:00', timeZone: 'Europe/London' };
+  expect(arrivalWindow(eta.toISOString(), new Date('2027-07-07'), doors)).toEqual({ from, to });
+});
+
+test.each([
   [['sent', 'delivered', 'read'], { status: 'sent', receipt: 'read' }],
   [['sent', 'refused'], { status: 'failed', reason: 'refused' }],
   [['sent', 'unreachable'], { status: 'queued', version: 2 }],

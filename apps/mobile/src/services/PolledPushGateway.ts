@@ -55,7 +55,8 @@ export class PolledPushGateway implements PushGateway {
     if (pushes.length === 0 || listener !== this.listener) return;
     for (const push of pushes.filter(({ id }) => !this.unacknowledged.has(id))) {
       this.unacknowledged.add(push.id);
-      if (!listener(push).onScreen) await this.notifier.show(push);
+      // A device that refuses to show one must not hold up the rest; the app itself has shown it.
+      if (!listener(push).onScreen) await this.notifier.show(push).catch(() => undefined);
     }
     await this.api.call(pushesApi.acknowledge, { body: { ids: pushes.map(({ id }) => id) } });
     this.unacknowledged.clear();

@@ -10,6 +10,7 @@ export type RouteNews = { routeId: string } & (
 );
 
 const WAYBILLS_NAMED = 3;
+const PREVIEW_LENGTH = 120;
 
 const WORDS = {
   en: {
@@ -51,7 +52,7 @@ export function wordPush(
   const routeLabel = `${words.route} ${route.number}`;
   switch (news.kind) {
     case 'message':
-      return { title: `${news.fromName} · ${routeLabel}`, body: news.text };
+      return { title: `${news.fromName} · ${routeLabel}`, body: previewOf(news.text) };
     case 'failed_stop':
       return {
         title: `${words.failed_stop} · ${routeLabel}`,
@@ -65,6 +66,12 @@ export function wordPush(
     default:
       return { title: words[news.kind], body: `${routeLabel} · ${route.name}` };
   }
+}
+
+function previewOf(text: string) {
+  const characters = [...text];
+  if (characters.length <= PREVIEW_LENGTH) return text;
+  return `${characters.slice(0, PREVIEW_LENGTH).join('')}…`;
 }
 
 function waybillList(awbs: string[] = []) {

@@ -1,6 +1,6 @@
 import type { Language, Side } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
-import type { Order } from '@drumbun/shared/contracts/order';
+import type { Order, Party } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import type { Stop } from '@drumbun/shared/contracts/stops';
 import { accentOf, inkOn } from '@drumbun/shared/rules/brand';
@@ -8,11 +8,10 @@ import { dayIn } from '@drumbun/shared/rules/calendar';
 import { formatsFor } from '@drumbun/shared/rules/formats';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { arrivalWindow } from './arrival-window.calculator.ts';
-import { progressOf, stageOf, type Milestone } from './progress.policy.ts';
+import { progressOf, stageOf } from './progress.policy.ts';
 import { TRACKING_WORDS } from './tracking-words.ts';
 
 const STOPS_COUNTED_DOWN = 9;
-const AT_THE_RECIPIENT: Milestone[] = ['out_for_delivery', 'delivered'];
 
 /** The van's next call at either customer's door. `stopsBefore` is null until the route starts. */
 export type NextVisit = Pick<Stop, 'kind' | 'eta' | 'timeZone'> & { stopsBefore: number | null };
@@ -46,18 +45,20 @@ export function trackingView(
   };
   if (stage === 'cancelled') return outline;
 
-  const format = formatsFor(language, company.timeZone);
-  const zoneAt = (milestone: Milestone) =>
-    order[AT_THE_RECIPIENT.includes(milestone) ? 'recipient' : 'sender'].timeZone ?? undefined;
+  // One zone for the whole line, or its times could seem to run backwards.
+  const waiting = order[order.tab === 'pickup' || order.returning ? 'sender' : 'recipient'];
+  const town = waiting.timeZone && townOf(waiting);
+  const format = formatsFor(language, waiting.timeZone ?? company.timeZone);
   return {
     ...outline,
-    window: visit && windowView(visit, language, now),
+    window: visit && windowView(visit, company, language, now),
     ends: [endView(order, 'sender', language), endView(order, 'recipient', language)],
     progress: progressOf(stage, events).map(({ milestone, state, at }) => ({
       state,
       label: words.milestones[milestone],
-      time: at && format.dateTime(at, zoneAt(milestone)),
+      time: at && format.dateTime(at),
     })),
+    zoneNote: town && words.timesIn(town),
   };
 }
 
@@ -68,13 +69,14 @@ export function missingView(language: Language) {
 
 function windowView(
   { kind, eta, timeZone, stopsBefore }: NextVisit,
+  { doorHours }: Company,
   language: Language,
   now: Date,
 ) {
   if (!eta) return undefined;
   const words = TRACKING_WORDS[language];
   const { time } = formatsFor(language, timeZone);
-  const { from, to } = arrivalWindow(eta, now);
+  const { from, to } = arrivalWindow(eta, now, doorHours && { ...doorHours, timeZone });
   const days = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
     timeZone,
     weekday: 'long',
@@ -91,12 +93,14 @@ function windowView(
   };
 }
 
+const townOf = ({ locality, town }: Party) => locality ?? town;
+
 function endView(order: Order, side: Side, language: Language) {
-  const { locality, town, country, phone } = order[side];
+  const { country, phone } = order[side];
   const [dialCode] = formatPhone(phone).match(/^\+\d{1,3}/) ?? [''];
   return {
     label: TRACKING_WORDS[language][side],
-    town: locality ?? town,
+    town: townOf(order[side]),
     country: new Intl.DisplayNames(language, { type: 'region' }).of(country),
     phone: `${dialCode} ••• ••• ${phone.slice(-3)}`,
   };

@@ -31,6 +31,7 @@ const en = {
   expectedDelivery: 'Estimated delivery',
   today: 'Today',
   localTime: 'local time',
+  timesIn: (town: string) => `Local time in ${town}`,
   stopsBefore: (count: number) =>
     ["Yours is the driver's next stop", 'One stop before yours'][count] ??
     `${count} stops before yours`,
@@ -74,6 +75,7 @@ const ro: typeof en = {
   expectedDelivery: 'Livrare estimată',
   today: 'Astăzi',
   localTime: 'ora locală',
+  timesIn: (town) => `Ora locală din ${town}`,
   stopsBefore: (count) =>
     ['Sunteți următoarea oprire', 'O oprire până la dumneavoastră'][count] ??
     `${count} opriri până la dumneavoastră`,

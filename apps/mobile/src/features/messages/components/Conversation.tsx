@@ -11,7 +11,7 @@ export function Conversation({ routeId }: { routeId: string }) {
       <Column grow>
         <Loaded query={conversation}>{(lines) => <Transcript lines={lines} />}</Loaded>
       </Column>
-      <Composer routeId={routeId} />
+      {conversation.error?.code !== 'NOT_FOUND' && <Composer routeId={routeId} />}
     </Column>
   );
 }

@@ -2,13 +2,14 @@ import { notificationsApi, type Notification } from '@drumbun/shared/contracts/n
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/List';
 import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { useServices } from '../../../services/Services';
 import { useSend } from '../../../store/queries';
 import { space, type Tone } from '../../../theme/theme';
 import { useCustomerMessagesText } from '../customerText';
@@ -25,6 +26,7 @@ export function CustomerMessageRow({ notification }: { notification: Notificatio
   const t = useCustomerMessagesText();
   const common = useCommonText();
   const send = useSend();
+  const { openLink } = useServices();
   const channel = t(`channel.${notification.channel}`);
   const resend = {
     label: t('resend'),
@@ -54,9 +56,7 @@ export function CustomerMessageRow({ notification }: { notification: Notificatio
           </Text>
           {reason !== 'outdated' && (
             <Row wrap>
-              {manualUrl && (
-                <Button label={t('sendByHand')} onPress={() => Linking.openURL(manualUrl)} />
-              )}
+              {manualUrl && <Button label={t('sendByHand')} onPress={() => openLink(manualUrl)} />}
               <Button tone="quiet" {...resend} />
             </Row>
           )}

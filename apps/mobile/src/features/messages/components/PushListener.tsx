@@ -1,5 +1,5 @@
 import type { Push } from '@drumbun/shared/contracts/pushes';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import type { PushTarget } from '../../../services/push';
 import { useServices } from '../../../services/Services';
@@ -15,6 +15,7 @@ const TOAST_MS = 6000;
 export function PushListener() {
   const { notifier } = useServices();
   const { role } = useUser();
+  const pathname = usePathname();
   const isForeground = useIsForeground();
   const [latest, setLatest] = useState<Push>();
   useIncomingPushes(setLatest);
@@ -34,6 +35,10 @@ export function PushListener() {
     const timer = setTimeout(() => setLatest(undefined), TOAST_MS);
     return () => clearTimeout(timer);
   }, [latest, isForeground]);
+
+  // Opening a thread by any other way has answered its toast too.
+  if (latest?.kind === 'message' && isForeground && pathname === screenFor(latest, role))
+    setLatest(undefined);
 
   if (!latest) return null;
   return (

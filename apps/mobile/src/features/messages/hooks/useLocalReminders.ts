@@ -4,8 +4,8 @@ import { useStore } from 'react-redux';
 import { useLanguage } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../services/Services';
-import { useSavedRoutes } from '../../../store/offline';
 import { sessionSlice } from '../../../store/session';
+import { useWorkedRoutes } from '../../driver/hooks/useWorkedRoutes';
 import { useIsForeground } from './useIsForeground';
 import { useThreads } from './useThreads';
 
@@ -21,8 +21,8 @@ export function useLocalReminders() {
   const { timeZone } = useFormat();
   const isForeground = useIsForeground();
   const threads = useThreads().data;
-  // A driver's saved routes are refreshed more often than their threads.
-  const known = useSavedRoutes() ?? threads?.map(({ route }) => route);
+  // A driver's own copy also knows of a route started with no signal.
+  const known = useWorkedRoutes() ?? threads?.map(({ route }) => route);
   // As text, so that the schedule is rewritten only when the set of open routes changes.
   const openRoutes = JSON.stringify(
     known
