@@ -155,9 +155,10 @@ test('a failed delivery stays on the van until it is unloaded, and is then retur
   await act(driver, out.stops[1], 'failed', { reason: 'refused' });
   await expectOrder(order, { status: 'failed', tab: 'delivery', holder: { kind: 'van' } });
 
-  await act(driver, out.stops[1], 'depot', { depotId: luton.id });
   await office.call(ordersApi.return, on(order));
-  const back = await assignedRoute(company, [order], { depot: luton });
+  const planned = await assignedRoute(company, [order], { depot: suceava });
+  await act(driver, out.stops[1], 'depot', { depotId: luton.id });
+  const back = await getRoute(driver, planned);
   await completeStops(driver, back.stops);
 
   expect(kinds(back)).toEqual(['load Luton', 'delivery sender']);

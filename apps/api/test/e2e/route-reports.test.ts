@@ -94,6 +94,21 @@ describe('a driver who was offline', () => {
     });
   });
 
+  test('for a day adds no phantom waiting to the route’s minutes', async () => {
+    const startAt = later(server.clock.nowIso(), -24 * 60);
+    const route = await assignedRoute(
+      company,
+      [await localOrder(office, TOWNS.siret, TOWNS.humor)],
+      { startAt },
+    );
+    await driver.call(routesApi.start, on(route, { at: startAt }));
+
+    for (const stop of route.stops)
+      await completeStop(driver, stop, { at: later(startAt, stop.seq * 120) });
+
+    expect((await getRoute(office, route)).totalMin).toBe(240);
+  });
+
   test.each([
     ['close', 'closed'],
     ['discard', 'finished'],

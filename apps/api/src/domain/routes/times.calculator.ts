@@ -1,8 +1,9 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
 import type { Leg, Stop } from '@drumbun/shared/contracts/stops';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
-import { clamp, round, sum, sumBy } from 'es-toolkit';
+import { round, sum, sumBy } from 'es-toolkit';
 import { dutyAfter, RESTED } from './duty.calculator.ts';
+import { withSpent } from './legs.calculator.ts';
 import {
   cargoOf,
   crossesBorder,
@@ -16,7 +17,7 @@ import {
 } from './route-state.ts';
 import { bareLeg, minutesOf, scheduleOf, type Visit } from './schedule.calculator.ts';
 import { minutesBetween, plusMinutes } from './time.ts';
-import { minutesBy, NO_TRAVEL, type Travel } from './travel.ts';
+import { NO_TRAVEL, type Travel } from './travel.ts';
 
 /** What the fixes say of an active route. */
 export interface Progress {
@@ -24,8 +25,6 @@ export interface Progress {
   remaining: { at: string; travel: Travel } | null;
   trace: Fix[];
 }
-
-const LONGEST_WAIT_MIN = 6 * 60;
 
 /** The open stops that the van can drive to, and so the ones that get a time. */
 export const timedStops = (route: RouteState) =>
@@ -88,20 +87,6 @@ function legsOf(route: RouteState, visits: Visit[], now: string, { remaining, tr
     const leg = index === 0 && remaining ? withSpent(timing.leg, whole, spentMin) : timing.leg;
     return { ...timing, leg, legKm: whole.km, legMin: minutesOf(leg) };
   });
-}
-
-function withSpent(left: Leg, whole: Travel, spentMin: number): Leg {
-  const sailed = clamp(minutesBy('ferry', whole) - left.ferryMin, 0, spentMin);
-  const driven = clamp(minutesBy('drive', whole) - left.driveMin, 0, spentMin - sailed);
-  const stood = spentMin - sailed - driven;
-  const standing = stood > LONGEST_WAIT_MIN ? 'restMin' : 'waitMin';
-  return {
-    ...left,
-    estimated: whole.estimated,
-    ferryMin: left.ferryMin + sailed,
-    driveMin: left.driveMin + driven,
-    [standing]: left[standing] + stood,
-  };
 }
 
 function tapsOf(route: RouteState) {

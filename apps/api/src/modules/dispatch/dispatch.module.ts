@@ -32,6 +32,7 @@ import { DraftRoute } from './use-cases/draft-route.ts';
 import { DriveRoute } from './use-cases/drive-route.ts';
 import { HandToPartner } from './use-cases/hand-to-partner.ts';
 import { MoveOrders } from './use-cases/move-orders.ts';
+import { OvertakeClaim } from './use-cases/overtake-claim.ts';
 import { RecordFixes } from './use-cases/record-fixes.ts';
 import { RemoveOrders } from './use-cases/remove-orders.ts';
 import { ReorderStops } from './use-cases/reorder-stops.ts';
@@ -52,6 +53,7 @@ const useCases = [
   DriveRoute,
   HandToPartner,
   MoveOrders,
+  OvertakeClaim,
   RecordFixes,
   RemoveOrders,
   ReorderStops,

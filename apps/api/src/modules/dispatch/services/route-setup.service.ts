@@ -1,13 +1,16 @@
+import type { Holder } from '@drumbun/shared/contracts/order';
 import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import type { Cargo, RouteChanges } from '@drumbun/shared/contracts/routes';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { isOpen } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
-import { memoize, uniq } from 'es-toolkit';
-import { stopsFor, type StopIds } from '../../../domain/routes/order-stops.policy.ts';
+import { uniq } from 'es-toolkit';
+import { atDepot, stopsFor, type StopIds } from '../../../domain/routes/order-stops.policy.ts';
 import {
   openStopsOf,
+  withStops,
   type RouteState,
-  type RouteStop,
+  type Terminal,
 } from '../../../domain/routes/route-state.ts';
 import { toBeReplanned } from '../../../domain/routes/sequence.policy.ts';
 import { VansRepository } from '../../fleet/services/vans.repository.ts';
@@ -27,7 +30,7 @@ export class RouteSetup {
 
   async withChanges(route: RouteState, changes: RouteChanges): Promise<RouteState> {
     const { depot, end, startAt = route.startAt, crew = route.crew, vanId = route.vanId } = changes;
-    return {
+    const changed = {
       ...route,
       startAt,
       crew,
@@ -36,6 +39,16 @@ export class RouteSetup {
       depot: depot ? await this.terminals.at(depot) : route.depot,
       end: end === undefined ? route.end : end && (await this.terminals.at(end)),
     };
+    return depot ? this.withLoadsPlaced(changed, route.orders) : changed;
+  }
+
+  /** Moves these orders' open `load` stops to where their parcels are now to be found. */
+  async withLoadsPlaced(route: RouteState, orders: RouteState['orders']): Promise<RouteState> {
+    const loadAt = await this.loadPlaces(route, orders);
+    return withStops(route, (stop) => {
+      const order = orders.find(({ id }) => id === stop.orderId);
+      return order && stop.kind === 'load' && isOpen(stop) ? atDepot(loadAt(order.holder)) : {};
+    });
   }
 
   /** Claims the orders, which is safe only inside `Planner.edit`. Those it has already stay as they are. */
@@ -43,21 +56,26 @@ export class RouteSetup {
     const orderIds = uniq(cargo.orderIds).filter((id) => openStopsOf(route, id).length === 0);
     const orders = await this.orders.getMany(orderIds);
     const claims = await this.stops.claimsOn(orderIds);
-    const depot = memoize((id: string) => this.terminals.depot(id));
-    const unloadAt = cargo.toDepotId ? await depot(cargo.toDepotId) : null;
+    const loadAt = await this.loadPlaces(route, orders);
+    const unloadAt = cargo.toDepotId ? await this.terminals.depot(cargo.toDepotId) : null;
 
-    const added: RouteStop[] = [];
-    for (const order of orders) {
+    const added = orders.flatMap((order) => {
       const { id, awb, holder } = order;
       const claim = claims.find(({ orderId, routeId }) => orderId === id && routeId !== route.id);
       if (claim) throw new AppError('ORDER_CLAIMED', { ...claim, awb });
-      const loadAt = holder.kind === 'depot' && holder.id ? await depot(holder.id) : route.depot;
-      added.push(...stopsFor(order, { routeId: route.id, loadAt, unloadAt, stopIds }));
-    }
+      return stopsFor(order, { routeId: route.id, loadAt: loadAt(holder), unloadAt, stopIds });
+    });
 
     const stops = [...route.stops, ...added];
     if (stops.length > MAX_ROUTE_STOPS)
       throw new AppError('TOO_MANY_STOPS', { max: MAX_ROUTE_STOPS, count: stops.length });
     return toBeReplanned({ ...route, stops }, added);
+  }
+
+  private async loadPlaces(route: RouteState, orders: RouteState['orders']) {
+    const depots = new Map<Holder['id'], Terminal>();
+    for (const { kind, id } of orders.map(({ holder }) => holder))
+      if (kind === 'depot' && id && !depots.has(id)) depots.set(id, await this.terminals.depot(id));
+    return ({ id }: Holder) => depots.get(id) ?? route.depot;
   }
 }

@@ -3,13 +3,8 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../../common/http/caller.ts';
-import { areObsolete } from '../../../domain/routes/order-stops.policy.ts';
 import { asReported, conflictOf, contradicts } from '../../../domain/routes/report.policy.ts';
-import {
-  openStopsOf,
-  type RouteState,
-  type RouteStop,
-} from '../../../domain/routes/route-state.ts';
+import type { RouteState, RouteStop } from '../../../domain/routes/route-state.ts';
 import { replannedIfStopsDiffer } from '../../../domain/routes/sequence.policy.ts';
 import { OrdersService } from '../../orders/services/orders.service.ts';
 import { PhotosService } from '../../photos/services/photos.service.ts';
@@ -20,7 +15,7 @@ import { StopsRepository } from '../../routes/services/stops.repository.ts';
 import { Planner } from '../services/planner.service.ts';
 import { RouteSaver } from '../services/route-saver.service.ts';
 import { StopRecorder } from '../services/stop-recorder.service.ts';
-import { RemoveOrders } from './remove-orders.ts';
+import { OvertakeClaim } from './overtake-claim.ts';
 
 /** What happened in the world is stored, whatever the office has decided in the meantime. */
 @Injectable()
@@ -33,15 +28,17 @@ export class ActOnStop {
     private readonly photos: PhotosService,
     private readonly pushes: PushesService,
     private readonly recorder: StopRecorder,
-    private readonly removeOrders: RemoveOrders,
+    private readonly overtakeClaim: OvertakeClaim,
     private readonly saver: RouteSaver,
     private readonly planner: Planner,
   ) {}
 
   async run(caller: Caller, stopId: string, action: StopAction) {
-    const stored = await this.stops.get(stopId);
-    const route = await this.routes.lockEvenIfDiscarded(stored.routeId);
-    const stop = route.stops.find(({ id }) => id === stopId) ?? stored;
+    const standing = await this.stops.standingOf(stopId);
+    // Its order may be on another route by now, and two drivers must not wait for each other's.
+    if (!standing.isOpen) await this.routes.lockAll();
+    const route = await this.routes.lockEvenIfDiscarded(standing.routeId);
+    const stop = route.stops.find(({ id }) => id === stopId) ?? (await this.stops.get(stopId));
 
     const kind = await this.apply(caller, route, stop, action);
     if (kind) {
@@ -69,7 +66,9 @@ export class ActOnStop {
     if (!acted) return contradicts(report) ? 'already_settled' : null;
 
     const overtook =
-      claimant && claimant.id !== route.id && (await this.release(caller, claimant, order.id));
+      claimant &&
+      claimant.id !== route.id &&
+      (await this.overtakeClaim.run(caller, claimant, order.id));
     acted = await this.recorder.withDropRestored(acted, stop, order);
     const changed = replannedIfStopsDiffer(route, acted);
     await this.planner.planLater(await this.saver.save({ ...caller, ...action }, route, changed));
@@ -86,12 +85,5 @@ export class ActOnStop {
       action === 'picked_up' && stop.kind === 'pickup' && stop.state !== 'done' && isByVan(stop);
     if (needsOne && !(await this.photos.hasParcelPhoto(stop.id)))
       throw new AppError('PHOTO_REQUIRED');
-  }
-
-  /** Spares the route that was given the order meanwhile a drive to work that is already done. */
-  private async release(caller: Caller, claimant: RouteState, orderId: string) {
-    if (!areObsolete(openStopsOf(claimant, orderId), await this.orders.get(orderId))) return false;
-    await this.planner.planLater(await this.removeOrders.run(caller, claimant.id, [orderId]));
-    return true;
   }
 }

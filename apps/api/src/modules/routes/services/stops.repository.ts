@@ -46,6 +46,11 @@ export class StopsRepository {
     return stop;
   }
 
+  async standingOf(id: string) {
+    const standing = { routeId: stops.routeId, isOpen: sql<boolean>`${isClaim}` };
+    return found(await this.db.tx.select(standing).from(stops).where(eq(stops.id, id)));
+  }
+
   /** The drop that went when the order's collection failed. */
   async lastVoidedDrop(routeId: string, orderId: string): Promise<RouteStop[]> {
     const isDrop = inArray(stops.kind, ['delivery', 'unload']);
