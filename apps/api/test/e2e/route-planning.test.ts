@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Database } from '@drumbun/api/common/database/database';
+import { Planner } from '@drumbun/api/modules/dispatch/services/planner.service';
+import { DraftRoute } from '@drumbun/api/modules/dispatch/use-cases/draft-route';
 import { SolverService } from '@drumbun/api/modules/solver/services/solver.service';
 import { vansApi } from '@drumbun/shared/contracts/fleet';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
@@ -17,6 +20,7 @@ import {
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 import {
+  addDepot,
   expectSound,
   ids,
   localOrder,
@@ -144,6 +148,38 @@ test('requested times and the van’s size shape the plan, and what cannot be me
   expect(stopOf(full, impossible, 'delivery').problems).toEqual(['late']);
   expect(stopOf(full, nowhere, 'delivery')).toMatchObject({ problems: ['unlocated'], eta: null });
   expect(stopOf(full, atSea, 'delivery')).toMatchObject({ problems: ['unreachable'], eta: null });
+});
+
+test('an unlocated pickup goes with the others of its round, before the unloading', async () => {
+  const depot = await addDepot(office, 'Suceava', SUCEAVA);
+  const lost = await createOrder(office, {
+    sender: { address: 'Zzyzx 1', locality: 'Qqwx', county: null },
+  });
+
+  const route = await draftRoute(office, [lost, await createOrder(office)], {
+    toDepotId: depot.id,
+  });
+
+  expect(route.stops.map(({ kind }) => kind)).toEqual(['pickup', 'pickup', 'unload', 'unload']);
+  expect(route.stops[1].problems).toEqual(['unlocated']);
+});
+
+test('an order of stops that was solved elsewhere is stored as it is, and timed', async () => {
+  const [a, b] = ids(await createOrders(office, 2));
+  const caller = { userId: office.user.id, role: 'dispatcher' };
+  const request = { orderIds: [a, b], depot: SUCEAVA, crew: 1 };
+  const { app } = server;
+
+  const draft = await app
+    .get(Database)
+    .forCompany(company.id, () =>
+      app.get(Planner).edit(() => app.get(DraftRoute).run(caller, request, [b, b, a, a])),
+    );
+
+  const route = await getRoute(office, draft);
+  expectSound(route);
+  expect(route.stops.map(({ orderId }) => orderId)).toEqual([b, b, a, a]);
+  expect(route.stops[1].leg.ferryMin).toBeGreaterThan(0);
 });
 
 test('when the optimiser fails, stops stay in entry order with new ones last', async () => {

@@ -2,7 +2,7 @@ import type { Job, Problem, Stop as ProblemStop } from '@drumbun/optimiser/probl
 import type { RoadMatrix } from '@drumbun/roads/types';
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
-import { isCollection } from '@drumbun/shared/rules/stops';
+import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { compact, memoize, sum, uniqBy } from 'es-toolkit';
 import { doorDay, hoursAt, type Door } from './door-hours.policy.ts';
 import { afterDriving, RESTED } from './duty.calculator.ts';
@@ -31,10 +31,7 @@ export const placesOf = (route: RouteState): Point[] =>
 export function problemOf(route: RouteState, matrix: RoadMatrix, now: string) {
   const { placeOf, km, minutes } = reachablePart(placesOf(route), matrix);
   const startAt = route.status === 'active' ? now : route.startAt;
-  const calls = stopsAhead(route).flatMap((stop) => {
-    const place = placeOf(pointOf(stop));
-    return place === undefined ? [] : { stop, place };
-  });
+  const calls = callsOf(route, placeOf);
   const stops = calls.map(({ stop }) => stop);
   const toPlace = new Set(route.toPlace);
   const carriedThrough = cargoOf(route);
@@ -56,6 +53,17 @@ export function problemOf(route: RouteState, matrix: RoadMatrix, now: string) {
     ],
   };
   return { problem, stops };
+}
+
+/** An unload waits for its pickup's place, or the optimiser would put it before the whole round. */
+function callsOf(route: RouteState, placeOf: (point: Point | null) => number | undefined) {
+  const unplaced = new Set<string>();
+  return route.stops.filter(isOpen).flatMap((stop) => {
+    const place = isByVan(stop) ? placeOf(pointOf(stop)) : undefined;
+    if (place === undefined) unplaced.add(stop.orderId);
+    const waits = stop.kind === 'unload' && unplaced.has(stop.orderId);
+    return place === undefined || waits ? [] : { stop, place };
+  });
 }
 
 /** Leaves out the places that cannot be driven to and from the first. */

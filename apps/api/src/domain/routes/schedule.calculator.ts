@@ -12,7 +12,7 @@ export interface Visit extends Door {
   loadsKg: number;
 }
 
-export interface Departure extends Pick<Company, 'serviceMinutes' | 'doorHours'> {
+interface Departure extends Pick<Company, 'serviceMinutes' | 'doorHours'> {
   at: string;
   /** No stop that is still open can be reached in the past. */
   notBefore: string | null;
@@ -23,7 +23,7 @@ export interface Departure extends Pick<Company, 'serviceMinutes' | 'doorHours'>
   capacityKg: number | null;
 }
 
-export interface Timing {
+interface Timing {
   leg: Leg;
   eta: string;
   problems: ('late' | 'overweight')[];

@@ -7,7 +7,16 @@ import {
   isCollection,
   isOpen,
 } from '@drumbun/shared/rules/stops';
-import { difference, differenceBy, isEqual, partition, pick, sortBy, union } from 'es-toolkit';
+import {
+  difference,
+  differenceBy,
+  isEqual,
+  partition,
+  pick,
+  sortBy,
+  takeWhile,
+  union,
+} from 'es-toolkit';
 import { detailsOf } from './order-stops.policy.ts';
 import {
   hasEnded,
@@ -73,7 +82,7 @@ export function withPlannedOrder(route: RouteState, visits: string[]): RouteStat
 
 /**
  * The optimiser's order, with the stops that it could not take: those that were placed stay after
- * their neighbour, and the others go first if the van collects there, or else last.
+ * their neighbour. Of the others, a drop goes last, and a collection joins those before its drop.
  */
 export function withSolvedOrder(route: RouteState, solved: RouteStop[]): RouteState {
   const toPlace = new Set(route.toPlace);
@@ -83,9 +92,13 @@ export function withSolvedOrder(route: RouteState, solved: RouteStop[]): RouteSt
     const neighbour = placed[index - 1];
     if (!open.includes(stop)) open.splice(neighbour ? open.indexOf(neighbour) + 1 : 0, 0, stop);
   });
-  const unsolved = difference(free, solved);
-  const [first, last] = partition(unsolved, (stop) => isByVan(stop) && isCollection(stop));
-  return withOpenStops(route, [...first, ...open, ...last]);
+  const [collections, drops] = partition(difference(free, solved), isCollection);
+  open.push(...drops);
+  for (const stop of collections) {
+    const beforeDrop = takeWhile(open, ({ orderId }) => orderId !== stop.orderId);
+    open.splice(beforeDrop.findLastIndex(isCollection) + 1, 0, stop);
+  }
+  return withOpenStops(route, open);
 }
 
 /** Any collection that comes too late is brought forward to just before its drop. */

@@ -1,10 +1,9 @@
 import type { RouteRequest } from '@drumbun/shared/contracts/routes';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
-import { differenceBy, isEqual, keyBy, uniq, uniqBy } from 'es-toolkit';
+import { keyBy, uniq, uniqBy } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { CountersRepository } from '../../../common/database/counters.repository.ts';
-import { found } from '../../../common/database/rows.ts';
 import { hasEnded, type RouteState, type RouteStop } from '../../../domain/routes/route-state.ts';
 import { RoutesRepository } from './routes.repository.ts';
 import { StopsRepository } from './stops.repository.ts';
@@ -49,7 +48,9 @@ export class RoutesService {
 
   async lockEvenIfDiscarded(id: string): Promise<RouteState> {
     await this.repository.lock(id);
-    return found([await this.find(id)].filter((route) => !!route));
+    const route = await this.find(id);
+    if (!route) throw new AppError('NOT_FOUND');
+    return route;
   }
 
   async lockUnfinished(id: string): Promise<RouteState> {
@@ -98,11 +99,8 @@ export class RoutesService {
   /** Writes what differs between a locked route and what has been made of it. */
   async store(before: RouteState, after: RouteState): Promise<RouteState> {
     const route = { ...after, version: before.version + 1 };
-    const old = keyBy(before.stops, idOf);
-    const dropped = differenceBy(before.stops, route.stops, idOf);
     await this.repository.update(route);
-    await this.stops.void(dropped.map(idOf), this.clock.nowIso());
-    await this.stops.upsert(route.stops.filter((stop) => !isEqual(stop, old[stop.id])));
+    await this.stops.replace(before.stops, route.stops, this.clock.nowIso());
     return route;
   }
 }

@@ -11,7 +11,8 @@ import {
   sql,
 } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { insertMany } from '../../../common/database/bulk.ts';
+import { differenceBy, isEqual, keyBy, partition } from 'es-toolkit';
+import { insertMany, updateMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { RouteStop } from '../../../domain/routes/route-state.ts';
@@ -29,6 +30,9 @@ const overwrite = Object.keys(storedColumns)
   .map(toSnakeCase)
   .map((column) => `${column} = excluded.${column}`);
 const OR_UPDATE = sql.raw(`on conflict (company_id, id) do update set ${overwrite.join()}`);
+
+const idOf = ({ id }: RouteStop) => id;
+const turnOf = ({ id, seq, eta }: RouteStop) => ({ id, seq, eta });
 
 @Injectable()
 export class StopsRepository {
@@ -91,14 +95,21 @@ export class StopsRepository {
     return (await this.db.tx.$count(orderEvents, eq(orderEvents.id, actionId))) > 0;
   }
 
-  /** A voided stop that is stored again is back on its route. */
-  async upsert(changed: RouteStop[]) {
-    await insertMany(this.db.tx, stops, changed, OR_UPDATE);
-  }
+  /** Writes the difference: stops that are gone are voided, and a voided one may come back. */
+  async replace(before: RouteStop[], after: RouteStop[], now: string) {
+    const { tx } = this.db;
+    const gone = differenceBy(before, after, idOf).map(idOf);
+    if (gone.length > 0)
+      await tx.update(stops).set({ voidedAt: now }).where(inArray(stops.id, gone));
 
-  async void(ids: string[], at: string) {
-    if (ids.length > 0)
-      await this.db.tx.update(stops).set({ voidedAt: at }).where(inArray(stops.id, ids));
+    const old = keyBy(before, idOf);
+    // A tap shifts every stop ahead, and writing those whole would take most of its time.
+    const [shifted, changed] = partition(
+      after.filter((stop) => !isEqual(stop, old[stop.id])),
+      (stop) => isEqual(stop, { ...old[stop.id], ...turnOf(stop) }),
+    );
+    await updateMany(tx, stops, shifted.map(turnOf));
+    await insertMany(tx, stops, changed, OR_UPDATE);
   }
 
   private select() {
