@@ -34,7 +34,10 @@ const MARKERS = new Map<string, Phrase['role'] | 'street'>([
   ),
 ]);
 const BEFORE_NUMBER = setOf('nr no numar numarul');
-const BEFORE_LABEL = setOf('bl bloc sc scara et etaj ap apt apartament flat unit');
+const MONTHS = setOf(
+  'ianuarie februarie martie aprilie mai iunie iulie august septembrie octombrie noiembrie decembrie',
+);
+const BEFORE_LABEL = setOf('parter interfon bl bloc sc scara et etaj ap apt apartament flat unit');
 const AFTER_STREET = setOf(
   'road rd street st lane ln avenue ave close drive way court crescent place square terrace grove ' +
     'gardens strasse straat weg platz',
@@ -108,6 +111,8 @@ function phrasesOfPart(words: string[]): Phrase[] {
     const isLabel = BEFORE_LABEL.has(word) || BEFORE_LABEL.has(words[index - 1] ?? '');
     // At the very end, a marker belongs to the name: Abrud-Sat.
     if (marked && index < words.length - 1) run = begin(marked);
+    // Streets are named after dates: Str. 1 Mai.
+    else if (run.role === 'street' && MONTHS.has(words[index + 1] ?? '')) run.words.push(word);
     else if (isLabel) run = begin('plain');
     else if (/\d/.test(word) || BEFORE_NUMBER.has(word)) {
       if (run.role === 'plain') run.role = 'numbered';

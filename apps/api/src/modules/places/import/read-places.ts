@@ -5,6 +5,7 @@ import { noop } from 'es-toolkit';
 import { formatOf, type Format, type PlaceRow } from './formats.ts';
 import { tablesIn, type TextFile } from './unpack.ts';
 
+const FORMAT_NAMES = 'Code-Point Open, ONSPD, NSPL or GeoNames';
 const BATCH_ROWS = 10_000;
 /** A table that has shown no format by this row is a licence, a guide or a list of codes. */
 const TITLE_ROWS = 20;
@@ -12,16 +13,20 @@ const TITLE_ROWS = 20;
 /** The places in one downloaded file or archive, a batch at a time. */
 export async function* readPlaces(path: string): AsyncGenerator<PlaceRow[]> {
   let isEmpty = true;
-  for await (const table of tablesIn(path)) {
-    for await (const batch of batchesOf(table)) {
-      isEmpty = false;
-      yield batch;
+  let reading = basename(path);
+  try {
+    for await (const table of tablesIn(path)) {
+      reading = table.name;
+      for await (const batch of batchesOf(table)) {
+        isEmpty = false;
+        yield batch;
+      }
     }
+  } catch (error) {
+    throw new Error(`Cannot import ${reading}: ${(error as Error).message}`, { cause: error });
   }
   if (isEmpty) {
-    throw new Error(
-      `${basename(path)} holds no places of Code-Point Open, ONSPD, NSPL or GeoNames`,
-    );
+    throw new Error(`Cannot import ${basename(path)}: it holds no places of ${FORMAT_NAMES}`);
   }
 }
 
@@ -29,15 +34,15 @@ async function* batchesOf(table: TextFile): AsyncGenerator<PlaceRow[]> {
   let format: Format | undefined;
   let batch: PlaceRow[] = [];
   let line = 0;
-  for await (const cells of await rowsOf(table)) {
+  for await (const record of await rowsOf(table)) {
+    const cells = record.map((cell) => cell.trim());
     line += 1;
     if (!format && line <= TITLE_ROWS) format = formatOf(cells);
     if (!format || !cells.some(Boolean)) continue;
     const row = format(cells);
     if (!row)
-      throw new Error(
-        `${table.name}, line ${line}: cannot read "${cells.join(', ').slice(0, 80)}"`,
-      );
+      throw new Error(`line ${line} is cut short or has a bad value: ${cells.join().slice(0, 80)}`);
+    if (row.town?.name.includes('\ufffd')) throw new Error(`line ${line} is not UTF-8 text`);
     if (row.postcode || row.town) batch.push(row);
     if (batch.length < BATCH_ROWS) continue;
     yield batch;

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
-import { pipeline, type Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { noop } from 'es-toolkit';
 import { extract } from 'tar-stream';
@@ -18,7 +18,7 @@ const gunzipped = (path: string) => pipeline(createReadStream(path), createGunzi
 /** The tables in a download, without unpacking it to disk. Read each before asking for the next. */
 export async function* tablesIn(path: string): AsyncGenerator<TextFile> {
   if (/\.zip$/i.test(path)) yield* tablesInZip(path);
-  else if (/\.(tar\.gz|tgz)$/i.test(path)) yield* tablesInTar(gunzipped(path));
+  else if (/\.(tar\.gz|tgz)$/i.test(path)) yield* tablesInTar(path);
   else
     yield {
       name: basename(path),
@@ -29,16 +29,22 @@ export async function* tablesIn(path: string): AsyncGenerator<TextFile> {
 async function* tablesInZip(path: string): AsyncGenerator<TextFile> {
   const zip = await openPromise(path);
   for await (const entry of zip.eachEntry()) {
-    const name = entry.fileName;
-    if (isTable(name)) yield { name, bytes: await zip.openReadStreamPromise(entry) };
+    if (isTable(entry.fileName))
+      yield {
+        name: `${basename(path)}/${entry.fileName}`,
+        bytes: await zip.openReadStreamPromise(entry),
+      };
   }
 }
 
-async function* tablesInTar(archive: Readable): AsyncGenerator<TextFile> {
+async function* tablesInTar(path: string): AsyncGenerator<TextFile> {
   const entries = extract();
-  archive.on('error', (error) => entries.destroy(error)).pipe(entries);
+  gunzipped(path)
+    .on('error', (error) => entries.destroy(error))
+    .pipe(entries);
   for await (const entry of entries) {
-    if (isTable(entry.header.name)) yield { name: entry.header.name, bytes: entry };
+    if (isTable(entry.header.name))
+      yield { name: `${basename(path)}/${entry.header.name}`, bytes: entry };
     entry.resume();
   }
 }

@@ -1,0 +1,1 @@
+export { MapDataScreen as default } from '../../../src/features/map-data/screen/MapDataScreen';

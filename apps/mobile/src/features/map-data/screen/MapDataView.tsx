@@ -1,0 +1,29 @@
+import type { MapData } from '@drumbun/shared/contracts/places';
+import { Banner } from '../../../components/ui/Banner';
+import { Loaded } from '../../../components/ui/Loaded';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import type { Query } from '../../../store/queries';
+import { PlacesCard } from '../components/PlacesCard';
+import { RoadsCard } from '../components/RoadsCard';
+import { useMapDataText } from '../text';
+
+export function MapDataView({ mapData }: { mapData: Query<MapData> }) {
+  const t = useMapDataText();
+  return (
+    <Screen title={t('title')} back="/settings">
+      <Loaded query={mapData}>
+        {({ bundled, places, streets }) => (
+          <>
+            {(!streets || places.length === 0) && <Banner tone="calm" text={t('askOperator')} />}
+            <PlacesCard bundled={bundled} places={places} />
+            <RoadsCard streets={streets} />
+            <Text variant="caption" muted>
+              {t('credits')}
+            </Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
