@@ -33,7 +33,8 @@ const regionNames = new Map(
 
 function toTown(row: string[]): Town[] {
   const { town, regions, timeZone, isInhabited } = readGeoName(row);
-  if (!isInhabited || !COVERED_COUNTRIES.has(town.country)) return [];
+  const isNumberedPart = /\d/.test(town.name);
+  if (!isInhabited || isNumberedPart || !COVERED_COUNTRIES.has(town.country)) return [];
   const county = countyAmong(town.country, ...regions.map((code) => regionNames.get(code)));
   return [{ ...town, lat: round(town.lat, 4), lon: round(town.lon, 4), county, timeZone }];
 }

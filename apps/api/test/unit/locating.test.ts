@@ -15,7 +15,7 @@ test.each([
   ['str. Mihai Eminescu 12 bl. A sc. B ap. 4 Radauti', 'Rădăuți', 'Suceava'],
   ['Calea București 5, Braşov', 'Brașov', 'Brașov'],
   ['Mihai Eminescu 12, Botoșani', 'Botoșani', 'Botoșani'],
-  ['Bd. 1 Decembrie 1918 nr. 3, Tg. Mures', 'Târgu Mureș', 'Mureș'],
+  ['Bd. 1 Decembrie 1918 nr. 3, Tg. Mures', 'Târgu-Mureș', 'Mureș'],
   ['Str. 1 Mai, Suceava', 'Suceava', 'Suceava'],
   ['Str. 23 August, Constanța', 'Constanța', 'Constanța'],
   ['Str. Zorilor 4, parter, Suceava', 'Suceava', 'Suceava'],
@@ -126,6 +126,16 @@ test('a point takes the name of the city that it lies in, not of its borough', (
   });
   expect(townNearest({ lat: 51.34, lon: 12.37 }).name).toBe('Leipzig');
   expect(townNearest({ lat: 47.58, lon: 26.32 })).toMatchObject({ name: 'Bosanci', country: 'RO' });
+});
+
+test('without a house number, a pin is one customer’s', () => {
+  const doorOf = (address, phone) =>
+    pinKeyOf({ country: 'RO', locality: 'Bosanci', address, phone }).door;
+
+  expect(doorOf('Str. Principală', '+40740000001')).not.toBe(
+    doorOf('Str. Principală', '+40740000002'),
+  );
+  expect(doorOf('Principală 4', '+40740000001')).toBe(doorOf('Principală 4', '+40740000002'));
 });
 
 test('a door has one key however it is written, and its neighbour another', () => {

@@ -1,5 +1,5 @@
 import type { Address } from '@drumbun/shared/contracts/places';
-import { wordsOf } from './names.ts';
+import { nameKey, wordsOf } from './names.ts';
 
 /** Words that may name a place. `numbered` ones stand by a house number, so may be a street. */
 export interface Phrase {
@@ -11,7 +11,8 @@ export interface ReadAddress {
   country: string | null;
   /** As `postcodeKey` gives it. */
   postcode: string | null;
-  /** From the locality field. */
+  /** The locality field as one name, and then in phrases. */
+  localityKey: string;
   locality: Phrase[];
   /** From the address line and the county field. */
   others: Phrase[];
@@ -75,6 +76,7 @@ export function readAddress(typed: Address): ReadAddress {
   return {
     country: typed.country ?? countryOfPostcode(postcode ?? ''),
     postcode,
+    localityKey: nameKey(typed.locality ?? ''),
     locality,
     others: county.length > 0 ? [{ role: 'county', words: county }, ...line] : line,
   };

@@ -4,6 +4,9 @@ import { spellingsOf } from './names.ts';
 
 /** Historical, abandoned and destroyed places. */
 const GONE = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
+/** Parts of a city, which are sometimes given the whole city's people. */
+const PARTS = new Set(['PPLX', 'PPLL']);
+const LARGEST_PART = 25_000;
 
 /** NaN for an empty cell. A spreadsheet may have written a decimal comma. */
 export const numberIn = (cell = '') => (cell ? Number(cell.replace(',', '.')) : NaN);
@@ -11,7 +14,7 @@ export const numberIn = (cell = '') => (cell ? Number(cell.replace(',', '.')) : 
 /** A row of a GeoNames gazetteer dump, which gives its regions as codes only. */
 export function readGeoName(row: string[]) {
   const [, name = '', , otherNames = '', lat, lon, featureClass, feature = '', country = ''] = row;
-  const population = Number(row[14]) || 0;
+  const population = Math.min(Number(row[14]) || 0, PARTS.has(feature) ? LARGEST_PART : Infinity);
   const town: ImportedTown = {
     ...spellingsOf({ name, country, population }, otherNames.split(',')),
     lat: numberIn(lat),

@@ -15,7 +15,7 @@ const COMMUNE_KM = 15;
 const OBVIOUS = { population: 10_000, timesLarger: 15 };
 
 export function matchTown(address: ReadAddress, names: Names): TownMatch {
-  const inField = address.locality.flatMap((phrase) => mentionsIn(phrase, names));
+  const inField = mentionsInLocality(address, names);
   const mentions = [...inField, ...address.others.flatMap((phrase) => mentionsIn(phrase, names))];
   const places = mentions.filter(
     (mention) =>
@@ -53,6 +53,13 @@ export function matchTown(address: ReadAddress, names: Names): TownMatch {
   }
   if (towns.length > 0) return choose(preferring(towns, isAround), subject.role);
   return { candidates: places.flatMap((place) => place.towns) };
+}
+
+/** The whole field is tried first, since a name may look like a phrase: Sat-Șugatag. */
+function mentionsInLocality({ localityKey: key, locality }: ReadAddress, names: Names): Mention[] {
+  const towns = names.townsNamed(key);
+  if (towns.length > 0) return [{ role: 'plain', key, towns }];
+  return locality.flatMap((phrase) => mentionsIn(phrase, names));
 }
 
 /** The most exact place that is named. The others only tell its namesakes apart. */

@@ -16,6 +16,7 @@ export interface PinKey {
 export type Pin = PinKey & Point;
 
 const SAME_LOCALITY_KM = 15;
+const HOUSE_NUMBER = /(\b|nr)\d{1,4}[a-z]?\b/i;
 const FILLERS = new Set(['str', 'strada', 'nr', 'no', 'numarul', 'sat', 'satul', 'jud', 'judetul']);
 const SHORT_FORMS = new Map([
   ['road', 'rd'],
@@ -35,14 +36,16 @@ const essence = (text?: string | null) =>
     .map((word) => SHORT_FORMS.get(word) ?? word)
     .join(' ');
 
-export function pinKeyOf(address: Address): PinKey {
+export function pinKeyOf(address: Address & { phone?: string }): PinKey {
   const postcode = postcodeKey(address.postcode ?? '');
   const locality = isFullUkPostcode(postcode) ? postcode : essence(address.locality);
   const county = essence(address.county);
   const area = isFullUkPostcode(postcode)
     ? ''
     : nameKey(`${romanianCounty(county) ?? county} ${postcode}`);
-  const door = [address.country, locality || area, essence(address.address)].join('|');
+  // Half a village may live on "Str. Principală", so without a number the pin is one customer's.
+  const resident = HOUSE_NUMBER.test(address.address ?? '') ? '' : address.phone;
+  const door = [address.country, locality || area, essence(address.address), resident].join('|');
   return { door: hash('sha256', door, 'base64url'), area };
 }
 

@@ -44,7 +44,10 @@ async function* tablesInTar(path: string): AsyncGenerator<TextFile> {
     .pipe(entries);
   for await (const entry of entries) {
     if (isTable(entry.header.name))
-      yield { name: `${basename(path)}/${entry.header.name}`, bytes: entry };
+      yield {
+        name: `${basename(path)}/${entry.header.name}`,
+        bytes: entry as AsyncIterable<Buffer>,
+      };
     entry.resume();
   }
 }
