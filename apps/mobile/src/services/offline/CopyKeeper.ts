@@ -14,9 +14,9 @@ export interface CopyState {
 /** Keeps one user's copy of their routes, and its photos, fresh and on the device. */
 export class CopyKeeper {
   state: CopyState = { copy: null, failure: null };
+  readonly loaded: Promise<void>;
 
   private readonly fileName: string;
-  private readonly loaded: Promise<void>;
   private readonly pump = new Pump(() => this.renew().catch((error: unknown) => this.fail(error)));
   private readonly photoPump = new Pump(() => this.fetchPhotos());
   private savedText = '';
