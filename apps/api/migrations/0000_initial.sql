@@ -248,6 +248,7 @@ CREATE TABLE "orders" (
 	"price_minor" integer NOT NULL,
 	"tariff" jsonb,
 	"credited" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"first_paid_at" timestamptz,
 	"payer" text NOT NULL,
 	"currency" text NOT NULL,
 	"payment_method" text NOT NULL,
@@ -594,7 +595,7 @@ CREATE INDEX "messages_company_id_received_at_index" ON "messages" USING btree (
 CREATE INDEX "notifications_company_id_status_created_at_index" ON "notifications" USING btree ("company_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "orders_company_id_tab_number_index" ON "orders" USING btree ("company_id","tab","number");--> statement-breakpoint
-CREATE INDEX "orders_company_id_status_ended_at_id_index" ON "orders" USING btree ("company_id","status","ended_at","id");--> statement-breakpoint
+CREATE INDEX "orders_company_id_status_ended_at_first_paid_at_id_index" ON "orders" USING btree ("company_id","status","ended_at","first_paid_at","id");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("company_id","created_at") WHERE "orders"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_in_debt" ON "orders" USING btree ("company_id","created_at","id") WHERE case
   when payment_method <> 'free' and (status in ('delivered', 'returned')

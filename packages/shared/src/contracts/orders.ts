@@ -19,7 +19,14 @@ export const orderDetail = orderWithHistory.extend({
   contacts: z.record(side, contactPreferences),
   /** The routes that it has ridden or is planned on, oldest first. */
   routes: z.array(
-    z.object({ id, number: z.int(), name: z.string(), driverName: z.string().nullable() }),
+    z.object({
+      id,
+      number: z.int(),
+      name: z.string(),
+      driverName: z.string().nullable(),
+      /** It still has a stop to make for this order. */
+      pending: z.boolean(),
+    }),
   ),
 });
 

@@ -40,11 +40,15 @@ const NOT_STARTED: Journey = {
 
 const REOPENED = { status: 'new', returning: true, endedAt: null } as const;
 
+/** Those that no correction has struck out. */
+export function eventsThatCount<Event extends StateEvent>(events: readonly Event[]): Event[] {
+  const voided = new Set(events.flatMap((event) => event.data.voids ?? []));
+  return events.filter((event) => !voided.has(event.id));
+}
+
 /** Where an order stands. Events count in the order they happened, however late they arrived. */
 export function orderStateOf(events: readonly StateEvent[]): OrderState {
-  const voided = new Set(events.flatMap((event) => event.data.voids ?? []));
-  const journey = events
-    .filter((event) => !voided.has(event.id))
+  const journey = eventsThatCount(events)
     .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
     .reduce<Journey>((soFar, event) => ({ ...soFar, ...effectOf(event, soFar) }), NOT_STARTED);
 

@@ -90,6 +90,12 @@ export class OrderEditsService {
     });
   }
 
+  /** Stores the order as given, with no event. */
+  async overwrite(order: Order) {
+    await this.repository.save(order);
+    await this.search.replace(order);
+  }
+
   private async save(caller: Caller, stored: Order, edited: Order, event?: Partial<NewOrderEvent>) {
     if (!event && isEqual(stored, edited)) return stored;
     const version = stored.version + 1;

@@ -30,6 +30,7 @@ export class OrderLinksRepository {
         driverId: routes.driverId,
         driverName: users.name,
         formerDriverIds: routes.formerDriverIds,
+        pending: sql<boolean>`bool_or(${stops.voidedAt} is null and ${stops.state} in ('pending', 'arrived'))`,
         dropped: sql<boolean>`every(${stops.voidedAt} is not null)`,
       })
       .from(stops)

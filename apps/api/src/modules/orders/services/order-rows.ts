@@ -5,7 +5,7 @@ import type { orders } from '../../../schema/orders.ts';
 export type StoredOrder = Omit<Order, 'trackingUrl'>;
 
 export function fromRow(row: typeof orders.$inferSelect): StoredOrder {
-  const { number, credited, endedAt, codMinor, priceMinor, tariff, ...same } = row;
+  const { number, credited, firstPaidAt, endedAt, codMinor, priceMinor, tariff, ...same } = row;
   return {
     ...same,
     codAmount: fromMinor(codMinor),

@@ -64,7 +64,7 @@ export class OrdersService {
   async routesOf(caller: Caller, orderId: string): Promise<OrderDetail['routes']> {
     return (await this.links.routesOf(orderId))
       .filter((route) => !route.dropped && maySee(caller, route))
-      .map(({ id, number, name, driverName }) => ({ id, number, name, driverName }));
+      .map(({ driverId, formerDriverIds, dropped, ...route }) => route);
   }
 
   eventsOf(ids: readonly string[]): Promise<OrderEvent[]> {
@@ -115,8 +115,8 @@ export class OrdersService {
     await this.repository.updateEach(etas.map(({ id, eta }) => ({ id, eta })));
   }
 
-  async setCredited(id: string, credited: Credited) {
-    await this.repository.updateEach([{ id, credited }]);
+  async setCredited(id: string, credited: Credited, firstPaidAt?: string) {
+    await this.repository.updateEach([{ id, credited, firstPaidAt }]);
   }
 
   /** A decision follows all that its maker could see, even if a phone's clock ran ahead. */

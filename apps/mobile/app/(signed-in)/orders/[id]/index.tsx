@@ -1,0 +1,1 @@
+export { OrderDetailScreen as default } from '../../../../src/features/order-detail/screen/OrderDetailScreen';

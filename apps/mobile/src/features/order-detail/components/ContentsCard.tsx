@@ -1,0 +1,33 @@
+import type { Order } from '@drumbun/shared/contracts/order';
+import { Banner } from '../../../components/ui/Banner';
+import { Card } from '../../../components/ui/Card';
+import { List, ListRow } from '../../../components/ui/List';
+import { useCommonText } from '../../../i18n/common';
+import { useFormat } from '../../../i18n/useFormat';
+import { useOrderText } from '../text';
+
+export function ContentsCard({ order }: { order: Order }) {
+  const t = useOrderText();
+  const common = useCommonText();
+  const format = useFormat();
+  return (
+    <Card gap="xs" title={t('parcels')}>
+      <List>
+        {order.parcels.map(({ id, count, weightKg, description, value, hsCode }) => (
+          <ListRow
+            key={id}
+            title={`${common('pieces', { count })} · ${format.kg(weightKg)}`}
+            subtitle={[
+              description,
+              value && format.money(value, order.currency),
+              hsCode && `HS ${hsCode}`,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        ))}
+      </List>
+      {!!order.notes && <Banner tone="quiet" text={order.notes} />}
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import type { OrderDetail } from '@drumbun/shared/contracts/orders';
+import { canCancel } from '@drumbun/shared/rules/order-state';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Plus from 'lucide-react-native/icons/plus';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Truck from 'lucide-react-native/icons/truck';
+import { OrderStatusPill } from '../../../components/StatusPill';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Column, Row } from '../../../components/ui/Layout';
+import { List, ListRow } from '../../../components/ui/List';
+import { Pill } from '../../../components/ui/Pill';
+import { Text } from '../../../components/ui/Text';
+import { useCommonText } from '../../../i18n/common';
+import { useServices } from '../../../services/Services';
+import { useToast } from '../../../store/toast';
+import { OrderOutlook } from '../../orders/components/OrderOutlook';
+import { holderNameOf } from '../model/history';
+import { useOrderText } from '../text';
+
+export function WhereaboutsCard({ order }: { order: OrderDetail }) {
+  const t = useOrderText();
+  const common = useCommonText();
+  const { documents } = useServices();
+  const toast = useToast();
+  const unplanned = canCancel(order) && !order.routes.some(({ pending }) => pending);
+
+  async function share() {
+    if ((await documents.shareText(order.trackingUrl)) === 'copied') toast(common('copied'));
+  }
+
+  return (
+    <Card gap="sm">
+      <Row wrap>
+        <OrderStatusPill status={order.status} />
+        {order.returning && canCancel(order) && <Pill tone="warning" label={t('returning')} />}
+        {order.attempts > 0 && (
+          <Pill tone="quiet" label={t('attempts', { count: order.attempts })} />
+        )}
+      </Row>
+      <Column gap="xs">
+        <Text variant="heading">
+          {[t(`holder.${order.holder.kind}`), holderNameOf(order)].filter(Boolean).join(' · ')}
+        </Text>
+        <OrderOutlook order={order} />
+      </Column>
+      <List>
+        {order.routes.map(({ id, number, name, driverName }) => (
+          <ListRow
+            key={id}
+            icon={Truck}
+            title={common('routeNumber', { number })}
+            subtitle={[name, driverName].filter(Boolean).join(' · ')}
+            onPress={() => router.push(`/routes/${id}`)}
+          />
+        ))}
+        {unplanned && (
+          <ListRow
+            icon={Plus}
+            title={t('plan')}
+            onPress={() => router.push(`/routes/new?orderIds=${order.id}`)}
+          />
+        )}
+      </List>
+      <Row>
+        <Button grow icon={Share2} label={t('share')} onPress={share} />
+        <Button
+          iconOnly
+          icon={ExternalLink}
+          label={t('openTracking')}
+          onPress={() => openURL(order.trackingUrl)}
+        />
+      </Row>
+      <Text variant="caption" muted selectable numberOfLines={1}>
+        {order.trackingUrl}
+      </Text>
+    </Card>
+  );
+}
