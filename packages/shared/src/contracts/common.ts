@@ -14,7 +14,11 @@ export const byId = z.object({ id });
 export const nothing = z.null();
 
 const inThisCentury = (value: string) => value.startsWith('20');
-export const instant = z.iso.datetime({ offset: true }).refine(inThisCentury, because('BAD_DATE'));
+/** Taken with any offset; comes out in UTC, so that instants compare as text. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(inThisCentury, because('BAD_DATE'));
 export const day = z.iso.date().refine(inThisCentury, because('BAD_DATE'));
 export const clockTime = z.iso.time({ precision: -1 });
 

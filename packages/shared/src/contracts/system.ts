@@ -1,9 +1,18 @@
-import { nothing } from './common.ts';
+import { z } from 'zod';
+import { language, nothing } from './common.ts';
 import { OFFICE, type Contracts } from './endpoint.ts';
 
 export const HEARTBEAT_MS = 20_000;
 
 export const systemApi = {
+  frontPage: {
+    summary: 'The front page',
+    method: 'GET',
+    path: '/',
+    access: 'public',
+    query: z.object({ lang: language.optional() }),
+    response: 'raw',
+  },
   health: {
     summary: 'Answers while the process runs',
     method: 'GET',

@@ -51,6 +51,11 @@ export const accountErrors = {
     en: 'That is more active drivers than the plan allows ({max}).',
     ro: 'Sunt mai mulți șoferi activi decât permite abonamentul ({max}).',
   },
+  UNKNOWN_CUSTOMER: {
+    status: 404,
+    en: 'No order has this phone number.',
+    ro: 'Nicio comandă nu are acest număr de telefon.',
+  },
   CUSTOMER_HAS_OPEN_ORDERS: {
     status: 409,
     en: 'Deliver, return or cancel this customer’s open orders first: {awbs}.',

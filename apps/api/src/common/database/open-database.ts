@@ -16,11 +16,15 @@ const FORCE_ROW_SECURITY = `
     loop execute format('alter table %s force row level security', name); end loop;
   end $$`;
 
-// Only the queue's owner may add jobs, and requests may run under the plain role.
-const DEFINE_ENQUEUE = `
+// Only the queue's owner may touch jobs, and requests may run under the plain role.
+const DEFINE_JOB_FUNCTIONS = `
   create or replace function enqueue_job(task text, payload json, delay interval, key text)
   returns void language sql security definer set search_path = '' as $$
     select graphile_worker.add_job(task, payload, run_at => now() + delay, job_key => key)
+  $$;
+  create or replace function drop_jobs_of(company text)
+  returns void language sql security definer set search_path = '' as $$
+    delete from graphile_worker._private_jobs where payload->>'companyId' = company
   $$`;
 
 const GRANT_PLAIN_ROLE = `
@@ -38,7 +42,7 @@ export async function openDatabase(connectionString: string): Promise<Pool> {
     await runMigrations({ connectionString, logger: new Logger(() => () => undefined) });
     await migrate(drizzle(owner), { migrationsFolder: MIGRATIONS });
     await owner.query(FORCE_ROW_SECURITY);
-    await owner.query(DEFINE_ENQUEUE);
+    await owner.query(DEFINE_JOB_FUNCTIONS);
 
     const { rowCount: skipsRowSecurity } = await owner.query(
       'select from pg_roles where rolname = current_user and (rolsuper or rolbypassrls)',
