@@ -37,7 +37,7 @@ export async function startServer({ env, ports, beforeListen }: Options = {}) {
   const clock = new MovableClock();
   const outbox = new Outbox();
   const app = await createServer(config, {
-    ...realPorts(config, variables),
+    ...realPorts(config),
     clock,
     sender: outbox,
     ...ports,

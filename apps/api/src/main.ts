@@ -10,7 +10,7 @@ import { serveConsole } from './serve-console.ts';
 try {
   const config = new Config(process.env);
   const { PORT, SENTRY_DSN } = config.env;
-  const app = await createServer(config, realPorts(config, process.env));
+  const app = await createServer(config, realPorts(config));
   const log = app.get(Log);
 
   const flushReports = SENTRY_DSN ? await reportCrashes(SENTRY_DSN, log) : undefined;

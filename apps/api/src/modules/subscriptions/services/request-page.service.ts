@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../../../common/http/caller.ts';
+import { render } from '../../../common/templates.ts';
+import { printPage } from '../../documents/print.ts';
+import { DocumentsService } from '../../documents/services/documents.service.ts';
+import { PlansRepository } from './plans.repository.ts';
+import { SubscriptionsService } from './subscriptions.service.ts';
+
+const WORDS = {
+  en: {
+    title: 'Payment request',
+    payee: 'Pay to',
+    reference: 'Bank reference',
+    plan: 'Drumbun plan',
+    months: 'Months',
+    payer: 'Billed to',
+    issued: 'Issued',
+    paid: 'Paid',
+    note: 'Quote the reference with the transfer. This request is not a tax invoice.',
+  },
+  ro: {
+    title: 'Cerere de plată',
+    payee: 'Beneficiar',
+    reference: 'Referința plății',
+    plan: 'Abonament Drumbun',
+    months: 'Luni',
+    payer: 'Plătitor',
+    issued: 'Emisă',
+    paid: 'Plătită',
+    note: 'Trece referința în detaliile transferului. Această cerere nu este factură fiscală.',
+  },
+};
+
+@Injectable()
+export class RequestPageService {
+  constructor(
+    private readonly subscriptions: SubscriptionsService,
+    private readonly plans: PlansRepository,
+    private readonly documents: DocumentsService,
+  ) {}
+
+  async print(caller: Caller, id: string) {
+    const { reference, amount, currency, planName, months, billing, createdAt, paidAt } =
+      await this.subscriptions.getRequest(id);
+    const terms = await this.plans.terms();
+    const letterhead = await this.documents.letterheadFor(caller);
+    const { format, language } = letterhead;
+    const words = WORDS[language];
+
+    const facts = [
+      [words.payee, terms?.payee],
+      ['IBAN', terms?.iban],
+      [words.reference, reference],
+      [words.plan, planName],
+      [words.months, months],
+      [words.payer, [billing.legalName, billing.taxId, billing.address].join(', ')],
+      [words.issued, format.date(createdAt)],
+      [words.paid, paidAt && format.date(paidAt)],
+    ].filter(([, value]) => value);
+    const body = render('print/receipt', {
+      sum: format.money(amount, currency),
+      facts,
+      signatures: [],
+      note: words.note,
+    });
+    return printPage(letterhead, { title: words.title, subtitle: reference, body });
+  }
+}
