@@ -4,11 +4,16 @@ import { Config, SetupError } from '@drumbun/api/common/config';
 import { Jobs } from '@drumbun/api/common/jobs';
 import { createServer } from '@drumbun/api/create-server';
 import { realPorts } from '@drumbun/api/real-ports';
+import { serveApiDocs } from '@drumbun/api/serve-api-docs';
 import { execa } from 'execa';
 import type { Request, Response } from 'express';
 import { DATABASE_URL, ensureDatabase } from './database.ts';
+import { DEMO_PASSWORD, LOGINS } from './demo/logins.ts';
+import { seedOnce } from './demo/seed.ts';
+import { outboxPage } from './outbox-page.ts';
 import { MovableClock } from './stand-ins/movable-clock.ts';
 import { Outbox } from './stand-ins/outbox.ts';
+import { simulateVans } from './van-simulator.ts';
 
 const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
 
@@ -23,6 +28,7 @@ const appUrl = `http://${host}:${appPort}`;
 async function startApi() {
   const variables = {
     AUTH_SECRET: 'for development only: it signs nothing real',
+    SUPPORT_EMAIL: 'support@drumbun.test',
     LOG_LEVEL: 'warn',
     ...process.env,
     DATABASE_URL,
@@ -34,7 +40,7 @@ async function startApi() {
   const clock = new MovableClock();
   const outbox = new Outbox();
   const app = await createServer(config, {
-    ...realPorts(config, variables),
+    ...realPorts(config),
     clock,
     sender: outbox,
   });
@@ -42,13 +48,29 @@ async function startApi() {
   app.use('/app', (request: Request, response: Response) =>
     response.redirect(appUrl + request.url),
   );
+  app.use('/outbox', outboxPage(outbox));
+  serveApiDocs(app);
   await app.listen(config.env.PORT, phone ? '0.0.0.0' : 'localhost');
+  await seedOnce(app, apiUrl, clock);
   await app.get(Jobs).start();
   return app;
 }
 
 try {
   const api = await startApi();
+  const parked = new AbortController();
+  const vans = simulateVans(apiUrl, parked.signal);
+  console.log(`
+  Drumbun     ${phone ? 'scan the code below with a development build' : appUrl}
+  Outbox      ${apiUrl}/outbox
+  API         ${apiUrl}/docs
+
+  Admin       ${LOGINS.admin.email}
+  Dispatcher  ${LOGINS.dispatcher.email}
+  Driver      ${LOGINS.driver.email}
+  Password    ${DEMO_PASSWORD}
+`);
+
   const metro = execa('expo', ['start', '--port', appPort], {
     cwd: phone ? 'apps/mobile' : 'dev/console',
     env: {
@@ -64,6 +86,8 @@ try {
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => metro.kill());
   await metro;
+  parked.abort();
+  await vans;
   await api.close();
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;

@@ -1,41 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { authApi, type Session } from '@drumbun/shared/contracts/auth';
+import { authApi } from '@drumbun/shared/contracts/auth';
 import type { Language, Role } from '@drumbun/shared/contracts/common';
-import { usersApi, type User } from '@drumbun/shared/contracts/users';
+import { usersApi } from '@drumbun/shared/contracts/users';
 import { Client } from '../../dev/client.ts';
+import { Person } from '../../dev/person.ts';
 import type { TestServer } from './server.ts';
+
+export { Person };
 
 export const PASSWORD = 'long enough to pass';
 export const uniqueEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
-/** A signed-in user, who stays signed in when a test moves the clock. */
-export class Person extends Client {
-  readonly user: User;
-  refreshToken: string | null;
-
-  constructor(url: string, session: Session) {
-    super(url, session.accessToken);
-    this.user = session.user;
-    this.refreshToken = session.refreshToken;
-  }
-
-  override async send(...call: Parameters<Client['send']>) {
-    const response = await super.send(...call);
-    if (response.status !== 401 || call[0].access === 'public') return response;
-    const session = await this.call(authApi.refresh, {
-      body: { refreshToken: this.refreshToken },
-    }).catch(() => null);
-    if (!session) return response;
-    this.accessToken = session.accessToken;
-    this.refreshToken = session.refreshToken;
-    return super.send(...call);
-  }
-}
-
 export async function hire(admin: Person, role: Role, name: string) {
   const login = { email: uniqueEmail(), password: PASSWORD };
   await admin.call(usersApi.create, { body: { role, name, phone: '0740 000 001', ...login } });
-  return new Person(admin.url, await admin.call(authApi.login, { body: login }));
+  return Person.signIn(admin.url, login);
 }
 
 /** A new, confirmed company with one person in each role. */
