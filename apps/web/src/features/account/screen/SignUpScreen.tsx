@@ -5,25 +5,33 @@ import { Button } from '@drumbun/mobile/src/components/ui/Button';
 import { Card } from '@drumbun/mobile/src/components/ui/Card';
 import { EmailField, PasswordField, TextField } from '@drumbun/mobile/src/components/ui/TextField';
 import { DoorPage } from '@drumbun/mobile/src/features/auth/components/DoorPage';
-import { useLanguage } from '@drumbun/mobile/src/i18n/i18n';
+import { i18n, useLanguage } from '@drumbun/mobile/src/i18n/i18n';
 import { useServices } from '@drumbun/mobile/src/services/Services';
 import { useSessionUser } from '@drumbun/mobile/src/store/session';
 import { authApi, signUp } from '@drumbun/shared/contracts/auth';
 import { Redirect, router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { useAccountText } from '../text';
 
 export function SignUpScreen() {
   const t = useAccountText();
   const language = useLanguage();
+  const { lang } = useLocalSearchParams();
   const { api } = useServices();
   const form = useSchemaForm(
     signUp,
-    { company: '', name: '', email: '', password: '', language },
+    { company: '', name: '', email: '', password: '' },
     async (body) => {
-      await api.call(authApi.signUp, { body: { ...body, useCookie: true } });
+      await api.call(authApi.signUp, { body: { ...body, language, useCookie: true } });
       await api.signIn(body);
     },
   );
+
+  // The language that the visitor chose on the front page.
+  useEffect(() => {
+    if (lang === 'ro' || lang === 'en') void i18n.changeLanguage(lang);
+  }, [lang]);
 
   if (useSessionUser()) return <Redirect href="/" />;
   return (
