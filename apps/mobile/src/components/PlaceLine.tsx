@@ -29,7 +29,9 @@ export function PlaceLine({ place }: { place: Pick<Party, 'town' | 'precision' |
     <Row>
       <MapPin size={18} color={colors.primaryDark} />
       <Text variant="small" color={colors.primaryDark} grow>
-        {`${town} · ${t(precision)} · ${lat?.toFixed(4)},\u00a0${lon?.toFixed(4)}`}
+        {[town, t(precision), `${lat?.toFixed(4)},\u00a0${lon?.toFixed(4)}`]
+          .filter(Boolean)
+          .join(' · ')}
       </Text>
     </Row>
   );

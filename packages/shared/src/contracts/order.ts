@@ -89,6 +89,7 @@ export const party = z.object({
   timeZone: z.string().nullable(),
 });
 
+export const MAX_PARCEL_LINES = 50;
 export const parcelFields = z.object({
   id: id.optional(),
   count: z.int().min(1).max(99),
@@ -104,7 +105,7 @@ const parcel = parcelFields.extend({ id });
 export const orderFields = z.object({
   sender: partyFields,
   recipient: partyFields,
-  parcels: z.array(parcelFields).min(1).max(50),
+  parcels: z.array(parcelFields).min(1).max(MAX_PARCEL_LINES),
   codAmount: amount.default(0),
   currency,
   paymentMethod,

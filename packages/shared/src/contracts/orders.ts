@@ -3,7 +3,14 @@ import { byId, id, instant, language, point, side, text } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { notification } from './notifications.ts';
 import { orderEvent } from './order-events.ts';
-import { newOrder, order, orderChanges, orderTab, parcelFields } from './order.ts';
+import {
+  MAX_PARCEL_LINES,
+  newOrder,
+  order,
+  orderChanges,
+  orderTab,
+  parcelFields,
+} from './order.ts';
 import { payment } from './payments.ts';
 import { photo } from './photos.ts';
 
@@ -46,6 +53,12 @@ const orderPage = z.object({
   counts: z.record(homeTab, z.int()),
   nextCursor: z.string().nullable(),
 });
+/** The details of `STALE_ORDER`: the fields changed since the edited version, and by whom. */
+export const staleEdit = z.object({
+  changed: z.array(z.string()),
+  changedBy: z.array(z.string()),
+  current: order,
+});
 const withNote = z.object({ note: text(500).optional() });
 const weighing = z.object({
   id,
@@ -53,13 +66,14 @@ const weighing = z.object({
   parcels: z
     .array(z.object({ id, weightKg: parcelFields.shape.weightKg }))
     .min(1)
-    .max(50),
+    .max(MAX_PARCEL_LINES),
 });
 
 export type ContactPreferences = z.infer<typeof contactPreferences>;
 export type HomeTab = z.infer<typeof homeTab>;
 export type OrderQuery = z.infer<typeof orderQuery>;
 export type OrderPage = z.infer<typeof orderPage>;
+export type StaleEdit = z.infer<typeof staleEdit>;
 export type Weighing = z.infer<typeof weighing>;
 export type OrderWithHistory = z.infer<typeof orderWithHistory>;
 export type OrderDetail = z.infer<typeof orderDetail>;

@@ -1,5 +1,6 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { Rate } from '@drumbun/shared/contracts/tariffs';
+import { rateAfterEdit } from '@drumbun/shared/rules/order-rate';
 import { weightOf } from '@drumbun/shared/rules/parcels';
 import { priceFor } from '@drumbun/shared/rules/tariff';
 
@@ -12,20 +13,16 @@ export function priceOf(typed: TypedPrice, rate: Rate | null, parcels: Order['pa
   return { price: priceFor(rate, weightOf(parcels)), tariff: rate };
 }
 
-/**
- * An order keeps the rate it was entered at until its countries or currency change.
- * A typed price stays until another is typed, or null asks for the tariff again.
- */
+/** A typed price stays until another is typed, or null asks for the tariff again. */
 export function priceAfterEdit(
   stored: Shipment & Priced,
   edited: Shipment,
   typed: TypedPrice,
   todaysRate: Rate | null,
 ): Priced {
-  const rate = laneOf(stored) === laneOf(edited) ? (stored.tariff ?? todaysRate) : todaysRate;
+  const { sender, recipient, currency } = edited;
+  const lane = { fromCountry: sender.country, toCountry: recipient.country, currency };
+  const rate = rateAfterEdit(stored, lane, todaysRate);
   const kept = typed === undefined && !(stored.tariff && rate) ? stored.price : typed;
   return priceOf(kept, rate, edited.parcels);
 }
-
-const laneOf = ({ sender, recipient, currency }: Shipment) =>
-  `${sender.country} ${recipient.country} ${currency}`;

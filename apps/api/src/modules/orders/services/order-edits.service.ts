@@ -6,7 +6,7 @@ import {
   type OrderChanges,
   type Party,
 } from '@drumbun/shared/contracts/order';
-import type { Weighing } from '@drumbun/shared/contracts/orders';
+import type { StaleEdit, Weighing } from '@drumbun/shared/contracts/orders';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { reweighed, weightOf } from '@drumbun/shared/rules/parcels';
 import { Injectable } from '@nestjs/common';
@@ -133,6 +133,6 @@ export class OrderEditsService {
       changed: uniq(missed.flatMap(({ data }) => data.fields ?? [])),
       changedBy: uniq(missed.flatMap(({ userName }) => userName ?? [])),
       current,
-    });
+    } satisfies StaleEdit);
   }
 }

@@ -1,0 +1,19 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { DiscardQuestion } from './DiscardQuestion';
+
+/** Asks before the screen that holds it is left with something unsaved. */
+export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  return (
+    leaving && (
+      <DiscardQuestion
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}
