@@ -14,6 +14,8 @@ export type Services = DeviceServices &
   ScannerServices & {
     api: ApiClient;
     documents: Documents;
+    /** Has a browser ask before its tab closes, until the returned function is called. */
+    askBeforeClosing?(): () => void;
     DateInput: ComponentType<DateInputProps>;
     /** Shows a web-only page inside the phone app; null in the browser, which has those pages. */
     WebPage: ComponentType<{ url: string }> | null;

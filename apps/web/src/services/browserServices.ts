@@ -8,11 +8,18 @@ import { mapServices } from './map';
 import { pushServices } from './push';
 import { scannerServices } from './scanner';
 
+function askBeforeClosing() {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}
+
 export function browserServices(apiUrl: string): Services {
   const api = new HttpApiClient(apiUrl, cookieTokens);
   return {
     api,
     documents,
+    askBeforeClosing,
     DateInput,
     WebPage: null,
     ...deviceServices,
