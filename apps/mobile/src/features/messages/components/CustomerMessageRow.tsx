@@ -1,6 +1,4 @@
 import { notificationsApi, type Notification } from '@drumbun/shared/contracts/notifications';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -36,8 +34,6 @@ export function CustomerMessageRow({ notification }: { notification: Notificatio
   return (
     <View>
       <ListRow
-        icon={notification.channel === 'email' ? Mail : MessageCircle}
-        tone={TONES[status]}
         title={t(`event.${event}`)}
         subtitle={`${common(`side.${side}`)} · ${channel}`}
         trailing={
