@@ -44,6 +44,15 @@ test.each([
   expect(schedule([visit(segments)], { crew })[0].leg).toMatchObject({ breakMin, restMin });
 });
 
+test('a wait that follows a rest does not bring on another', () => {
+  const asked = { requested: { from: at(540 + 45 + 660 + 260 + 500), to: null } };
+
+  const [first, second] = schedule([visit([drive(800)], asked), visit([drive(60)])], { crew: 1 });
+
+  expect(first.leg).toMatchObject({ restMin: 660, waitMin: 500 });
+  expect(second.leg).toMatchObject({ restMin: 0, breakMin: 0 });
+});
+
 test.each([
   [0, 660],
   [400, 260],

@@ -4,7 +4,7 @@ import type { Route } from '../contracts/route.ts';
 import type { Stop, StopAction } from '../contracts/stops.ts';
 import { inSequence, isByVan, isCollection, isOpen } from './stops.ts';
 
-export type ActionEvent = Omit<OrderEvent, 'receivedAt' | 'userId' | 'userName'>;
+type ActionEvent = Omit<OrderEvent, 'receivedAt' | 'userId' | 'userName'>;
 
 interface WorkedRoute<S> extends Pick<Route, 'id' | 'status' | 'startedAt' | 'depot' | 'end'> {
   stops: S[];

@@ -34,6 +34,10 @@ export function afterStanding(duty: Duty, minutes: number): Duty {
   return { ...duty, stint, spread: duty.spread + minutes, stood };
 }
 
+/** A crew that would only drive on to wait sleeps longer instead, so the wait spends none of its day. */
+export const afterLieIn = (duty: Duty, waitMin: number): Duty =>
+  afterStanding(duty, waitMin >= REDUCED_REST_MIN ? waitMin : Math.min(waitMin, BREAK_MIN));
+
 export const afterWorking = (duty: Duty, minutes: number): Duty => ({
   ...duty,
   spread: duty.spread + minutes,

@@ -2,7 +2,13 @@ import type { Company } from '@drumbun/shared/contracts/company';
 import type { Route } from '@drumbun/shared/contracts/route';
 import type { Leg } from '@drumbun/shared/contracts/stops';
 import { hoursAt, minutesUntilOpen, type Door } from './door-hours.policy.ts';
-import { afterDriving, afterStanding, afterWorking, type Duty } from './duty.calculator.ts';
+import {
+  afterDriving,
+  afterLieIn,
+  afterStanding,
+  afterWorking,
+  type Duty,
+} from './duty.calculator.ts';
 import { minutesBetween, plusMinutes } from './time.ts';
 import { minutesBy, type Travel } from './travel.ts';
 
@@ -53,7 +59,8 @@ export function scheduleOf(departure: Departure, visits: Visit[]): Timing[] {
     const eta = plusMinutes(reached, waitMin);
 
     at = plusMinutes(eta, serviceMinutes);
-    duty = afterWorking(afterStanding(driven.duty, waitMin), serviceMinutes);
+    const afterWaiting = driven.leg.restMin > 0 ? afterLieIn : afterStanding;
+    duty = afterWorking(afterWaiting(driven.duty, waitMin), serviceMinutes);
     loadKg += visit.loadsKg;
 
     const problems: Timing['problems'] = [];

@@ -1,5 +1,5 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
-import type { Leg, Stop } from '@drumbun/shared/contracts/stops';
+import type { Stop } from '@drumbun/shared/contracts/stops';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { round, sum, sumBy } from 'es-toolkit';
 import { dutyAfter, RESTED } from './duty.calculator.ts';
