@@ -11,7 +11,7 @@ import {
   getRoute,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
-import { ids, later, localOrder, minutes, on, orderNow, TOWNS } from '../support/route-checks.ts';
+import { ids, later, localOrder, on, orderNow, TOWNS } from '../support/route-checks.ts';
 
 const server = serverForFile();
 let company, office, driver, relief;

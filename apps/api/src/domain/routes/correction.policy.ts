@@ -1,6 +1,7 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { isWithCustomer } from '@drumbun/shared/rules/order-state';
 import { isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { dropWhile } from 'es-toolkit';
 import { withoutVanWork } from './lifecycle.policy.ts';
@@ -38,8 +39,11 @@ export function eventsToVoid(stop: RouteStop, events: OrderEvent[], openStops: R
   return since.map(({ id }) => id);
 }
 
-/** A correction reopens nothing on a route that has ended, or for an order that no longer needs it. */
+/** A correction reopens nothing on a route that has ended, or for an order that has since left it. */
 export function withoutLapsedWork(route: RouteState, order: Order): RouteState {
-  const lapsed = areObsolete(openStopsOf(route, order.id), order) ? [order.id] : [];
+  const open = openStopsOf(route, order.id);
+  const isHalfATrip =
+    open.every(isCollection) || (isWithCustomer(order.holder) && !open.some(isCollection));
+  const lapsed = isHalfATrip || areObsolete(open, order) ? [order.id] : [];
   return withoutOrders(hasEnded(route) ? withoutVanWork(route) : route, lapsed);
 }
