@@ -8,16 +8,12 @@ import type { RouteStop, StopDetails, Terminal } from './route-state.ts';
 import { bareLeg } from './schedule.calculator.ts';
 import { NO_TRAVEL } from './travel.ts';
 
-/** By order id, the ids that a phone has already given to its stops. */
-export type StopIds = Record<string, Partial<Record<Stop['kind'], string>>>;
-
 interface Carriage {
   routeId: string;
   /** Where a parcel that no customer holds is taken on. */
   loadAt: Terminal;
   /** Null takes it to the customer's door. */
   unloadAt: Terminal | null;
-  stopIds?: StopIds;
 }
 
 const NOT_VISITED = {
@@ -30,12 +26,12 @@ const NOT_VISITED = {
 } as const;
 
 /** The stops that take an order from whoever holds it to where this route leaves it. */
-export function stopsFor(order: Order, { routeId, loadAt, unloadAt, stopIds }: Carriage) {
+export function stopsFor(order: Order, { routeId, loadAt, unloadAt }: Carriage) {
   const { holder } = order;
   if (!canTravel(order, unloadAt)) throw new AppError('ORDER_NOT_ROUTABLE', { awb: order.awb });
 
   const stopAt = (kind: Stop['kind'], place: Side | Terminal): RouteStop => ({
-    ...{ id: stopIds?.[order.id]?.[kind] ?? randomUUID(), routeId, orderId: order.id, kind },
+    ...{ id: randomUUID(), routeId, orderId: order.id, kind },
     ...{ side: null, depotId: null, depotName: null, partnerId: null, partnerName: null },
     ...{ seq: 0, travel: null, legKm: 0, legMin: 0, leg: bareLeg(NO_TRAVEL) },
     ...{ eta: null, plannedEta: null, problems: [], dispatched: false, announced: false },

@@ -38,6 +38,7 @@ import { RemoveOrders } from './use-cases/remove-orders.ts';
 import { ReorderStops } from './use-cases/reorder-stops.ts';
 import { ReshuffleRoute } from './use-cases/reshuffle-route.ts';
 import { SetPartner } from './use-cases/set-partner.ts';
+import { TakeDoorOrder } from './use-cases/take-door-order.ts';
 
 const services = [DriverNews, Planner, Presence, RouteSaver, RouteSetup, RouteViews, StopRecorder];
 const useCases = [
@@ -59,6 +60,7 @@ const useCases = [
   ReorderStops,
   ReshuffleRoute,
   SetPartner,
+  TakeDoorOrder,
 ];
 
 @Module({

@@ -1,3 +1,4 @@
+import { doorOrdersApi } from '@drumbun/shared/contracts/door-orders';
 import { fixesApi } from '@drumbun/shared/contracts/fixes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
 import { Controller } from '@nestjs/common';
@@ -8,6 +9,7 @@ import { RouteViews } from './services/route-views.service.ts';
 import { ActOnStop } from './use-cases/act-on-stop.ts';
 import { CorrectStop } from './use-cases/correct-stop.ts';
 import { RecordFixes } from './use-cases/record-fixes.ts';
+import { TakeDoorOrder } from './use-cases/take-door-order.ts';
 
 @Controller()
 export class StopsController {
@@ -17,6 +19,7 @@ export class StopsController {
     private readonly actOnStop: ActOnStop,
     private readonly correctStop: CorrectStop,
     private readonly recordFixes: RecordFixes,
+    private readonly takeDoorOrder: TakeDoorOrder,
   ) {}
 
   @Endpoint(stopsApi.act)
@@ -33,6 +36,11 @@ export class StopsController {
   ) {
     await this.planner.edit(() => this.correctStop.run(caller, params.id, body));
     return this.views.stop(params.id);
+  }
+
+  @Endpoint(doorOrdersApi.take)
+  take(@SignedIn() caller: Caller, @Input() { params, body }: In<typeof doorOrdersApi.take>) {
+    return this.takeDoorOrder.run(caller, params.id, body);
   }
 
   @Endpoint(fixesApi.record)

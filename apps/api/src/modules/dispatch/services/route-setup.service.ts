@@ -5,7 +5,7 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
-import { atDepot, stopsFor, type StopIds } from '../../../domain/routes/order-stops.policy.ts';
+import { atDepot, stopsFor } from '../../../domain/routes/order-stops.policy.ts';
 import {
   openStopsOf,
   withStops,
@@ -52,7 +52,7 @@ export class RouteSetup {
   }
 
   /** Claims the orders, which is safe only inside `Planner.edit`. Those it has already stay as they are. */
-  async withOrders(route: RouteState, cargo: Cargo, stopIds?: StopIds): Promise<RouteState> {
+  async withOrders(route: RouteState, cargo: Cargo): Promise<RouteState> {
     const orderIds = uniq(cargo.orderIds).filter((id) => openStopsOf(route, id).length === 0);
     const orders = await this.orders.getMany(orderIds);
     const claims = await this.stops.claimsOn(orderIds);
@@ -63,7 +63,7 @@ export class RouteSetup {
       const { id, awb, holder } = order;
       const claim = claims.find(({ orderId, routeId }) => orderId === id && routeId !== route.id);
       if (claim) throw new AppError('ORDER_CLAIMED', { ...claim, awb });
-      return stopsFor(order, { routeId: route.id, loadAt: loadAt(holder), unloadAt, stopIds });
+      return stopsFor(order, { routeId: route.id, loadAt: loadAt(holder), unloadAt });
     });
 
     const stops = [...route.stops, ...added];

@@ -2,7 +2,6 @@ import type { Cargo } from '@drumbun/shared/contracts/routes';
 import { Injectable } from '@nestjs/common';
 import { difference } from 'es-toolkit';
 import type { Caller } from '../../../common/http/caller.ts';
-import type { StopIds } from '../../../domain/routes/order-stops.policy.ts';
 import { orderIdsOf } from '../../../domain/routes/route-state.ts';
 import { RoutesService } from '../../routes/services/routes.service.ts';
 import { DriverNews } from '../services/driver-news.service.ts';
@@ -18,9 +17,9 @@ export class AddOrders {
     private readonly news: DriverNews,
   ) {}
 
-  async run(caller: Caller, routeId: string, cargo: Cargo, stopIds?: StopIds) {
+  async run(caller: Caller, routeId: string, cargo: Cargo) {
     const route = await this.routes.lockUnfinished(routeId);
-    const loaded = await this.setup.withOrders(route, cargo, stopIds);
+    const loaded = await this.setup.withOrders(route, cargo);
     const added = orderIdsOf(difference(loaded.stops, route.stops));
     if (added.length === 0) return route;
 

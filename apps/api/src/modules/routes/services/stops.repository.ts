@@ -50,6 +50,11 @@ export class StopsRepository {
     return stop;
   }
 
+  /** Voided or not. */
+  among(ids: string[]): Promise<RouteStop[]> {
+    return this.select().where(inArray(stops.id, ids));
+  }
+
   async standingOf(id: string) {
     const standing = { routeId: stops.routeId, isOpen: sql<boolean>`${isClaim}` };
     return found(await this.db.tx.select(standing).from(stops).where(eq(stops.id, id)));
@@ -110,6 +115,14 @@ export class StopsRepository {
     );
     await updateMany(tx, stops, shifted.map(turnOf));
     await insertMany(tx, stops, changed, OR_UPDATE);
+  }
+
+  async insertVoided(added: RouteStop[], at: string) {
+    await insertMany(
+      this.db.tx,
+      stops,
+      added.map((stop) => ({ ...stop, voidedAt: at })),
+    );
   }
 
   private select() {
