@@ -10,14 +10,15 @@ import { writeDataFile } from '@drumbun/roads/data-file';
 import { encodeLine } from '@drumbun/roads/geometry';
 import type { Point } from '@drumbun/roads/types';
 import { distanceKm } from '@drumbun/shared/rules/geo';
+import { partition } from 'es-toolkit';
 import type { Feature, Polygon } from 'geojson';
 import simplify from 'simplify-js';
 import whichPolygon from 'which-polygon';
 import { customsZoneAt, OPEN_ZONE, splitAtCustoms } from './derive/borders.ts';
-import { COVERED_COUNTRIES } from './derive/countries.ts';
+import { COVERED_COUNTRIES, OPEN_COUNTRIES } from './derive/countries.ts';
 import { endsOf, joinUp, junctionKey } from './derive/junctions.ts';
 import { isInEurope, readPolygons, readRoads, toPoint, type Line } from './derive/natural-earth.ts';
-import { withoutStrays } from './derive/networks.ts';
+import { mainNetworks, withIslandFerries } from './derive/networks.ts';
 
 /** Boulogne, which Natural Earth still gives a ferry. */
 const CLOSED_PORT = { lat: 50.75, lon: 1.6 };
@@ -53,7 +54,10 @@ function numberOf(point: Point) {
   return number;
 }
 
-function toStoredAreas({ geometry }: Feature<Polygon>): StoredArea[] {
+function toStoredAreas({
+  geometry,
+  properties,
+}: Feature<Polygon, { country: string }>): StoredArea[] {
   const isNear = geometry.coordinates.flat().map(toPoint).some(isInEurope);
   const tolerance = TOLERANCE_DEGREES[isNear ? 'europe' : 'elsewhere'];
   const rings = geometry.coordinates
@@ -66,14 +70,31 @@ function toStoredAreas({ geometry }: Feature<Polygon>): StoredArea[] {
     )
     .filter((ring) => ring.length > 4)
     .map((ring) => encodeLine(ring.map(({ x, y }) => toPoint([x, y]))));
-  return rings.length > 0 ? [rings] : [];
+  return rings.length > 0 ? [{ open: OPEN_COUNTRIES.has(properties.country), rings }] : [];
 }
 
 const lines = joinUp((await readRoads(folder)).filter(isWanted), (point) => !!zoneAt(point));
-const roads = withoutStrays(lines.flatMap(withCustoms), landAt).map((road): StoredRoad => {
+const network = withIslandFerries(mainNetworks(lines.flatMap(withCustoms), landAt));
+
+// A foreign road that strays over the border must not become the way to the villages beside it.
+const [open, foreign] = partition(
+  network.filter(({ customs }) => !customs),
+  (road) => endsOf(road).every((end) => (zoneAt(end) ?? OPEN_ZONE) === OPEN_ZONE),
+);
+const inland = new Set([...mainNetworks(open, landAt).flat(), ...foreign]);
+
+const roads = network.map((road): StoredRoad => {
   const [from, to] = endsOf(road);
   const { kind, customs, points } = road;
-  return { kind, from: numberOf(from), to: numberOf(to), customs, line: encodeLine(points) };
+  const joinable = kind !== 'ferry' && inland.has(road);
+  return {
+    kind,
+    from: numberOf(from),
+    to: numberOf(to),
+    customs,
+    joinable,
+    line: encodeLine(points),
+  };
 });
 const builtUp = (await readPolygons(folder, 'urban_areas')).filter(({ geometry }) =>
   COVERED_COUNTRIES.has(countryAt(toPoint(geometry.coordinates[0]?.[0] ?? [])) ?? ''),

@@ -1,6 +1,5 @@
-import { KM_PER_DEGREE, narrowingAt } from '@drumbun/roads/geometry';
+import { ringAround } from '@drumbun/roads/geometry';
 import type { Point } from '@drumbun/roads/types';
-import { range } from 'es-toolkit';
 import { OPEN_COUNTRIES } from './countries.ts';
 import type { Line } from './natural-earth.ts';
 
@@ -14,12 +13,7 @@ type CountryAt = (point: Point) => string | undefined;
 export function customsZoneAt(point: Point, countryAt: CountryAt) {
   const own = countryAt(point);
   if (own && OPEN_COUNTRIES.has(own)) return OPEN_ZONE;
-  const slack = SLACK_KM / KM_PER_DEGREE;
-  const around = range(8).flatMap((eighth) => {
-    const angle = (eighth * Math.PI) / 4;
-    const lon = point.lon + (Math.cos(angle) * slack) / narrowingAt(point.lat);
-    return countryAt({ lat: point.lat + Math.sin(angle) * slack, lon }) ?? [];
-  });
+  const around = ringAround(point, SLACK_KM).flatMap((each) => countryAt(each) ?? []);
   return around.some((country) => OPEN_COUNTRIES.has(country)) ? OPEN_ZONE : (own ?? around[0]);
 }
 

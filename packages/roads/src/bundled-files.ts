@@ -11,8 +11,14 @@ export interface StoredRoad {
   to: number;
   /** It enters or leaves a country outside the EU and the UK. */
   customs: boolean;
+  /** An address may be tied to it: it is no ferry, nor a stretch between two border posts. */
+  joinable: boolean;
   line: string;
 }
 
-/** Encoded rings: the outline, then any holes. */
-export type StoredArea = string[];
+export interface StoredArea {
+  /** In the EU or the UK. */
+  open: boolean;
+  /** The outline, then any holes. */
+  rings: string[];
+}

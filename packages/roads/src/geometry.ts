@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import type { Point, Shape } from './types.ts';
 
-export const KM_PER_DEGREE = 111.2;
+const KM_PER_DEGREE = 111.2;
 /** About 10 m, far finer than the bundled data is. */
 export const STORED_DECIMALS = 4;
 
@@ -15,6 +15,13 @@ export const decodePositions = (line: string) =>
 
 /** How wide a degree of longitude is there, as a share of a degree of latitude. */
 export const narrowingAt = (lat: number) => Math.cos((lat * Math.PI) / 180);
+
+/** Eight points round a centre. */
+export const ringAround = ({ lat, lon }: Point, km: number): Point[] =>
+  Array.from({ length: 8 }, (_, eighth) => ({
+    lat: lat + (Math.sin((eighth * Math.PI) / 4) * km) / KM_PER_DEGREE,
+    lon: lon + (Math.cos((eighth * Math.PI) / 4) * km) / KM_PER_DEGREE / narrowingAt(lat),
+  }));
 
 export function boxOf(points: Point[]): [west: number, south: number, east: number, north: number] {
   const [lons, lats] = [points.map(({ lon }) => lon), points.map(({ lat }) => lat)];

@@ -41,6 +41,12 @@ test.each([
     [48.5, 23.5, 51, 30],
   ],
   ['Craiova to Rome stays out of Serbia', at(44.32, 23.8), at(41.9, 12.5), SERBIA],
+  [
+    'A village on the Danube is reached from its own bank',
+    london,
+    at(44.37, 22.59),
+    [43.5, 21, 44.4, 22.4],
+  ],
   ['Milan to Stuttgart stays out of Switzerland', at(45.46, 9.19), at(48.78, 9.18), SWITZERLAND],
 ])('%s', (_, from, to, country) => {
   const leg = legBetween(from, to);
@@ -64,6 +70,10 @@ test('Dublin is two ferries away, and the open sea cannot be reached', () => {
   ).toHaveLength(2);
   expect(legBetween(london, atlantic)).toMatchObject({ unreachable: true, km: 0, segments: [] });
   expect([...roads.matrix([london, atlantic]).minutes]).toEqual([0, Infinity, Infinity, 0]);
+});
+
+test('the Isle of Wight is reached by ferry', () => {
+  expect(kindsOf(legBetween(london, at(50.7, -1.29)))).toEqual(['drive', 'ferry', 'drive']);
 });
 
 test('a leg within a town is an estimate, and one to the same door is nothing', () => {

@@ -120,6 +120,11 @@ test.each([
     `${codePoint('LU1 8ZY', 10, 509000, 221000)}"LU1 8ZX",10,5090`,
     'cut-off.csv: line 2',
   ],
+  [
+    'first.csv',
+    codePoint('LU1 8ZY', 10, 'n/a', 1) + codePoint('LU1 8ZX', 10, 1, 1),
+    'first.csv: line 1',
+  ],
   ['page.csv', '<html>Not found</html>', 'page.csv: it holds no places'],
   ['broken.csv.gz', gzipSync('a,b,c').subarray(0, 15), 'broken.csv.gz: unexpected end of file'],
 ])('a bad %s is named, and nothing of the import is kept', async (name, content, message) => {

@@ -56,6 +56,18 @@ test('localities are suggested by any of their names, with their county', async 
   expect(await suggest('a', 'ZZ')).toEqual([]);
 });
 
+test('each suggestion leads back to its own village, even beside a namesake in its county', async () => {
+  const offered = await suggest('poiana', 'RO');
+
+  expect(offered.some(({ name }) => name.startsWith('Poiana ('))).toBe(true);
+  for (const { name, county, lat, lon } of offered) {
+    expect((await locate({ locality: name, county, country: 'RO' })).place).toMatchObject({
+      lat,
+      lon,
+    });
+  }
+});
+
 test("a learned pin serves its own company's next visit, until it is forgotten", async () => {
   const stranger = await signUpCompany(server);
   const places = server.app.get(PlacesService);

@@ -28,6 +28,7 @@ test.each([
   ['Bosanci nr. 120, jud. Suceava', 'Bosanci', 'Suceava'],
   ['sat Nicăieri, com. Bosanci, jud. Suceava', 'Bosanci', 'Suceava'],
   ['Satu Mare', 'Satu Mare', 'Satu Mare'],
+  ['Satu Mare (Țibeni), jud. SV', 'Satu Mare', 'Suceava'],
   ['Satu Mare SV', 'Satu Mare', 'Suceava'],
   ['sat Satu Mare, 727480', 'Satu Mare', 'Suceava'],
 ])('"%s" is in %s, %s', (address, name, county) => {

@@ -1,8 +1,9 @@
+import { memoize } from 'es-toolkit';
 import Flatbush from 'flatbush';
 import whichPolygon from 'which-polygon';
-import { readAreas } from '../areas.ts';
+import { readAreas, type Area } from '../areas.ts';
 import { LAND_FILE } from '../bundled-files.ts';
-import { boxOf, closestOn, pointAlong } from '../geometry.ts';
+import { boxOf, closestOn, pointAlong, ringAround } from '../geometry.ts';
 import type { Point } from '../types.ts';
 import type { Road } from './graph.ts';
 import { estimateOver, type Effort } from './pace.ts';
@@ -20,8 +21,8 @@ export interface Ramp extends Effort {
 /** A point, tied to the network. */
 export interface Anchor {
   point: Point;
-  /** One country's part of a mainland or an island. Undefined just off the drawn coast. */
-  land: number | undefined;
+  /** One country's part of a mainland or an island. Null just off the drawn coast. */
+  land: Area | null;
   /** To the nearest road; Infinity when there is none in reach. */
   offRoadKm: number;
   /** Its land has no main road, so it is tied to a neighbour's. */
@@ -29,7 +30,9 @@ export interface Anchor {
   ramps: Ramp[];
 }
 
-const ROADS_TRIED = 20;
+const SEARCH_DEGREES = 1.5;
+const BORDER_SLACK_KM = 5;
+const ROADS_TRIED = 10;
 const ROADS_KEPT = 3;
 const REACH_KM = { overLand: 80, overWater: 45 };
 
@@ -39,39 +42,60 @@ export class Anchors {
   private readonly lands = whichPolygon(readAreas(LAND_FILE));
 
   constructor(roads: Road[]) {
-    // Nobody joins a ferry at sea, or a road between two border posts.
-    this.roads = roads.filter(({ kind, customs }) => kind !== 'ferry' && !customs);
+    this.roads = roads.filter(({ joinable }) => joinable);
     this.index = new Flatbush(this.roads.length);
     for (const { line } of this.roads) this.index.add(...boxOf(line));
     this.index.finish();
   }
 
-  /** Several roads are kept, since the nearest may lead the wrong way. */
   of(point: Point): Anchor {
     const land = this.landAt(point);
-    const nearby = this.index
-      .neighbors(point.lon, point.lat, ROADS_TRIED)
-      .map((index) => ({ road: this.roads[index]!, ...closestOn(this.roads[index]!.line, point) }))
-      .sort((a, b) => a.km - b.km);
-    const overLand = nearby.filter(
-      ({ road, at, km }) =>
-        land !== undefined &&
-        km < REACH_KM.overLand &&
-        (this.landAt(pointAlong(road.line, at)) ?? land) === land,
-    );
+    const anchor = this.tieTo(land, point);
+    if (!land || land.open) return anchor;
+
+    // Borders are drawn loosely, and put some of Romania's villages in Ukraine or Serbia.
+    const neighbour = ringAround(point, BORDER_SLACK_KM)
+      .map((each) => this.landAt(each))
+      .find((each) => each?.open);
+    if (!neighbour) return anchor;
+    const across = this.tieTo(neighbour, point);
+    return { ...across, ramps: [...across.ramps, ...anchor.ramps] };
+  }
+
+  landAt({ lon, lat }: Point) {
+    return this.lands([lon, lat]);
+  }
+
+  /** Several roads are kept, since the nearest may lead the wrong way. */
+  private tieTo(land: Area | null, point: Point): Anchor {
+    const overLand = land
+      ? this.roadsNear(point, REACH_KM.overLand, (road) =>
+          this.landsOf(road).includes(land),
+        ).filter(({ road, at }) => (this.landAt(pointAlong(road.line, at)) ?? land) === land)
+      : [];
     const usable =
-      overLand.length > 0 ? overLand : nearby.filter(({ km }) => km < REACH_KM.overWater);
+      overLand.length > 0 ? overLand : this.roadsNear(point, REACH_KM.overWater, () => true);
     const offRoadKm = usable[0]?.km ?? Infinity;
     const ramps = usable
       .filter(({ km }) => km < offRoadKm * 1.5 + 2)
       .slice(0, ROADS_KEPT)
       .flatMap(({ road, at, km }) => rampsOnto(road, at, estimateOver(km)));
-    return { point, land, offRoadKm, adrift: land !== undefined && overLand.length === 0, ramps };
+    return { point, land, offRoadKm, adrift: !!land && overLand.length === 0, ramps };
   }
 
-  landAt({ lon, lat }: Point) {
-    return this.lands([lon, lat])?.id;
+  private roadsNear(point: Point, reachKm: number, isWanted: (road: Road) => boolean) {
+    return this.index
+      .neighbors(point.lon, point.lat, ROADS_TRIED, SEARCH_DEGREES, (index) =>
+        isWanted(this.roads[index]!),
+      )
+      .map((index) => ({ road: this.roads[index]!, ...closestOn(this.roads[index]!.line, point) }))
+      .filter(({ km }) => km < reachKm)
+      .sort((a, b) => a.km - b.km);
   }
+
+  private readonly landsOf = memoize(({ line }: Road) =>
+    [line[0]!, line.at(-1)!].map((end) => this.landAt(end)),
+  );
 }
 
 function rampsOnto(road: Road, at: number, approach: Effort): Ramp[] {

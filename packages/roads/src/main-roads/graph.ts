@@ -4,7 +4,7 @@ import { decodeLine } from '../geometry.ts';
 import type { Point } from '../types.ts';
 import { effortOn, type Effort } from './pace.ts';
 
-export interface Road extends Omit<StoredRoad, 'line'>, Effort {
+export interface Road extends Omit<StoredRoad, 'line' | 'customs'>, Effort {
   line: Point[];
   /** Kilometres along the line to each of its points. */
   reach: number[];
@@ -17,6 +17,8 @@ export interface Graph {
   firstArc: Int32Array;
   arcHead: Int32Array;
   arcCost: Float64Array;
+  arcKm: Float64Array;
+  arcMinutes: Float64Array;
   arcRoad: Road[];
 }
 
@@ -24,7 +26,7 @@ export function buildGraph(stored: StoredRoad[]): Graph {
   const onLand = new Set(
     stored.flatMap(({ kind, from, to }) => (kind === 'ferry' ? [] : [from, to])),
   );
-  const roads = stored.map(({ kind, from, to, customs, line: encoded }): Road => {
+  const roads = stored.map(({ kind, from, to, customs, joinable, line: encoded }): Road => {
     const line = decodeLine(encoded);
     let lineKm = 0;
     const reach = line.map(
@@ -32,7 +34,7 @@ export function buildGraph(stored: StoredRoad[]): Graph {
     );
     const ports = Number(onLand.has(from)) + Number(onLand.has(to));
     const { km, minutes, cost } = effortOn(kind, lineKm, ports, customs);
-    return { kind, from, to, customs, line, reach, km, minutes, cost };
+    return { kind, from, to, joinable, line, reach, km, minutes, cost };
   });
 
   const leaving: { road: Road; head: number }[][] = [];
@@ -51,6 +53,8 @@ export function buildGraph(stored: StoredRoad[]): Graph {
     firstArc,
     arcHead: Int32Array.from(arcs, ({ head }) => head),
     arcCost: Float64Array.from(arcs, ({ road }) => road.cost),
+    arcKm: Float64Array.from(arcs, ({ road }) => road.km),
+    arcMinutes: Float64Array.from(arcs, ({ road }) => road.minutes),
     arcRoad: arcs.map(({ road }) => road),
   };
 }

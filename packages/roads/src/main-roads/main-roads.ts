@@ -82,11 +82,11 @@ export class MainRoads {
   /** The search must have been started from `from`. */
   private bestWay(from: Anchor, to: Anchor): Way | undefined {
     const crowKm = distanceKm(from.point, to.point);
-    const onOneLand = from.land !== undefined && from.land === to.land;
+    const onOneLand = !!from.land && from.land === to.land;
     // A leg that would be mostly the way to a main road and back takes lanes instead.
     const isLocal = onOneLand
       ? crowKm < Math.max(LOCAL_KM, 1.5 * (from.offRoadKm + to.offRoadKm))
-      : crowKm < LOCAL_KM && (from.land === undefined || to.land === undefined);
+      : crowKm < LOCAL_KM && (!from.land || !to.land);
     if (isLocal) return estimateOver(crowKm);
 
     const byRoad = this.byRoad(from, to);

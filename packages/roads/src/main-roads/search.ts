@@ -3,9 +3,11 @@ import type { Anchor, Ramp } from './anchors.ts';
 import type { Graph, Road } from './graph.ts';
 import type { Effort } from './pace.ts';
 
+const STRIDE_MINUTES = 20;
+
 /** Dijkstra's search from one anchor, which spreads only as far as it is asked about. */
 export class Search {
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue;
   private readonly cost: Float64Array;
   private readonly km: Float64Array;
   private readonly minutes: Float64Array;
@@ -14,6 +16,7 @@ export class Search {
   private ramps: Ramp[] = [];
 
   constructor(private readonly graph: Graph) {
+    this.queue = new FlatQueue(graph.arcHead.length, Float64Array, Int32Array);
     this.cost = new Float64Array(graph.junctionCount);
     this.km = new Float64Array(graph.junctionCount);
     this.minutes = new Float64Array(graph.junctionCount);
@@ -33,14 +36,15 @@ export class Search {
   arriveAt({ ramps }: Anchor): (Effort & { exit: Ramp }) | undefined {
     let exit: Ramp | undefined;
     let cost = Infinity;
-    for (const ramp of ramps) {
-      this.settle(ramp.junction);
-      const total = this.cost[ramp.junction]! + ramp.cost;
-      if (total < cost) {
-        cost = total;
-        exit = ramp;
+    do {
+      for (const ramp of ramps) {
+        const total = this.cost[ramp.junction]! + ramp.cost;
+        if (total < cost) {
+          cost = total;
+          exit = ramp;
+        }
       }
-    }
+    } while (this.spreadBelow(cost));
     if (!exit) return undefined;
     const { junction, km, minutes } = exit;
     return { km: this.km[junction]! + km, minutes: this.minutes[junction]! + minutes, cost, exit };
@@ -58,26 +62,30 @@ export class Search {
     return { entry: this.ramps[~this.via[junction]!]!, steps: steps.reverse() };
   }
 
-  private settle(target: number) {
+  /** Takes the search one stride further, unless nothing cheaper than `limit` is left. */
+  private spreadBelow(limit: number): boolean {
     const { queue, cost, km, minutes } = this;
-    const { firstArc, arcHead, arcCost, arcRoad } = this.graph;
-    while (queue.length > 0 && queue.peekValue()! < cost[target]!) {
+    if (queue.length === 0 || queue.peekValue()! >= limit) return false;
+    const { firstArc, arcHead, arcCost, arcKm, arcMinutes } = this.graph;
+    const horizon = queue.peekValue()! + STRIDE_MINUTES;
+    while (queue.length > 0 && queue.peekValue()! < horizon) {
       const soFar = queue.peekValue()!;
       const junction = queue.pop()!;
       if (soFar > cost[junction]!) continue;
       for (let arc = firstArc[junction]!; arc < firstArc[junction + 1]!; arc++) {
+        const head = arcHead[arc]!;
         const total = soFar + arcCost[arc]!;
-        if (total >= cost[arcHead[arc]!]!) continue;
-        const road = arcRoad[arc]!;
+        if (total >= cost[head]!) continue;
         this.reach(
-          arcHead[arc]!,
+          head,
           total,
-          km[junction]! + road.km,
-          minutes[junction]! + road.minutes,
+          km[junction]! + arcKm[arc]!,
+          minutes[junction]! + arcMinutes[arc]!,
           arc,
         );
       }
     }
+    return true;
   }
 
   private reach(junction: number, cost: number, km: number, minutes: number, via: number) {

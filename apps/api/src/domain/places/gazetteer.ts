@@ -1,11 +1,12 @@
 import type { Point } from '@drumbun/shared/contracts/common';
+import type { Locality } from '@drumbun/shared/contracts/places';
 import { groupBy, once, uniq } from 'es-toolkit';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { romanianCounty } from './counties.ts';
 import type { Names } from './mentions.ts';
 import { nameKey } from './names.ts';
-import { kmOutside, type Town } from './town.ts';
+import { COMMUNE_KM, kmOutside, type Town } from './town.ts';
 
 const CITY_POPULATION = 80_000;
 const SAME_TOWN_KM = 6;
@@ -18,7 +19,7 @@ export class Gazetteer implements Names {
 
   /** `towns` come largest first. */
   constructor(
-    private readonly country: string,
+    readonly country: string,
     readonly towns: Town[],
   ) {
     this.cities = towns.filter((town) => town.population >= CITY_POPULATION);
@@ -56,6 +57,20 @@ export class Gazetteer implements Names {
   townAt(point: Point): Town | undefined {
     const city = this.cities.find((each) => kmOutside(each, point) < 0);
     return city ?? this.towns[around(this.positions(), point.lon, point.lat, 1)[0] ?? -1];
+  }
+
+  /** Namesakes within a county each get a neighbour's name, which also finds them: "Frasin (Holda)". */
+  distinctNameOf({ name, county, lon, lat }: Locality): string {
+    const inCounty = (key: string) => this.townsNamed(key).filter((town) => town.county === county);
+    const own = nameKey(name);
+    if (inCounty(own).filter(({ keys }) => keys[0] === own).length < 2) return name;
+    const isLandmark = (index: number) => {
+      const key = this.towns[index]?.keys[0] ?? '';
+      return this.townsNamed(key).length === 1 && inCounty(key).length === 1 && !this.isCounty(key);
+    };
+    const landmark =
+      this.towns[around(this.positions(), lon, lat, 1, COMMUNE_KM, isLandmark)[0] ?? -1];
+    return landmark ? `${name} (${landmark.name})` : name;
   }
 
   /** With those imported towns that it lacks. `neighbourOf` lends what their file did not say. */

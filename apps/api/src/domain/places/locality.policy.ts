@@ -1,8 +1,9 @@
+import { minBy } from 'es-toolkit';
 import type { ReadAddress } from './address-reader.ts';
 import { countyOfPostcode, romanianCounty } from './counties.ts';
 import { mentionsIn, type Mention, type Names } from './mentions.ts';
 import { nameKey } from './names.ts';
-import { kmOutside, type Town } from './town.ts';
+import { COMMUNE_KM, kmOutside, type Town } from './town.ts';
 
 /** The towns that an address may mean, largest first, and the one that it surely does. */
 export interface TownMatch {
@@ -10,7 +11,6 @@ export interface TownMatch {
   town?: Town;
 }
 
-const COMMUNE_KM = 15;
 /** "Satu Mare" alone means the city, not one of the villages of that name. */
 const OBVIOUS = { population: 10_000, timesLarger: 15 };
 
@@ -21,7 +21,11 @@ export function matchTown(address: ReadAddress, names: Names): TownMatch {
     (mention) =>
       mention.role !== 'county' && (mention.role !== 'numbered' || inField.includes(mention)),
   );
-  const subject = subjectAmong(places, inField);
+  const subject = subjectAmong(
+    places,
+    inField,
+    mentions.find(({ role }) => role === 'county'),
+  );
   const counties = mentions
     .filter(({ role, key }) => role === 'county' || (role === 'plain' && key !== subject?.key))
     .map(({ key }) => key);
@@ -42,16 +46,20 @@ export function matchTown(address: ReadAddress, names: Names): TownMatch {
   const around = places
     .filter(({ key, role }) => key !== subject.key && (role !== 'plain' || !romanianCounty(key)))
     .flatMap(({ towns }) => inCounty(towns));
-  const isAround = (town: Town) => around.some((other) => kmOutside(other, town) < COMMUNE_KM);
+  const kmAway = (town: Town) => Math.min(...around.map((other) => kmOutside(other, town)));
   const towns = inCounty(subject.towns);
+  const beside = minBy(
+    towns.filter((town) => kmAway(town) < COMMUNE_KM),
+    kmAway,
+  );
+  if (beside) return { candidates: [beside], town: beside };
+
   // A village that we do not know lies close to its commune's seat.
   const seat = places.find(
     ({ role, key }) => (role === 'commune' || role === 'town') && key !== subject.key,
   );
-  if (seat && around.length > 0 && !towns.some(isAround)) {
-    return choose(inCounty(seat.towns), seat.role);
-  }
-  if (towns.length > 0) return choose(preferring(towns, isAround), subject.role);
+  if (seat && around.length > 0) return choose(inCounty(seat.towns), seat.role);
+  if (towns.length > 0) return choose(towns, subject.role);
   return { candidates: places.flatMap((place) => place.towns) };
 }
 
@@ -63,12 +71,14 @@ function mentionsInLocality({ localityKey: key, locality }: ReadAddress, names: 
 }
 
 /** The most exact place that is named. The others only tell its namesakes apart. */
-function subjectAmong(places: Mention[], inField: Mention[]) {
+function subjectAmong(places: Mention[], inField: Mention[], stated?: Mention) {
   const typedAsLocality = preferring(places, (place) => inField.includes(place));
-  // Beside another name, known or not, "Suceava" is the county.
+  // Beside another name, known or not, "Suceava" is the county, unless a different one is stated.
+  const isTheCounty = (key: string) =>
+    !!romanianCounty(key) && romanianCounty(key) === romanianCounty(stated?.key ?? key);
   const exact = preferring(
     typedAsLocality,
-    ({ role, key }) => role !== 'plain' || !romanianCounty(key),
+    ({ role, key }) => role !== 'plain' || !isTheCounty(key),
   );
   return (
     places.find(({ role }) => role === 'village') ??

@@ -5,6 +5,7 @@ import { distanceKm } from '@drumbun/shared/rules/geo';
 import { isFullUkPostcode, postcodeKey } from './address-reader.ts';
 import { romanianCounty } from './counties.ts';
 import { nameKey, wordsOf } from './names.ts';
+import { COMMUNE_KM } from './town.ts';
 
 /** Names a door without holding its address. */
 export interface PinKey {
@@ -15,7 +16,6 @@ export interface PinKey {
 }
 export type Pin = PinKey & Point;
 
-const SAME_LOCALITY_KM = 15;
 const HOUSE_NUMBER = /(\b|nr)\d{1,4}[a-z]?\b/i;
 const FILLERS = new Set(['str', 'strada', 'nr', 'no', 'numarul', 'sat', 'satul', 'jud', 'judetul']);
 const SHORT_FORMS = new Map([
@@ -52,4 +52,4 @@ export function pinKeyOf(address: Address & { phone?: string }): PinKey {
 /** Of one door's pins, that of the same area, or else one near where the address was found. */
 export const choosePin = (pins: Pin[], { area }: PinKey, found: Point | null) =>
   pins.find((pin) => pin.area === area) ??
-  pins.find((pin) => found && distanceKm(pin, found) < SAME_LOCALITY_KM);
+  pins.find((pin) => found && distanceKm(pin, found) < COMMUNE_KM);

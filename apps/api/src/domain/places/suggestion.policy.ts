@@ -1,3 +1,4 @@
+import type { Locality } from '@drumbun/shared/contracts/places';
 import { romanianCounty } from './counties.ts';
 import type { Gazetteer } from './gazetteer.ts';
 import { nameKey } from './names.ts';
@@ -33,3 +34,9 @@ function isWithCounty({ keys, county }: Town, typed: string) {
   const rest = typed.slice(own.length + 1).replace(/^jud(etul)? /, '');
   return nameKey(county).startsWith(rest) || romanianCounty(rest) === county;
 }
+
+export const tellApart = (localities: Locality[], gazetteers: Gazetteer[]): Locality[] =>
+  localities.map((locality) => {
+    const gazetteer = gazetteers.find(({ country }) => country === locality.country);
+    return { ...locality, name: gazetteer?.distinctNameOf(locality) ?? locality.name };
+  });

@@ -10,6 +10,8 @@ export interface Town extends Locality {
   keys: string[];
 }
 
+/** How far a house or a hamlet may lie from the place that it belongs to. */
+export const COMMUNE_KM = 15;
 const PEOPLE_PER_SQUARE_KM = 6000;
 
 /** How far a point lies outside the town's built-up area; negative inside it. */

@@ -2,13 +2,12 @@ import { basename } from 'node:path';
 import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
 import { noop } from 'es-toolkit';
-import { formatOf, type Format, type PlaceRow } from './formats.ts';
+import type { PlaceRow } from './formats.ts';
+import { tableReader } from './table-reader.ts';
 import { tablesIn, type TextFile } from './unpack.ts';
 
 const FORMAT_NAMES = 'Code-Point Open, ONSPD, NSPL or GeoNames';
 const BATCH_ROWS = 10_000;
-/** A table that has shown no format by this row is a licence, a guide or a list of codes. */
-const TITLE_ROWS = 20;
 
 /** The places in one downloaded file or archive, a batch at a time. */
 export async function* readPlaces(path: string): AsyncGenerator<PlaceRow[]> {
@@ -31,18 +30,10 @@ export async function* readPlaces(path: string): AsyncGenerator<PlaceRow[]> {
 }
 
 async function* batchesOf(table: TextFile): AsyncGenerator<PlaceRow[]> {
-  let format: Format | undefined;
+  const read = tableReader();
   let batch: PlaceRow[] = [];
-  let line = 0;
-  for await (const record of await rowsOf(table)) {
-    const cells = record.map((cell) => cell.trim());
-    line += 1;
-    if (!format && line <= TITLE_ROWS) format = formatOf(cells);
-    if (!format || !cells.some(Boolean)) continue;
-    const row = format(cells);
-    if (!row)
-      throw new Error(`line ${line} is cut short or has a bad value: ${cells.join().slice(0, 80)}`);
-    if (row.town?.name.includes('\ufffd')) throw new Error(`line ${line} is not UTF-8 text`);
+  for await (const cells of await rowsOf(table)) {
+    const row = read(cells);
     if (row.postcode || row.town) batch.push(row);
     if (batch.length < BATCH_ROWS) continue;
     yield batch;
@@ -51,7 +42,7 @@ async function* batchesOf(table: TextFile): AsyncGenerator<PlaceRow[]> {
   if (batch.length > 0) yield batch;
 }
 
-async function rowsOf({ bytes }: TextFile): Promise<AsyncIterable<string[]>> {
+async function rowsOf({ name, bytes }: TextFile): Promise<AsyncIterable<string[]>> {
   const chunks = bytes[Symbol.asyncIterator]();
   const start = ((await chunks.next()).value as Buffer | undefined) ?? Buffer.alloc(0);
   const delimiter = ['\t', ';', '|'].find((each) => start.includes(each)) ?? ',';
@@ -59,8 +50,8 @@ async function rowsOf({ bytes }: TextFile): Promise<AsyncIterable<string[]>> {
     yield start;
     yield* { [Symbol.asyncIterator]: () => chunks };
   }
-  // GeoNames, which uses tabs, has stray quotation marks in its names.
-  const quote = delimiter !== '\t';
+  // GeoNames' names, and the guides inside archives, have stray quotation marks.
+  const quote = delimiter === ',' && !/\.txt$/i.test(name);
   return pipeline(
     whole(),
     parse({

@@ -8,8 +8,8 @@ import {
 } from '../../../domain/places/address-reader.ts';
 import { namesOfAll, type Gazetteer } from '../../../domain/places/gazetteer.ts';
 import { matchTown } from '../../../domain/places/locality.policy.ts';
-import type { Names } from '../../../domain/places/mentions.ts';
 import { decidePlace, type PostalPoint } from '../../../domain/places/place.policy.ts';
+import { tellApart } from '../../../domain/places/suggestion.policy.ts';
 import { bundledCountries, bundledPlaces, townNearest } from './bundled-places.ts';
 import { ImportedPlacesRepository } from './imported-places.repository.ts';
 
@@ -22,13 +22,15 @@ export class AtlasService {
 
   async find(addresses: ReadAddress[]): Promise<Located[]> {
     const postalPointOf = await this.postalPoints(addresses);
-    const namesByCountry = new Map<string | null, Names>();
+    const byCountry = new Map<string | null, Gazetteer[]>();
     const found: Located[] = [];
     for (const address of addresses) {
       const { country } = address;
-      const names = namesByCountry.get(country) ?? namesOfAll(await this.gazetteers(country));
-      namesByCountry.set(country, names);
-      found.push(decidePlace(matchTown(address, names), postalPointOf(address)));
+      const gazetteers = byCountry.get(country) ?? (await this.gazetteers(country));
+      byCountry.set(country, gazetteers);
+      const match = matchTown(address, namesOfAll(gazetteers));
+      const { place, candidates } = decidePlace(match, postalPointOf(address));
+      found.push({ place, candidates: tellApart(candidates, gazetteers) });
     }
     return found;
   }

@@ -7,7 +7,7 @@ import { found } from '../../../common/database/rows.ts';
 import { readAddress } from '../../../domain/places/address-reader.ts';
 import { choosePin, pinKeyOf } from '../../../domain/places/pin.policy.ts';
 import { placeIn, sure } from '../../../domain/places/place.policy.ts';
-import { suggestTowns } from '../../../domain/places/suggestion.policy.ts';
+import { suggestTowns, tellApart } from '../../../domain/places/suggestion.policy.ts';
 import { toLocality } from '../../../domain/places/town.ts';
 import { AtlasService } from './atlas.service.ts';
 import { townNearest } from './bundled-places.ts';
@@ -48,7 +48,8 @@ export class PlacesService {
   }
 
   async suggest(typed: string, country?: string): Promise<Locality[]> {
-    return suggestTowns(typed, await this.atlas.gazetteers(country)).map(toLocality);
+    const gazetteers = await this.atlas.gazetteers(country);
+    return tellApart(suggestTowns(typed, gazetteers).map(toLocality), gazetteers);
   }
 
   /** From now on, the company finds this address at this point. */

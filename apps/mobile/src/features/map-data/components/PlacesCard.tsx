@@ -4,12 +4,14 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Card } from '../../../components/ui/Card';
 import { List, ListRow } from '../../../components/ui/List';
+import { useCountryName } from '../../../i18n/countries';
 import { useFormat } from '../../../i18n/useFormat';
 import { useMapDataText } from '../text';
 import { DetailPill } from './DetailPill';
 
 export function PlacesCard({ bundled, places }: Pick<MapData, 'bundled' | 'places'>) {
   const t = useMapDataText();
+  const countryName = useCountryName();
   const format = useFormat();
   const counted = (key: 'localities' | 'postalAreas' | 'postcodes', count: number) =>
     count > 0 ? [t(key, { count, shown: format.number(count) })] : [];
@@ -29,7 +31,7 @@ export function PlacesCard({ bundled, places }: Pick<MapData, 'bundled' | 'place
           <ListRow
             key={country}
             icon={Mailbox}
-            title={country}
+            title={countryName(country)}
             subtitle={[
               ...counted('localities', localities),
               ...counted('postcodes', postcodes),
