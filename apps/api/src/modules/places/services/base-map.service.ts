@@ -1,9 +1,12 @@
 import type { Tile } from '@drumbun/shared/contracts/places';
+import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { Config } from '../../../common/config.ts';
 import { workerPool } from '../../../common/worker-pool.ts';
 import type { TileRequest } from './base-map.worker.ts';
+
+const MAX_WAITING_TILES = 500;
 
 @Injectable()
 export class BaseMapService implements OnApplicationShutdown {
@@ -14,6 +17,7 @@ export class BaseMapService implements OnApplicationShutdown {
   constructor(private readonly config: Config) {}
 
   draw(tile: Tile): Promise<string> {
+    if (this.inTurn.pendingCount >= MAX_WAITING_TILES) throw new AppError('THROTTLED');
     return this.inTurn(() => this.pool.run({ tile, dataDir: this.config.env.DATA_DIR }));
   }
 

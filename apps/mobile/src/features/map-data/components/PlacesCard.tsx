@@ -36,7 +36,7 @@ export function PlacesCard({ bundled, places }: Pick<MapData, 'bundled' | 'place
               ...counted('localities', localities),
               ...counted('postcodes', postcodes),
               t('updated', { date: format.date(importedAt) }),
-            ].join(' · ')}
+            ].join('\n')}
           />
         ))}
         <ListRow icon={MapPin} title={t('pins')} subtitle={t('pinsBody')} />

@@ -21,7 +21,7 @@ export function RoadsCard({ streets }: Pick<MapData, 'streets'>) {
             subtitle={[
               ...streets.files,
               t('updated', { date: format.date(streets.importedAt) }),
-            ].join(' · ')}
+            ].join('\n')}
           />
         )}
       </List>
