@@ -1,7 +1,3 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Ports } from '@drumbun/api/common/common.module';
 import { Config } from '@drumbun/api/common/config';
 import { connect } from '@drumbun/api/common/database/open-database';
@@ -9,9 +5,9 @@ import { Jobs } from '@drumbun/api/common/jobs';
 import { createServer } from '@drumbun/api/create-server';
 import { realPorts } from '@drumbun/api/real-ports';
 import { Logger, runOnce } from 'graphile-worker';
-import { dropDatabase, ensureDatabase, siblingDatabase } from '../../dev/database.ts';
 import { MovableClock } from '../../dev/stand-ins/movable-clock.ts';
 import { Outbox } from '../../dev/stand-ins/outbox.ts';
+import { emptyInstallation } from './production.ts';
 
 interface Options {
   env?: Record<string, string>;
@@ -21,17 +17,15 @@ interface Options {
 
 /** The real server on a throw-away database. Jobs run only when a test says so. */
 export async function startServer({ env, ports, beforeListen }: Options = {}) {
+  const installation = await emptyInstallation();
   const variables = {
-    DATABASE_URL: siblingDatabase(`drumbun_test_${randomBytes(6).toString('hex')}`),
-    AUTH_SECRET: randomBytes(32).toString('hex'),
+    ...installation.env,
     PUBLIC_URL: 'http://drumbun.test',
-    DATA_DIR: await mkdtemp(join(tmpdir(), 'drumbun-')),
-    LOG_LEVEL: 'error',
     PORT: '0',
+    LOG_LEVEL: 'error',
     ...env,
   };
   const connectionString = variables.DATABASE_URL;
-  await ensureDatabase(connectionString);
 
   const config = new Config(variables);
   const clock = new MovableClock();
@@ -70,10 +64,7 @@ export async function startServer({ env, ports, beforeListen }: Options = {}) {
     runSweep: (name: string) => (tasks[name] as () => Promise<void>)(),
     async stop() {
       await Promise.all([app.close(), owner.end()]);
-      await Promise.all([
-        dropDatabase(connectionString),
-        rm(variables.DATA_DIR, { recursive: true }),
-      ]);
+      await installation.remove();
     },
   };
 }
