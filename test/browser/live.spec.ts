@@ -24,7 +24,7 @@ test('the live map follows a van, and catches up after a dropped connection', as
   await expect(page.getByText('No van is on the road')).toBeVisible();
   await driver.call(routesApi.start, { params: { id: route.id }, body: { at: minutesAgo(10) } });
   await report(minutesAgo(7));
-  const stalePin = button(map, /Vasile Țurcanu, Last seen \d minutes ago/);
+  const stalePin = button(map, /Vasile Țurcanu, Last seen \d\smin ago/);
   await expect(stalePin.locator('div').first()).toHaveCSS('background-color', 'rgb(100, 116, 139)');
 
   await context.setOffline(true);

@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { useBottomClearance } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { MapSheet, OPENING_SHARE } from './MapSheet';
+import { MapSheet, USUAL_SHARE } from './MapSheet';
 import { PinMap, type PinMapProps } from './PinMap';
 
 interface Props {
@@ -24,13 +24,15 @@ interface Props {
   actions?: ReactNode;
   footer?: ReactNode;
   map: Omit<PinMapProps, 'covered'>;
+  /** On a phone the sheet starts at its highest, for a list that matters more than the map. */
+  opensTall?: boolean;
   /** Scrolls by itself, with `panelStyles.content` around it. */
   children: ReactNode;
 }
 
 /** A full-screen map: under a sheet on a phone, beside a panel on a desk. */
 export function MapScreen(props: Props) {
-  const { title, badge, subtitle, back, actions, footer, map, children } = props;
+  const { title, badge, subtitle, back, actions, footer, map, opensTall, children } = props;
   const common = useCommonText();
   const isDesk = useIsDesk();
   const { top } = useSafeAreaInsets();
@@ -91,8 +93,8 @@ export function MapScreen(props: Props) {
         style={styles.fill}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
       >
-        <PinMap {...map} covered={{ top, bottom: height * OPENING_SHARE }} />
-        <MapSheet screenHeight={height} header={header}>
+        <PinMap {...map} covered={{ top, bottom: height * USUAL_SHARE }} />
+        <MapSheet screenHeight={height} header={header} opensTall={opensTall}>
           {body}
         </MapSheet>
       </View>

@@ -7,9 +7,8 @@ import { Touchable } from '../ui/Touchable';
 import { useMapText } from './text';
 
 const SNAP_POINTS = ['38%', '60%', '88%'];
-const OPENS_AT = 1;
-/** The share of the screen that the sheet covers when it opens. */
-export const OPENING_SHARE = 0.6;
+/** The share of the screen that the sheet usually covers. */
+export const USUAL_SHARE = 0.6;
 
 const HeaderContext = createContext<{ header?: ReactNode; onHeight?(height: number): void }>({});
 
@@ -17,13 +16,14 @@ interface Props {
   screenHeight: number;
   /** The sheet is dragged by its header, which leaves its list free to scroll and reorder. */
   header: ReactNode;
+  opensTall?: boolean;
   children: ReactNode;
 }
 
-export function MapSheet({ screenHeight, header, children }: Props) {
+export function MapSheet({ screenHeight, header, opensTall, children }: Props) {
   const t = useMapText();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const top = useSharedValue(screenHeight * (1 - OPENING_SHARE));
+  const top = useSharedValue(screenHeight * (1 - USUAL_SHARE));
   const visiblePart = useAnimatedStyle(
     () => ({ height: Math.max(0, screenHeight - top.value - headerHeight) }),
     [screenHeight, headerHeight],
@@ -32,7 +32,7 @@ export function MapSheet({ screenHeight, header, children }: Props) {
   return (
     <HeaderContext value={{ header, onHeight: setHeaderHeight }}>
       <BottomSheet
-        index={OPENS_AT}
+        index={opensTall ? 2 : 1}
         snapPoints={SNAP_POINTS}
         animatedPosition={top}
         animateOnMount={false}

@@ -10,7 +10,7 @@ import { Mark } from './Mark';
 import { boundsOf, gather, isSpread, rangeLabel, type Pin } from './pins';
 import { useMapText } from './text';
 
-const MARGIN = 44;
+const MARGINS = { usual: 44, forNamedVans: 80 };
 const NO_LINES: MapLine[] = [];
 const LAYERS = { depot: 1, ring: 2, disc: 2, van: 3, target: 4 };
 
@@ -35,6 +35,8 @@ export function PinMap({ pins, lines, focus, onPinPress, onPress, covered }: Pin
   const viewOf = (points: Point[]) => ({ key: focus.key, bounds: boundsOf(points) });
   const [view, setView] = useState(() => viewOf(focus.points ?? pins));
   if (view.key !== focus.key) setView(viewOf(focus.points ?? pins));
+
+  const margin = pins.some(({ shape }) => shape === 'van') ? MARGINS.forNamedVans : MARGINS.usual;
 
   function markerOf(group: [Pin, ...Pin[]]): MapMarker {
     const [{ id, lat, lon, color, selected, ...first }] = group;
@@ -64,7 +66,12 @@ export function PinMap({ pins, lines, focus, onPinPress, onPress, covered }: Pin
           markers={gather(pins, zoom).map(markerOf)}
           lines={lines ?? NO_LINES}
           bounds={view.bounds}
-          padding={{ top: top + MARGIN, right: MARGIN, bottom: bottom + MARGIN, left: MARGIN }}
+          padding={{
+            top: top + margin,
+            right: margin,
+            bottom: bottom + MARGINS.usual,
+            left: margin,
+          }}
           onZoom={setZoom}
           onPress={onPress}
         />

@@ -16,7 +16,7 @@ import { ConcernRow } from './ConcernRow';
 const open = (concern: Concern) =>
   router.push('orderId' in concern ? `/orders/${concern.orderId}` : `/routes/${concern.routeId}`);
 
-export function ConcernList({ concerns, now }: { concerns: Concern[]; now: number }) {
+export function ConcernList({ concerns }: { concerns: Concern[] }) {
   const t = useLiveText();
   const send = useSend();
   const [placing, setPlacing] = useState<{ orderId: string; side: Side }>();
@@ -52,12 +52,7 @@ export function ConcernList({ concerns, now }: { concerns: Concern[]; now: numbe
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState drawing="done" title={t('allClear')} />}
         renderItem={({ item }) => (
-          <ConcernRow
-            concern={item}
-            now={now}
-            onOpen={() => open(item)}
-            onRemedy={() => remedy(item)}
-          />
+          <ConcernRow concern={item} onOpen={() => open(item)} onRemedy={() => remedy(item)} />
         )}
       />
       {placing && (

@@ -24,14 +24,13 @@ const LOOKS: Record<Concern['kind'], { icon: LucideIcon; tone: Tone }> = {
 
 interface Props {
   concern: Concern;
-  now: number;
   onOpen(): void;
   onRemedy(): unknown;
 }
 
-export function ConcernRow({ concern, now, onOpen, onRemedy }: Props) {
+export function ConcernRow({ concern, onOpen, onRemedy }: Props) {
   const t = useLiveText();
-  const [title, ...details] = useConcernWords(concern, now);
+  const [title, ...details] = useConcernWords(concern);
   return (
     <ActionRow
       {...LOOKS[concern.kind]}

@@ -5,10 +5,10 @@ import { useLiveText } from '../text';
 
 type Words = [title: string, ...details: (string | null)[]];
 
-export function useConcernWords(concern: Concern, now: number): Words {
+export function useConcernWords(concern: Concern): Words {
   const t = useLiveText();
   const common = useCommonText();
-  const ago = useFormat().ago(concern.at, now);
+  const format = useFormat();
   const route =
     'routeNumber' in concern
       ? [common('routeNumber', { number: concern.routeNumber }), concern.driverName]
@@ -27,6 +27,6 @@ export function useConcernWords(concern: Concern, now: number): Words {
       return [t(`failed.${concern.channel}`), concern.awb, common(`side.${concern.side}`)];
     case 'silent_van':
     case 'open_route':
-      return [t(concern.kind), ...route, ago];
+      return [t(concern.kind), ...route, format.dateTime(concern.at)];
   }
 }

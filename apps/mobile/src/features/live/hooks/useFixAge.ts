@@ -15,8 +15,8 @@ export function useFixAge(now: number) {
   return ({ fix }: LiveVan) => {
     if (!fix) return { ...STALE, label: t('noFix') };
     const age = now - Date.parse(fix.at);
-    const ago = format.ago(fix.at, now);
-    if (age > STALE_AFTER_MS) return { ...STALE, label: t('lastSeen', { ago }) };
-    return { ...FRESH, label: age < MINUTE_MS ? t('justNow') : ago };
+    const time = format.duration(age / MINUTE_MS);
+    if (age > STALE_AFTER_MS) return { ...STALE, label: t('lastSeen', { time }) };
+    return { ...FRESH, label: age < MINUTE_MS ? t('justNow') : t('ago', { time }) };
   };
 }

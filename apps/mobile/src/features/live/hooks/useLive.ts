@@ -1,6 +1,7 @@
 import { liveApi } from '@drumbun/shared/contracts/live';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useNow } from '../../../services/useNow';
 import { useRead } from '../../../store/queries';
 
 const TICK_MS = 20_000;
@@ -15,17 +16,10 @@ export function useLive() {
     () => ({ server: serverNow ? Date.parse(serverNow) : Date.now(), here: Date.now() }),
     [serverNow],
   );
-  const [tickedAt, setTickedAt] = useState(0);
+  const tickedAt = useNow(TICK_MS);
 
-  const tick = useEffectEvent(() => {
-    setTickedAt(Date.now());
-    void attention.refetch();
-  });
-  useEffect(() => {
-    if (!inView) return;
-    const timer = setInterval(() => tick(), TICK_MS);
-    return () => clearInterval(timer);
-  }, [inView]);
+  const askAgain = useEffectEvent(() => inView && attention.data && attention.refetch());
+  useEffect(() => void askAgain(), [tickedAt]);
 
   return {
     vans: { ...vans, data: vans.latest?.vans },

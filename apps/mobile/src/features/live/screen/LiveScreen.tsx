@@ -66,9 +66,7 @@ export function LiveScreen() {
           {() => <VanList vans={vans} now={now} onFollow={follow} />}
         </Loaded>
       ) : (
-        <Loaded query={lists.attention}>
-          {(concerns) => <ConcernList concerns={concerns} now={now} />}
-        </Loaded>
+        <Loaded query={lists.attention}>{(concerns) => <ConcernList concerns={concerns} />}</Loaded>
       )}
     </MapScreen>
   );

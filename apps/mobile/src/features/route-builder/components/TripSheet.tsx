@@ -3,9 +3,8 @@ import type { Terminus } from '@drumbun/shared/contracts/route';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
-import { Chips } from '../../../components/ui/Chips';
+import { ChipsField } from '../../../components/ui/ChipsField';
 import { MomentField } from '../../../components/ui/DateField';
-import { Field } from '../../../components/ui/Field';
 import { Row } from '../../../components/ui/Layout';
 import { SelectField } from '../../../components/ui/SelectField';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -31,18 +30,17 @@ export function TripSheet({ trip, started, onSave, onClose }: Props) {
   const depots = useRead(depotsApi.list, {}).data ?? [];
   const vans = useRead(vansApi.list, {}).data ?? [];
   const [changes, setChanges] = useState<Partial<Trip>>({});
+  const [openedAt] = useState(() => new Date().toISOString());
   const [addingDepot, setAddingDepot] = useState(false);
   const { depot, end, startAt, vanId, crew } = { ...trip, ...changes };
   const change = (more: Partial<Trip>) => setChanges({ ...changes, ...more });
 
   /** The chosen place stays on offer even if it is a bare point or a removed depot. */
   const placesWith = (chosen: Terminus | null) =>
-    [chosen ?? [], depots.filter(({ id }) => id !== chosen?.id)]
-      .flat()
-      .map((place: Terminus) => ({
-        value: place,
-        label: place.name ?? `${place.lat}, ${place.lon}`,
-      }));
+    [chosen ?? [], depots.filter(({ id }) => id !== chosen?.id)].flat().map((place: Terminus) => ({
+      value: place,
+      label: place.name ?? `${place.lat}, ${place.lon}`,
+    }));
 
   async function save() {
     if (Object.keys(changes).length > 0) await onSave(changes);
@@ -74,8 +72,8 @@ export function TripSheet({ trip, started, onSave, onClose }: Props) {
           </Row>
           <MomentField
             label={t('startAt')}
-            value={startAt}
-            onChange={(next) => change({ startAt: next ?? undefined })}
+            value={startAt ?? openedAt}
+            onChange={(next) => next && change({ startAt: next })}
           />
         </>
       )}
@@ -98,14 +96,13 @@ export function TripSheet({ trip, started, onSave, onClose }: Props) {
         value={vanId}
         onChange={(next) => change({ vanId: next })}
       />
-      <Field label={t('crew')} hint={t('crewHint')}>
-        <Chips
-          label={t('crew')}
-          options={([1, 2] as const).map((value) => ({ value, label: t(`crew.${value}`) }))}
-          value={crew}
-          onChange={(next) => change({ crew: next })}
-        />
-      </Field>
+      <ChipsField
+        label={t('crew')}
+        hint={t('crewHint')}
+        options={([1, 2] as const).map((value) => ({ value, label: t(`crew.${value}`) }))}
+        value={crew}
+        onChange={(next) => change({ crew: next })}
+      />
       {addingDepot && (
         <DepotSheet
           onSaved={(added) => change({ depot: added })}

@@ -43,6 +43,7 @@ function AddOrders({ route }: { route: Route }) {
 
   return (
     <MapScreen
+      opensTall
       title={t('addOrders')}
       subtitle={`${common('routeNumber', { number: route.number })} · ${route.name}`}
       back={back}

@@ -55,6 +55,7 @@ export function NewRouteScreen() {
   return (
     <>
       <MapScreen
+        opensTall
         title={routes('newRoute')}
         back="/routes"
         map={{ pins: [...start, ...pins], focus: { key: `${depot?.id} ${pins.length}` } }}

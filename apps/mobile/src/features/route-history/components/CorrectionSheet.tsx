@@ -5,8 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { Chips } from '../../../components/ui/Chips';
-import { Field } from '../../../components/ui/Field';
+import { ChipsField } from '../../../components/ui/ChipsField';
 import { Divider } from '../../../components/ui/Layout';
 import { SelectField } from '../../../components/ui/SelectField';
 import { TextField } from '../../../components/ui/TextField';
@@ -61,17 +60,15 @@ export function CorrectionSheet({ visit, onClose }: { visit: Visit; onClose(): v
       <Divider />
       <Bound form={form} name="action">
         {({ value, onChange }) => (
-          <Field label={t('whatHappened')}>
-            <Chips
-              label={t('whatHappened')}
-              options={actions.map((action) => ({
-                value: action,
-                label: action === 'reopen' ? t('reopen') : routes(`action.${action}`),
-              }))}
-              value={value}
-              onChange={onChange}
-            />
-          </Field>
+          <ChipsField
+            label={t('whatHappened')}
+            options={actions.map((action) => ({
+              value: action,
+              label: action === 'reopen' ? t('reopen') : routes(`action.${action}`),
+            }))}
+            value={value}
+            onChange={onChange}
+          />
         )}
       </Bound>
       {failed && (

@@ -3,21 +3,19 @@ import { LEFT_OPEN } from '@drumbun/shared/rules/reminder';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { RouteStatusPill } from '../../../components/StatusPill';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../i18n/useFormat';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { RouteCashCard } from '../../money/components/RouteCashCard';
-import { RouteTotals } from '../../routes/components/RouteTotals';
 import { visitsOf, type Visit } from '../../routes/model/visits';
 import { useRoutesText } from '../../routes/text';
 import { ConflictsCard } from '../components/ConflictsCard';
 import { StillOnVanCard } from '../components/StillOnVanCard';
 import { StopRecord, StopRecordHead } from '../components/StopRecord';
+import { TripCard } from '../components/TripCard';
 import { useHistoryText } from '../text';
 
 const DRAWN_FIRST = 15;
@@ -45,7 +43,7 @@ export function HistoryView({ route, notice, onOpen, onCloseRoute }: Props) {
     <Screen
       wide
       title={t('title', { number: route.number })}
-      subtitle={route.name}
+      subtitle={[route.name, route.vanPlate].filter(Boolean).join(' · ')}
       back="/routes"
       actions={
         <>
@@ -78,30 +76,5 @@ export function HistoryView({ route, notice, onOpen, onCloseRoute }: Props) {
         </Text>
       </Card>
     </Screen>
-  );
-}
-
-function TripCard({ route }: { route: Route }) {
-  const t = useHistoryText();
-  const routes = useRoutesText();
-  const format = useFormat();
-  const crew = [route.driverName ?? routes('noDriver'), route.vanPlate];
-  return (
-    <Card title={crew.filter(Boolean).join(' · ')} action={<RouteStatusPill {...route} />} gap="sm">
-      <RouteTotals route={route} />
-      {(['started', 'finished', 'closed'] as const).map((moment) => {
-        const at = route[`${moment}At`];
-        return (
-          at && (
-            <Row key={moment}>
-              <Text variant="small" muted grow>
-                {t(moment)}
-              </Text>
-              <Text variant="label">{format.dateTime(at)}</Text>
-            </Row>
-          )
-        );
-      })}
-    </Card>
   );
 }

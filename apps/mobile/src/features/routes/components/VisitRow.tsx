@@ -1,4 +1,4 @@
-import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
+import { isOpen } from '@drumbun/shared/rules/stops';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../../i18n/useFormat';
 import { useVisitWords } from '../hooks/useVisitWords';
@@ -24,13 +24,13 @@ export function VisitRow({ visit, last, handle, onPress }: Props) {
   const at = isOpen(stop) ? stop.eta : stop.arrivedAt;
   return (
     <TimelineRow
-      leg={isByVan(stop) && at ? stop : null}
+      leg={isOpen(stop) && at ? stop : null}
       mark={<VisitMark visit={visit} />}
       title={words.name(visit)}
       subtitle={`${words.subtitle(visit)} · ${format.kg(kilogramsOf(orders))}`}
       pills={<StopPills visit={visit} />}
       time={<StopTime at={at} zone={stop.timeZone} />}
-      edge={last || !isByVan(stop) ? 'last' : undefined}
+      edge={last ? 'last' : undefined}
       handle={handle}
       onPress={() => onPress(visit)}
     />

@@ -2,8 +2,7 @@ import type { Order } from '@drumbun/shared/contracts/order';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { Button } from '../../../../components/ui/Button';
-import { Chips } from '../../../../components/ui/Chips';
-import { Field } from '../../../../components/ui/Field';
+import { ChipsField } from '../../../../components/ui/ChipsField';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { useCommonText } from '../../../../i18n/common';
 import { useHolderName } from '../../hooks/useHolderName';
@@ -56,14 +55,13 @@ function FilterSheet({ orders, filter, onChange, onClose }: Props & { onClose():
       footer={<Button main label={common('done')} onPress={onClose} />}
     >
       {FACET_NAMES.map((facet) => (
-        <Field key={facet} label={t(`filter.${facet}`)}>
-          <Chips
-            label={t(`filter.${facet}`)}
-            options={[{ value: undefined, label: t('any') }, ...optionsFor(facet)]}
-            value={filter[facet]}
-            onChange={(value) => onChange({ ...filter, [facet]: value })}
-          />
-        </Field>
+        <ChipsField
+          key={facet}
+          label={t(`filter.${facet}`)}
+          options={[{ value: undefined, label: t('any') }, ...optionsFor(facet)]}
+          value={filter[facet]}
+          onChange={(value) => onChange({ ...filter, [facet]: value })}
+        />
       ))}
     </Sheet>
   );
