@@ -2,7 +2,7 @@ import { depotsApi } from '@drumbun/shared/contracts/fleet';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { pushesApi } from '@drumbun/shared/contracts/pushes';
 import { routesApi } from '@drumbun/shared/contracts/routes';
-import { sumBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 import { createOrder } from '../../../../test/support/orders.ts';
 
 export const TOWNS = {
@@ -59,7 +59,11 @@ export function expectSound(route) {
   const start =
     settled.findLast(({ partnerId }) => !partnerId)?.departedAt ?? route.startedAt ?? route.startAt;
   const timed = open.filter(({ eta }) => eta);
+  const visits = timed.map(({ id, side, lat, lon }) => (side ? id : `${lat} ${lon}`));
+  const steps = timed.map(
+    ({ legMin }, index) => legMin + (index > 0 && visits[index] !== visits[index - 1] ? 5 : 0),
+  );
   expect(timed.map(({ eta }) => minutes(start, eta))).toEqual(
-    timed.map((_, index) => sumBy(timed.slice(0, index + 1), ({ legMin }) => legMin) + 5 * index),
+    steps.map((_, index) => sum(steps.slice(0, index + 1))),
   );
 }

@@ -15,6 +15,7 @@ const visit = (segments, fields) => ({
   timeZone: 'Europe/London',
   requested: null,
   loadsKg: 0,
+  serviceMin: 5,
   ...fields,
 });
 const schedule = (visits, departure) =>
@@ -23,7 +24,6 @@ const schedule = (visits, departure) =>
       at: START,
       crew: null,
       duty: RESTED,
-      serviceMinutes: 5,
       doorHours: null,
       loadKg: 0,
       ...departure,

@@ -75,7 +75,7 @@ export const withStops = (route: RouteState, change: (stop: RouteStop) => Partia
 export const withStop = (route: RouteState, stopId: string, changes: Partial<RouteStop>) =>
   withStops(route, ({ id }) => (id === stopId ? changes : {}));
 
-export const crossesBorder = ({ depot, end, stops }: RouteState) =>
+export const crossesBorder = ({ depot, end, stops }: Pick<RouteState, 'depot' | 'end' | 'stops'>) =>
   uniq(compact([depot, end, ...stops.filter(isByVan)].map((place) => place?.country))).length > 1;
 
 /** When the van left its last stop, or leaves the depot: the moment that ETAs are summed from. */

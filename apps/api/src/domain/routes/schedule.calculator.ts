@@ -16,9 +16,10 @@ export interface Visit extends Door {
   travel: Travel;
   /** Negative when a parcel leaves the van. */
   loadsKg: number;
+  serviceMin: number;
 }
 
-interface Departure extends Pick<Company, 'serviceMinutes' | 'doorHours'> {
+interface Departure extends Pick<Company, 'doorHours'> {
   at: string;
   /** No stop that is still open can be reached in the past. */
   notBefore: string | null;
@@ -49,7 +50,7 @@ export const minutesOf = (leg: Leg) =>
 
 /** Each ETA is the departure, plus the legs' minutes, plus the service time of each earlier stop. */
 export function scheduleOf(departure: Departure, visits: Visit[]): Timing[] {
-  const { crew, serviceMinutes, capacityKg } = departure;
+  const { crew, capacityKg } = departure;
   let { at, duty, loadKg } = departure;
 
   return visits.map((visit) => {
@@ -58,9 +59,9 @@ export function scheduleOf(departure: Departure, visits: Visit[]): Timing[] {
     const waitMin = waitAt(visit, reached, departure);
     const eta = plusMinutes(reached, waitMin);
 
-    at = plusMinutes(eta, serviceMinutes);
+    at = plusMinutes(eta, visit.serviceMin);
     const afterWaiting = driven.leg.restMin > 0 ? afterLieIn : afterStanding;
-    duty = afterWorking(afterWaiting(driven.duty, waitMin), serviceMinutes);
+    duty = afterWorking(afterWaiting(driven.duty, waitMin), visit.serviceMin);
     loadKg += visit.loadsKg;
 
     const problems: Timing['problems'] = [];

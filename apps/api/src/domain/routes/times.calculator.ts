@@ -16,6 +16,7 @@ import {
   type RouteStop,
 } from './route-state.ts';
 import { bareLeg, minutesOf, scheduleOf, type Visit } from './schedule.calculator.ts';
+import { isSameDepotVisit } from './service.policy.ts';
 import { minutesBetween, plusMinutes } from './time.ts';
 import { NO_TRAVEL, type Travel } from './travel.ts';
 
@@ -26,6 +27,8 @@ export interface Progress {
   trace: Fix[];
 }
 
+const NO_CALL = { side: null, requested: null, loadsKg: 0, serviceMin: 0 };
+
 /** The open stops that the van can drive to, and so the ones that get a time. */
 export const timedStops = (route: RouteState) =>
   stopsAhead(route).filter(
@@ -35,12 +38,13 @@ export const timedStops = (route: RouteState) =>
 /** Lays the schedule over the open stops. Settled ones keep the times they had. */
 export function withTimes(route: RouteState, now: string, progress: Progress): RouteState {
   const ahead = timedStops(route);
-  const visits: Visit[] = ahead.map((stop) => ({
+  const visits: Visit[] = ahead.map((stop, index) => ({
     ...stop,
+    serviceMin: isSameDepotVisit(stop, ahead[index + 1]) ? 0 : route.serviceMinutes,
     loadsKg: isCollection(stop) ? stop.weightKg : -stop.weightKg,
   }));
   if (route.end && route.endTravel && !route.endTravel.unreachable)
-    visits.push({ ...route.end, travel: route.endTravel, side: null, requested: null, loadsKg: 0 });
+    visits.push({ ...route.end, ...NO_CALL, travel: route.endTravel });
 
   const legs = legsOf(route, visits, now, progress);
   const legByStop = new Map(ahead.map((stop, index) => [stop.id, legs[index]]));

@@ -3,7 +3,8 @@ import { at } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { Log } from '../../../common/log.ts';
 import { RoadNetwork } from '../../../common/road-network.ts';
-import { placesOf, problemOf } from '../../../domain/routes/problem.calculator.ts';
+import { placesOf, workOf } from '../../../domain/routes/errands.calculator.ts';
+import { errandsOf, problemOf } from '../../../domain/routes/problem.calculator.ts';
 import type { RouteState } from '../../../domain/routes/route-state.ts';
 import { withSolvedOrder } from '../../../domain/routes/sequence.policy.ts';
 import { SolverService } from '../../solver/services/solver.service.ts';
@@ -28,8 +29,10 @@ export class OrderingService {
 
   private async solved(route: RouteState): Promise<RouteState> {
     try {
-      const matrix = await this.roads.matrix(placesOf(route));
-      const { problem, stops } = problemOf(route, matrix, this.clock.nowIso());
+      const errands = errandsOf(route, this.clock.nowIso());
+      const work = workOf(errands, await this.roads.matrix(placesOf(errands)));
+      const { stops } = work;
+      const problem = problemOf(route, work);
       const solved =
         stops.length > 1 ? at(stops, (await this.solver.solve(problem)).routes.flat()) : stops;
       return {
