@@ -50,6 +50,7 @@ export class HandoversService {
 
   /** Only what was counted leaves the driver. */
   async record(caller: Caller, routeId: string, counted: CountedCash = []): Promise<RouteCash> {
+    await this.collectors.route(routeId);
     const at = this.clock.nowIso();
     for (const { currency, amount, expected } of counted) {
       const movements = await this.cash.takeIn(routeId, currency, at);

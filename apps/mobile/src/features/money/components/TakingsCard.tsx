@@ -25,7 +25,7 @@ export function TakingsCard({ collectors, period }: { collectors: Collector[]; p
     };
     if (method !== 'free' || sums.length === 0) return <Total sums={sums} {...ledger} />;
     return (
-      <OpensLedger {...ledger}>
+      <OpensLedger compact {...ledger}>
         <Text variant="label" color={colors.primaryDark}>
           {t('payments', { count: sums.reduce((all, { count }) => all + count, 0) })}
         </Text>

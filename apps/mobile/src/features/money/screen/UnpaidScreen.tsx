@@ -44,7 +44,7 @@ export function UnpaidScreen() {
                       <ListRow
                         key={orderId + side}
                         title={name}
-                        subtitle={`${awb} · ${formatPhone(phone)}`}
+                        subtitle={`${awb} · ${formatPhone(phone).replaceAll(' ', '\u00a0')}`}
                         onPress={() => router.push(`/orders/${orderId}`)}
                         trailing={
                           <Column gap="none" align="flex-end">

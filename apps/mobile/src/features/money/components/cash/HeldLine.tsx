@@ -11,7 +11,10 @@ export function HeldLine({ label, held }: { label: string; held: HeldCash }) {
   const money = (amount: number) => format.money(amount, held.currency);
   return (
     <View>
-      <Fact label={label} value={money(held.expected)} />
+      <Fact
+        label={held.expected < 0 ? t('owedToDriver') : label}
+        value={money(Math.abs(held.expected))}
+      />
       {held.expenses !== 0 && (
         <Text variant="small" muted align="right">
           {t('working', { collected: money(held.collected), expenses: money(held.expenses) })}

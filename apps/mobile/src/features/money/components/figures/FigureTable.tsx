@@ -54,19 +54,27 @@ function Grid<Item>({ items, keyOf, subject, columns }: Props<Item>) {
 }
 
 function Blocks<Item>({ items, keyOf, subject, columns }: Props<Item>) {
+  const groups = [columns.filter(({ narrow }) => !narrow), columns.filter(({ narrow }) => narrow)];
+  const figures = (item: Item, group: FigureColumn<Item>[]) =>
+    group.map(({ header, cell, narrow }) => (
+      <View key={header} style={!narrow && styles.half}>
+        <Header text={header} />
+        <Content value={cell(item)} />
+      </View>
+    ));
   return (
     <List>
       {items.map((item) => (
-        <Column key={String(keyOf(item))} role="group" gap="sm" style={styles.block}>
+        <Column key={String(keyOf(item))} role="group" style={styles.block}>
           <Content value={subject.cell(item)} variant="strong" />
-          <Row wrap gap="none" align="flex-start" style={styles.figures}>
-            {columns.map(({ header, cell, narrow }) => (
-              <View key={header} style={narrow ? styles.quarter : styles.third}>
-                <Header text={header} />
-                <Content value={cell(item)} />
-              </View>
-            ))}
-          </Row>
+          {groups.map(
+            (group, index) =>
+              group.length > 0 && (
+                <View key={index} style={styles.figures}>
+                  {figures(item, group)}
+                </View>
+              ),
+          )}
         </Column>
       ))}
     </List>
@@ -99,7 +107,11 @@ const styles = StyleSheet.create({
   figure: { flex: 4, alignItems: 'flex-end' },
   narrow: { flex: 2.5 },
   block: { paddingVertical: space.md },
-  figures: { rowGap: space.md },
-  third: { minWidth: '33.3%', paddingRight: space.sm, alignItems: 'flex-start' },
-  quarter: { minWidth: '25%', paddingRight: space.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.md,
+  },
+  half: { minWidth: '50%', paddingRight: space.sm, alignItems: 'flex-start' },
 });

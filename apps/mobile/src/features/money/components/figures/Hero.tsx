@@ -2,8 +2,7 @@ import type { LedgerFilter } from '@drumbun/shared/contracts/ledger';
 import type { Sum } from '@drumbun/shared/contracts/stats';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '../../../../components/ui/Layout';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/useFormat';
 import { actionGradient, colors, radius, space } from '../../../../theme/theme';
@@ -30,7 +29,7 @@ export function Hero({ label, sums, filter, children }: Props) {
       <Text variant="label" color={colors.onDark}>
         {label}
       </Text>
-      <Row wrap gap="none" style={styles.figures}>
+      <View style={styles.figures}>
         {sums.length === 0 && large('0')}
         {sums.map(({ amount, currency }) =>
           filter ? (
@@ -45,7 +44,7 @@ export function Hero({ label, sums, filter, children }: Props) {
             large(format.money(amount, currency))
           ),
         )}
-      </Row>
+      </View>
       {children}
     </LinearGradient>
   );
@@ -53,5 +52,5 @@ export function Hero({ label, sums, filter, children }: Props) {
 
 const styles = StyleSheet.create({
   hero: { gap: space.xs, padding: space.xl, borderRadius: radius.xl },
-  figures: { columnGap: space.xxxl },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxxl },
 });

@@ -10,7 +10,7 @@ import { OpensLedger } from '../ledger/OpensLedger';
 export function Total({ sums, ...ledger }: { sums: Sum[]; title: string; filter: LedgerFilter }) {
   if (sums.length === 0) return <Amounts sums={sums} />;
   return (
-    <OpensLedger {...ledger}>
+    <OpensLedger compact {...ledger}>
       <Amounts sums={sums} color={colors.primaryDark} />
     </OpensLedger>
   );

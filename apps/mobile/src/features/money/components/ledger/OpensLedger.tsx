@@ -4,24 +4,26 @@ import { StyleSheet } from 'react-native';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
-import { space } from '../../../../theme/theme';
+import { layout, space } from '../../../../theme/theme';
 import { usePaymentText } from '../../text/payments';
 import { Ledger } from './Ledger';
 
 interface Props {
   title: string;
   filter: LedgerFilter;
+  /** Reaches into the space round it, for a small figure in a table. */
+  compact?: boolean;
   children: ReactNode;
 }
 
 /** Makes a total open the payments behind it. */
-export function OpensLedger({ title, filter, children }: Props) {
+export function OpensLedger({ title, filter, compact, children }: Props) {
   const t = usePaymentText();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   return (
     <>
-      <Touchable onPress={() => setOpen(true)} style={styles.target}>
+      <Touchable onPress={() => setOpen(true)} style={[styles.target, compact && styles.compact]}>
         {children}
       </Touchable>
       {open && (
@@ -33,7 +35,7 @@ export function OpensLedger({ title, filter, children }: Props) {
   );
 }
 
-// Large enough for a thumb, without spreading the figures apart.
 const styles = StyleSheet.create({
-  target: { paddingVertical: space.md, marginVertical: -space.md },
+  target: { minHeight: layout.touch, justifyContent: 'center' },
+  compact: { paddingVertical: space.md, marginVertical: -space.md },
 });

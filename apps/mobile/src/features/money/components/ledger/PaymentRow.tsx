@@ -17,15 +17,11 @@ interface Props {
 export function PaymentRow({ title, payment, onPress }: Props) {
   const common = useCommonText();
   const format = useFormat();
-  const details = [
-    common(`method.${payment.method}`),
-    payment.driverName ?? payment.takenByName,
-    format.dateTime(payment.recordedAt),
-  ];
+  const how = `${common(`method.${payment.method}`)} · ${payment.driverName ?? payment.takenByName}`;
   return (
     <ListRow
       title={title}
-      subtitle={details.join(' · ')}
+      subtitle={`${how}\n${format.dateTime(payment.recordedAt)}`}
       onPress={onPress}
       trailing={
         <Column gap="xs" align="flex-end">

@@ -3,9 +3,9 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as Label } from 'react-native-svg';
 import { useFormat } from '../../../../i18n/useFormat';
 import { colors, fonts } from '../../../../theme/theme';
+import { useIsDesk } from '../../../../theme/useIsDesk';
 import { scaleFor, type Bar } from '../../model/bars';
 
-const HEIGHT = 200;
 const TOP = 18;
 const BOTTOM = 24;
 const CHARACTER = 7;
@@ -20,6 +20,7 @@ interface Props {
 
 export function BarChart({ bars, chosen, describe, onChoose }: Props) {
   const format = useFormat();
+  const height = useIsDesk() ? 340 : 200;
   const [width, setWidth] = useState(0);
   const { min, max, ticks } = scaleFor(bars.map((bar) => bar.amount));
   const figureWidth = Math.max(...ticks.map((tick) => format.number(tick).length)) * CHARACTER;
@@ -27,13 +28,13 @@ export function BarChart({ bars, chosen, describe, onChoose }: Props) {
   const slot = (width - left) / bars.length;
   const labelEvery = Math.ceil((7 * CHARACTER) / slot);
   const middleOf = (index: number) => left + slot * (index + 0.5);
-  const y = (amount: number) => TOP + ((max - amount) / (max - min)) * (HEIGHT - TOP - BOTTOM);
+  const y = (amount: number) => TOP + ((max - amount) / (max - min)) * (height - TOP - BOTTOM);
   const thickness = Math.min(44, slot * 0.7);
 
   return (
-    <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {slot > 0 && (
-        <Svg aria-hidden width={width} height={HEIGHT}>
+        <Svg aria-hidden width={width} height={height}>
           {ticks.map((tick) => (
             <G key={tick}>
               <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={colors.border} />
@@ -69,7 +70,7 @@ export function BarChart({ bars, chosen, describe, onChoose }: Props) {
                 </Label>
               )}
               {index % labelEvery === 0 && middleOf(index) + 2.5 * CHARACTER < width && (
-                <Label {...LABEL} x={middleOf(index)} y={HEIGHT - 6} textAnchor="middle">
+                <Label {...LABEL} x={middleOf(index)} y={height - 6} textAnchor="middle">
                   {bar.label}
                 </Label>
               )}
@@ -94,7 +95,6 @@ export function BarChart({ bars, chosen, describe, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: HEIGHT },
   targets: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   target: { flex: 1 },
 });

@@ -19,9 +19,9 @@ export function MethodsCard({ methods, period }: { methods: MethodTotal[]; perio
   const t = useMoneyText();
   const wholes = addUp(methods.map((total) => ({ ...total, amount: Math.max(0, total.amount) })));
   return (
-    <Card title={t('byMethod')} gap="lg">
+    <Card title={t('byMethod')} gap="sm">
       {wholes.map(({ currency, amount: whole }) => (
-        <Column key={currency}>
+        <Column key={currency} gap="none">
           <Text variant="caption" color={colors.textMuted}>
             {currency}
           </Text>

@@ -1,10 +1,10 @@
 import type { Period } from '@drumbun/shared/contracts/period';
 import type { Stats } from '@drumbun/shared/contracts/stats';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../../components/ui/Card';
 import { Row } from '../../../../components/ui/Layout';
 import { Text } from '../../../../components/ui/Text';
-import { colors, space } from '../../../../theme/theme';
+import { colors } from '../../../../theme/theme';
 import { useWorkColumns } from '../../hooks/useColumns';
 import { figureOf } from '../../model/sums';
 import { useMoneyText } from '../../text/overview';
@@ -18,7 +18,7 @@ export function Overview({ stats, period }: { stats: Stats; period: Period }) {
   return (
     <>
       <Hero label={t('collected')} sums={figureOf(stats.totals, 'collected')} filter={period}>
-        <Row wrap style={styles.work}>
+        <Row wrap gap="xl">
           {work.map(({ header, cell }) => (
             <View key={header}>
               <Text variant="caption" color={colors.onDark}>
@@ -44,5 +44,3 @@ export function Overview({ stats, period }: { stats: Stats; period: Period }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ work: { columnGap: space.xl, marginTop: space.sm } });
