@@ -1,14 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Writable } from 'node:stream';
-import { finished } from 'node:stream/promises';
 import { tzOffset } from '@date-fns/tz';
 import { XLSX_TYPE } from '@drumbun/shared/contracts/stats';
-import { StreamableFile } from '@nestjs/common';
 import { memoize } from 'es-toolkit';
 import ExcelJS from 'exceljs';
+import { spooledDownload } from '../../common/http/spooled-download.ts';
 import type { CellKind, Column } from './table.ts';
 
 export const MAX_SHEET_ROWS = 1_048_575;
@@ -31,28 +26,8 @@ const LOOK: Record<CellKind, { width: number; style: Partial<ExcelJS.Style> }> =
 const FILTER_BUTTON_WIDTH = 4;
 const HALF_HOUR_MS = 1_800_000;
 
-/**
- * Rows go through a nameless temporary file, so that memory stays flat, and their transaction
- * ends as soon as they are read, however slowly the client then downloads.
- */
-export async function workbookFile(name: string, sheets: Sheet[], timeZone: string) {
-  const path = join(tmpdir(), `drumbun-${randomUUID()}.xlsx`);
-  const output = (await open(path, 'wx', 0o600)).createWriteStream();
-  const download = (await open(path)).createReadStream();
-  try {
-    await unlink(path);
-    await Promise.all([finished(output), writeWorkbook(output, sheets, timeZone)]);
-  } catch (error) {
-    output.destroy();
-    download.destroy();
-    throw error;
-  }
-  return new StreamableFile(download, {
-    type: XLSX_TYPE,
-    disposition: `attachment; filename="${name}.xlsx"`,
-    length: output.bytesWritten,
-  });
-}
+export const workbookFile = (name: string, sheets: Sheet[], timeZone: string) =>
+  spooledDownload(`${name}.xlsx`, XLSX_TYPE, (output) => writeWorkbook(output, sheets, timeZone));
 
 async function writeWorkbook(stream: Writable, sheets: Sheet[], timeZone: string) {
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });

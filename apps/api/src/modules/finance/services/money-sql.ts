@@ -52,7 +52,21 @@ export function commissionable(span: Span, driverId?: string) {
         ),
       );
 
-  return half(within(orders.endedAt, span), lt(payments.recordedAt, span.end))
-    .unionAll(half(lt(orders.endedAt, span.start), within(payments.recordedAt, span)))
+  const prepaid = sql`${payments.orderId} = any(array${deliveredAfterPaying(span)})`;
+  return half(within(payments.recordedAt, span), lt(orders.endedAt, span.end))
+    .unionAll(half(lt(payments.recordedAt, span.start), prepaid))
     .as('commissionable');
 }
+
+/** These are few, but in a join the planner expects many, and reads every payment. */
+const deliveredAfterPaying = (span: Span) =>
+  new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.status, 'delivered'),
+        within(orders.endedAt, span),
+        lt(orders.firstPaidAt, span.start),
+      ),
+    );

@@ -109,7 +109,8 @@ export class PaymentsService {
 
   private async enter(entry: Parameters<PaymentsRepository['insert']>[0]) {
     await this.repository.insert(entry);
-    await this.orders.setCredited(entry.orderId, creditedBy(await this.ofOrders([entry.orderId])));
+    const all = await this.ofOrders([entry.orderId]);
+    await this.orders.setCredited(entry.orderId, creditedBy(all), found(all).recordedAt);
   }
 
   /** Sending another person's id must not read their payment back. */

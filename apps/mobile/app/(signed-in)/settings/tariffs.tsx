@@ -1,0 +1,1 @@
+export { TariffsScreen as default } from '../../../src/features/tariffs/screen/TariffsScreen';
