@@ -12,6 +12,8 @@ export interface Problem {
   vans: Van[];
   /** Matters only with several vans. The default is `fewest-vans`. */
   goal?: Goal;
+  /** The cost of each minute that a van is out, waiting included. Without it, waiting is free. */
+  minuteCost?: number;
   seed?: number;
   /** Search for this long, in place of an effort set by size. The result may then vary. */
   budgetMs?: number;

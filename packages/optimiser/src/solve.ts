@@ -1,35 +1,33 @@
-import { insert } from './insertion/insert.ts';
 import { Model } from './model/model.ts';
 import { validate } from './model/validate.ts';
 import { report } from './plan/report.ts';
 import type { Problem, Solution } from './problem.ts';
 import { Random } from './random.ts';
-import { anneal } from './search/anneal.ts';
+import { stepsFor } from './search/allowance.ts';
+import { construct } from './search/construct.ts';
 import { Effort } from './search/effort.ts';
-import { useFewestVans } from './search/fewest-vans.ts';
 import { Search } from './search/search.ts';
-import { P } from './tune.ts';
+import { planFewestVans } from './strategies/fewest-vans.ts';
+import { planOneVan } from './strategies/one-van.ts';
+import { planSharedWork } from './strategies/share-work.ts';
 
 /** Plans every stop. `onProgress` hears the share of the work done, at most once a percent. */
 export function solve(problem: Problem, onProgress?: (share: number) => void): Solution {
   const startedAt = performance.now();
   validate(problem);
   const model = new Model(problem);
-  const steps = Math.min(2e9, P.effort * (model.constrained ? 6000 : 800) * model.stopCount ** 2);
-  const effort = new Effort({ steps, startedAt, budgetMs: problem.budgetMs }, onProgress);
-  const search = new Search(model, new Random(problem.seed ?? 0), effort);
-
-  const tasks = [...model.tasks];
-  search.random.shuffle(tasks);
-  for (const task of tasks) insert(search, task, Infinity);
-  search.plan.commit();
-
-  if (tasks.length > 0) {
-    if (model.vans.length > 1) {
-      anneal(search, P.warm);
-      useFewestVans(search, P.fleet);
-    }
-    anneal(search, 1);
-  }
+  const allowance = { steps: stepsFor(model), startedAt, budgetMs: problem.budgetMs };
+  const search = new Search(
+    model,
+    new Random(problem.seed ?? 0),
+    new Effort(allowance, onProgress),
+  );
+  strategyFor(model)(search);
   return report(model, search.plan);
+}
+
+function strategyFor({ tasks, vans, sharesWork }: Model): (search: Search) => void {
+  if (tasks.length === 0) return construct;
+  if (vans.length === 1) return planOneVan;
+  return sharesWork ? planSharedWork : planFewestVans;
 }

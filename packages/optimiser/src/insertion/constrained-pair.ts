@@ -1,3 +1,4 @@
+import { TOLERANCE } from '../model/prices.ts';
 import type { Task } from '../model/tasks.ts';
 import type { Route } from '../plan/route.ts';
 import type { Search } from '../search/search.ts';
@@ -13,21 +14,29 @@ export function offerConstrainedPair(search: Search, route: Route, task: Task): 
   const pickupRow = pickup * stride;
   const deliveryRow = delivery * stride;
   const goods = model.cargo.change[pickup]!;
+  const { arrival, departure, latestArrival } = schedule;
   const lastGap = route.size - 2;
+  const lastOpenGap = offer.lastOpenGap(route);
+  // Once an offer makes nobody late, gaps that plainly would are passed over unpriced.
+  const grace = offer.price < prices.miss ? TOLERANCE : Infinity;
+  const dwell = service[pickup]! - grace;
+  const ready = timetable.earliest[pickup]! + dwell;
+  const due = latest[pickup]! + grace;
 
   let boundsKnown = false;
   let steps = 4;
-  for (let gap = 0; gap <= lastGap; gap++, steps++) {
-    const leaves = schedule.departure[gap]!;
-    if (prices.lateBy(leaves - latest[pickup]!) > offer.price) break;
+  for (let gap = offer.firstOpenGap(route); gap <= lastOpenGap; gap++, steps++) {
+    const deadline = latestArrival[gap + 1]!;
+    if (ready > deadline || arrival[gap + 1]! + dwell > deadline) continue;
+    const leaves = departure[gap]!;
+    if (leaves > due) break;
 
     const before = nodes[gap]!;
     const after = nodes[gap + 1]!;
     let leg = cost[pickupRow + after]!;
     let price = costInto[pickupRow + before]! + leg - legs[gap]!;
     if (price >= offer.price) continue;
-    // Within a run of like stops at one place, the gap after the last stands for them all.
-    if (legs[gap] === 0 && gap < lastGap && timetable.haveSameWindow(before, after)) continue;
+    if (route.isInsideCrowd(gap) && timetable.haveSameWindow(before, after)) continue;
 
     steps += 2;
     let time = timetable.startAfter(pickup, leaves + duration[before * stride + pickup]!);

@@ -5,31 +5,46 @@ import type { Search } from '../search/search.ts';
 /** Where only cost counts, one pass finds a pair's place: it remembers the best pickup so far. */
 export function offerFreePair({ model, offer, effort }: Search, route: Route, task: Task): void {
   const { cost, costInto, size: stride } = model.travel;
-  const { nodes, legs, size, van } = route;
+  const { nodes, legs } = route;
   const pickupRow = task.first * stride;
   const deliveryRow = task.second * stride;
   const direct = cost[pickupRow + task.second]!;
+  const from = offer.firstOpenGap(route);
+  const to = offer.lastOpenGap(route);
 
-  let pickupDetour = Infinity;
-  let pickupGap = 0;
-  let before = nodes[0]!;
-  for (let gap = 0; gap < size - 1; gap++) {
-    const after = nodes[gap + 1]!;
+  let least = offer.price;
+  let firstGap = 0;
+  let secondGap = 0;
+  let pickupDetour = least;
+  let pickupGap = -1;
+  let after = nodes[from]!;
+  for (let gap = from; gap <= to; gap++) {
+    const before = after;
     const leg = legs[gap]!;
-    const toPickup = costInto[pickupRow + before]!;
-    const rejoin = cost[deliveryRow + after]! - leg;
+    after = nodes[gap + 1]!;
+    if (pickupGap >= 0) {
+      const apart =
+        pickupDetour + costInto[deliveryRow + before]! + cost[deliveryRow + after]! - leg;
+      if (apart < least) {
+        least = apart;
+        firstGap = pickupGap;
+        secondGap = gap;
+      }
+    }
 
-    const apart = pickupDetour + costInto[deliveryRow + before]! + rejoin;
-    if (apart < offer.price) offer.lower(apart, van, pickupGap, gap);
-    const together = toPickup + direct + rejoin;
-    if (together < offer.price) offer.lower(together, van, gap, gap);
-
-    const detour = toPickup + cost[pickupRow + after]! - leg;
+    const turnOff = costInto[pickupRow + before]! - leg;
+    const detour = turnOff + cost[pickupRow + after]!;
+    if (detour >= least) continue;
+    const together = turnOff + direct + cost[deliveryRow + after]!;
+    if (together < least) {
+      least = together;
+      firstGap = secondGap = gap;
+    }
     if (detour < pickupDetour) {
       pickupDetour = detour;
       pickupGap = gap;
     }
-    before = after;
   }
-  effort.spend(size);
+  if (least < offer.price) offer.lower(least, route.van, firstGap, secondGap);
+  effort.spend(to - from);
 }

@@ -10,21 +10,21 @@ export function offerLoneStop({ model, offer, effort }: Search, route: Route, st
   const row = stop * stride;
   const unloads = cargo.change[stop]! < 0 || cargo.pickupOf[stop] !== NONE;
 
-  let firstGap = 0;
-  let lastGap = size - 2;
+  let firstGap = offer.firstOpenGap(route);
+  let lastGap = offer.lastOpenGap(route);
   let goods = Math.abs(cargo.change[stop]!);
   const partner = cargo.partnerOf(stop);
   if (partner !== NONE) {
     const partnerAt = nodes.lastIndexOf(partner, size - 1);
     if (partnerAt < 0) return;
     // A kept pickup has put the goods on board already.
-    if (unloads) [firstGap, goods] = [partnerAt, 0];
-    else lastGap = partnerAt - 1;
+    if (unloads) [firstGap, goods] = [Math.max(firstGap, partnerAt), 0];
+    else lastGap = Math.min(lastGap, partnerAt - 1);
   }
 
   // Walk away from the end of the route that the goods ride to or from, so their stretch grows.
   const direction = unloads ? 1 : -1;
-  let peak = -Infinity;
+  let peak = partner === NONE ? hold.load[unloads ? 0 : size - 1]! : -Infinity;
   for (
     let gap = unloads ? firstGap : lastGap;
     gap >= firstGap && gap <= lastGap;

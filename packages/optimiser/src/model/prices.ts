@@ -1,4 +1,5 @@
 import type { Problem } from '../problem.ts';
+import { DAY } from './timetable.ts';
 
 /** Sums of decimals drift; less than this is neither late nor overloaded. */
 export const TOLERANCE = 1e-6;
@@ -10,12 +11,13 @@ export const TOLERANCE = 1e-6;
 export class Prices {
   readonly van: number;
   readonly miss: number;
+  readonly minute: number;
   /** As dear as a minute of driving, so that a lost cause does not bend the whole route. */
   readonly lateMinute: number;
   readonly overloadedVan: number;
   readonly excessLoad: number;
 
-  constructor({ costs, durations, jobs, goal }: Problem) {
+  constructor({ costs, durations, stops, jobs, goal, minuteCost = 0 }: Problem) {
     let [longestLeg, allCosts, allMinutes] = [1, 1, 1];
     for (let leg = 0; leg < costs.length; leg++) {
       if (costs[leg]! > longestLeg) longestLeg = costs[leg]!;
@@ -23,11 +25,13 @@ export class Prices {
       allMinutes += durations[leg]!;
     }
     const meanLoad = jobs.reduce((sum, job) => sum + (job.load ?? 0), 0) / jobs.length;
+    const dearestLeg = longestLeg + minuteCost * DAY;
 
-    this.van = goal === 'share-work' ? 0 : 10 * longestLeg;
-    this.miss = 100 * longestLeg;
+    this.van = goal === 'share-work' ? 0 : 10 * dearestLeg;
+    this.miss = 100 * dearestLeg;
+    this.minute = minuteCost;
     this.lateMinute = allCosts / allMinutes;
-    this.overloadedVan = this.miss * (2 * jobs.length + 2);
+    this.overloadedVan = this.miss * (stops.length + 2);
     this.excessLoad = this.miss / (meanLoad || 1);
   }
 

@@ -1,6 +1,6 @@
 import type { Problem, Stop } from '../problem.ts';
 
-const DAY = 1440;
+export const DAY = 1440;
 
 /** When each node may be served. A van's start and end carry its working span. */
 export class Timetable {

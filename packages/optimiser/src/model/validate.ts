@@ -9,16 +9,25 @@ const isIndex = (value: number, size: number) =>
   Number.isInteger(value) && value >= 0 && value < size;
 
 /** Typed arrays forgive a bad index silently, so mistakes are caught before they get there. */
-export function validate({ costs, durations, stops, jobs, vans }: Problem): void {
+export function validate({
+  costs,
+  durations,
+  stops,
+  jobs,
+  vans,
+  minuteCost,
+  budgetMs = 1,
+}: Problem): void {
   const size = Math.sqrt(costs.length);
   demand(
     Number.isInteger(size) && durations.length === costs.length,
     'the matrices must be square and of one size',
   );
   demand(
-    costs.every(isAmount) && durations.every(isAmount),
+    costs.every(isAmount) && durations.every(isAmount) && isAmount(minuteCost),
     'costs and durations must be finite and not negative',
   );
+  demand(budgetMs > 0 && isAmount(budgetMs), 'a time budget must be finite and above zero');
   demand(vans.length > 0, 'there must be a van');
   demand(
     stops.every(({ place }) => isIndex(place, size)) &&

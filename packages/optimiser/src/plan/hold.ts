@@ -37,7 +37,7 @@ export class Hold {
     }
 
     const { overloadedVan, excessLoad } = this.model.prices;
-    this.overloaded = excess > TOLERANCE;
+    this.overloaded = size > 2 && excess > TOLERANCE;
     return this.overloaded ? overloadedVan + excess * excessLoad : 0;
   }
 

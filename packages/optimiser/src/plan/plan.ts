@@ -12,14 +12,13 @@ export class Plan {
   readonly positionOf: Int32Array;
   /** A second route for each van; while the van has a draft, this is the committed one. */
   private readonly spares: Route[];
-  private readonly drafted: number[] = [];
+  readonly drafted: number[] = [];
 
   constructor(model: Model) {
     this.routes = model.vans.map((_, van) => new Route(model, van));
     this.spares = model.vans.map((_, van) => new Route(model, van));
-    this.vanOf = new Int32Array(model.stopCount);
+    this.vanOf = new Int32Array(model.stopCount).fill(model.largestVansFirst[0]!);
     this.positionOf = new Int32Array(model.stopCount);
-    this.restore(model.vans.map((van) => van.keep ?? []));
   }
 
   get price(): number {
@@ -32,6 +31,14 @@ export class Plan {
     let total = 0;
     for (const route of this.routes) total += route.penalty;
     return total;
+  }
+
+  /** The mean cost of the legs that go anywhere. */
+  get meanLeg(): number {
+    const legs = this.routes
+      .flatMap(({ legs, size }) => [...legs.subarray(0, size - 1)])
+      .filter((leg) => leg > 0);
+    return legs.reduce((sum, leg) => sum + leg, 0) / legs.length || 1;
   }
 
   hasDraft(van: number): boolean {

@@ -12,7 +12,7 @@ export class Route {
   readonly endNode: number;
   size = 2;
   cost = 0;
-  /** The price of being late and overloaded. */
+  /** The price of its time, lateness and overload. */
   penalty = 0;
 
   constructor(
@@ -35,8 +35,21 @@ export class Route {
     return this.model.prices.van + this.cost + this.penalty;
   }
 
+  /** Minutes from start to finish; known only in a constrained model. */
+  get span(): number {
+    return this.schedule.departure[this.size - 1]! - this.schedule.departure[0]!;
+  }
+
   get stops(): Int32Array {
     return this.nodes.slice(1, this.size - 1);
+  }
+
+  /** Whether the gap is deep among stops at one place, where the outer gaps stand for it. */
+  isInsideCrowd(gap: number): boolean {
+    const { legs } = this;
+    return (
+      legs[gap] === 0 && gap > 0 && gap < this.size - 2 && legs[gap - 1]! + legs[gap + 1]! === 0
+    );
   }
 
   setStops(stops: ArrayLike<number>): void {
@@ -50,9 +63,11 @@ export class Route {
   insert(stop: number, gap: number): void {
     const { nodes, legs } = this;
     const { cost, costInto, size: stride } = this.model.travel;
-    nodes.copyWithin(gap + 2, gap + 1, this.size);
-    legs.copyWithin(gap + 2, gap + 1, this.size);
-    this.size++;
+    // At these lengths a loop is quicker than `copyWithin`.
+    for (let at = this.size++; at > gap + 1; at--) {
+      nodes[at] = nodes[at - 1]!;
+      legs[at] = legs[at - 1]!;
+    }
     this.cost -= legs[gap]!;
     nodes[gap + 1] = stop;
     legs[gap] = costInto[stop * stride + nodes[gap]!]!;

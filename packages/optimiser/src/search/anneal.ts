@@ -1,29 +1,35 @@
-import { rebuild } from '../moves/rebuild.ts';
-import { swapStretches } from '../moves/swap-stretches.ts';
-import { P } from '../tune.ts';
+import type { Move } from '../moves/mixes.ts';
 import type { Search } from './search.ts';
 
-/** Simulated annealing until that share of the effort is spent. It leaves the best plan seen. */
-export function anneal(search: Search, until: number): void {
-  const { model, plan, random, effort } = search;
+/** Temperatures, in mean legs. A hot search forgets the plan it began with; a warm one does not. */
+export const HOT = 1;
+export const WARM = 0.55;
+const COLD = 0.12;
+
+const STEPS_PER_MOVE = 20;
+
+/**
+ * Simulated annealing, cooling from `heat`, until that share of the effort is spent.
+ * It leaves the best plan seen.
+ */
+export function anneal(search: Search, moves: Move[], heat: number, until: number): void {
+  const { model, plan, random, effort, quota } = search;
   const from = effort.spent;
-  const meanLeg =
-    plan.routes.reduce((sum, route) => sum + (route.isUsed ? route.cost : 0), 0) /
-    model.neighbourhood.landmarks.length;
+  const hottest = heat * plan.meanLeg;
+  const cooling = Math.log(COLD / heat) / (until - from);
+  const shortfall = quota.shortfall(plan);
 
   let price = plan.price;
   let bestPrice = price;
   let best = plan.snapshot();
   for (let spent = from; spent < until; spent = effort.spent) {
-    const temperature =
-      meanLeg * P.hot * Math.exp(Math.log(P.cold / P.hot) * ((spent - from) / (until - from)));
+    const temperature = hottest * Math.exp(cooling * (spent - from));
     // Drawing the highest acceptable price first lets a move give up early.
     const limit = price - temperature * Math.log(random.fraction());
-    const centre = random.pick(model.neighbourhood.landmarks);
-    const move = random.fraction() < P.swap ? swapStretches : rebuild;
-    effort.spend(20);
-    P.iterations++;
-    if (!move(search, centre, limit) || plan.price >= limit) {
+    effort.spend(STEPS_PER_MOVE);
+    const move = random.pick(moves);
+    const stop = random.pick(model.neighbourhood.landmarks);
+    if (!move(search, stop, limit) || plan.price >= limit || quota.shortfall(plan) > shortfall) {
       plan.rollBack();
       continue;
     }
