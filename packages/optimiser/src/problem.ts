@@ -52,6 +52,8 @@ export interface Van {
   load?: number;
   startAt?: number;
   finishBy?: number;
+  /** Never exceeded: a problem whose stops do not fit the vans is refused. */
+  maxStops?: number;
   /** Stops that stay on this van, in this order. Others may be put between them. */
   keep?: number[];
 }

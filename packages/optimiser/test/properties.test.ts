@@ -6,10 +6,7 @@ import { problems, withKeptStops } from './support/problems.ts';
 const forAll = (arbitrary, numRuns, check) =>
   fc.assert(
     fc.property(arbitrary, (problem) => void check(problem)),
-    {
-      seed: 7,
-      numRuns,
-    },
+    { seed: 7, numRuns },
   );
 
 function matchesBruteForce(problem) {
@@ -61,5 +58,24 @@ test('any problem gets every stop planned, its true cost, and all that is unmet 
     const { routes, cost, unmet } = solve(problem);
     expect(obeysRules(problem, routes)).toBe(true);
     expect(judge(problem, routes)).toEqual({ cost, unmet, spans: expect.anything() });
+  });
+});
+
+test("keeps to the vans' most stops, and refuses only what cannot fit them", () => {
+  const capped = fc
+    .tuple(
+      problems({ maxStops: 5, maxVans: 3 }).chain(withKeptStops),
+      fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 3, maxLength: 3 }),
+      fc.constantFrom('fewest-vans', 'share-work'),
+    )
+    .map(([problem, caps, goal]) => ({
+      ...problem,
+      goal,
+      vans: problem.vans.map((van, at) => ({ ...van, maxStops: caps[at] })),
+    }));
+
+  forAll(capped, 60, (problem) => {
+    if (allPlans(problem).length === 0) expect(() => solve(problem)).toThrow('more stops');
+    else expect(obeysRules(problem, solve(problem).routes)).toBe(true);
   });
 });

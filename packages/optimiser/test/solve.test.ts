@@ -19,6 +19,11 @@ test('uses one van where one will do, or shares the work among all', () => {
   expect(shared[3]).toBeLessThanOrEqual(4);
 });
 
+test('spreads work that cannot fit the shifts, rather than heap it on one late van', () => {
+  const vans = round.vans.map((van) => ({ ...van, finishBy: 80 }));
+  expect(sizes(solve({ ...round, vans }))).toEqual([3, 3, 3, 3]);
+});
+
 test('takes the one large van over two small ones', () => {
   const jobs = range(12).map((delivery) => ({ delivery, load: 100 }));
   const vans = [700, 700, 1200].map((capacity) => ({ start: 0, capacity }));

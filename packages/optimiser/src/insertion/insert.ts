@@ -33,7 +33,8 @@ export function insert(search: Search, task: Task, ceiling: number, astray = fal
 }
 
 function offerOn(search: Search, route: Route, task: Task): void {
-  if (search.quota.isFull(route) && !task.isTied) return;
+  if (!search.quota.hasRoom(route, task.second === NONE ? 1 : 2)) return;
+  if (!search.quota.isOpen(route) && !task.isTied) return;
   if (!route.isUsed && search.offer.price <= search.model.prices.van) return;
   if (task.second === NONE) offerLoneStop(search, route, task.first);
   else if (search.model.constrained) offerConstrainedPair(search, route, task);

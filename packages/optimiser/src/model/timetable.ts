@@ -41,6 +41,12 @@ export class Timetable {
     return deadline < closes ? deadline : closes;
   }
 
+  /** For how much longer a door that is open at this time stays so. */
+  staysOpenFor(node: number, time: number): number {
+    const openFor = this.openFor[node]!;
+    return openFor >= DAY ? Infinity : Math.max(0, this.lastOpening(node, time) + openFor - time);
+  }
+
   haveSameWindow(node: number, other: number): boolean {
     return this.earliest[node] === this.earliest[other] && this.latest[node] === this.latest[other];
   }

@@ -9,15 +9,8 @@ const isIndex = (value: number, size: number) =>
   Number.isInteger(value) && value >= 0 && value < size;
 
 /** Typed arrays forgive a bad index silently, so mistakes are caught before they get there. */
-export function validate({
-  costs,
-  durations,
-  stops,
-  jobs,
-  vans,
-  minuteCost,
-  budgetMs = 1,
-}: Problem): void {
+export function validate(problem: Problem): void {
+  const { costs, durations, stops, jobs, vans, minuteCost, budgetMs = 1 } = problem;
   const size = Math.sqrt(costs.length);
   demand(
     Number.isInteger(size) && durations.length === costs.length,
@@ -68,4 +61,18 @@ export function validate({
     }),
     'a kept delivery must follow its pickup on the same van',
   );
+  demand(stopsFit(problem), 'there are more stops than the vans may take');
+}
+
+function stopsFit({ stops, jobs, vans }: Problem): boolean {
+  const pairs = jobs.filter((job) => job.pickup !== undefined && job.delivery !== undefined);
+  let [stopRoom, pairRoom] = [0, 0];
+  for (const { keep = [], maxStops = Infinity } of vans) {
+    const own = pairs.filter((job) => keep.includes(job.pickup!) || keep.includes(job.delivery!));
+    const taken = new Set([...keep, ...own.flatMap((job) => [job.pickup, job.delivery])]).size;
+    if (taken > maxStops) return false;
+    stopRoom += Math.floor(maxStops);
+    pairRoom += own.length + Math.floor((maxStops - taken) / 2);
+  }
+  return stops.length <= stopRoom && pairs.length <= pairRoom;
 }

@@ -17,7 +17,7 @@ interface Cut {
  * Pairs that this splits are taken out and put back.
  */
 export function swapTails(search: Search, stop: number, limit: number): boolean {
-  const { model, plan, random } = search;
+  const { model, plan, random, quota } = search;
   const other = model.neighbourhood.pickClose(stop, random);
   if (plan.vanOf[other] === plan.vanOf[stop]) return false;
 
@@ -28,7 +28,10 @@ export function swapTails(search: Search, stop: number, limit: number): boolean 
   const split: Task[] = [];
   if (!graft(search, one, two, split) || !graft(search, two, one, split)) return false;
   takeOut(search, split);
-  return recreate(search, split, limit);
+  const fits = plan.drafted.every(
+    (van) => quota.isOpen(plan.routes[van]!) && quota.hasRoom(plan.routes[van]!, 0),
+  );
+  return fits && recreate(search, split, limit);
 }
 
 function leavesTooLate(head: Cut, tail: Cut): boolean {

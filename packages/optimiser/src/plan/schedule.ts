@@ -13,6 +13,8 @@ export class Schedule {
   private readonly waitingAhead: Float64Array;
   private readonly prices: Prices;
   private delayHasPrice = false;
+  /** Minutes past the van's finishing time; negative while there is time to spare. */
+  private overtime = -Infinity;
 
   constructor(private readonly model: Model) {
     const room = model.stopCount + 2;
@@ -40,17 +42,19 @@ export class Schedule {
       if (size > 2) time += duration[nodes[at - 1]! * stride + node]!;
       arrival[at] = time;
       start[at] = time = timetable.startAfter(node, time);
-      lateness += prices.lateBy(time - latest[node]!);
+      const late = time - latest[node]!;
+      if (late > 0) lateness += at < size - 1 ? prices.lateBy(late) : prices.overrunBy(late);
       departure[at] = time += service[node]!;
     }
     this.delayHasPrice = lateness > 0 || prices.minute > 0;
     this.lookAhead(nodes, size);
-    return lateness + (time - departure[0]) * prices.minute;
+    this.overtime = time - latest[nodes[size - 1]!]!;
+    return lateness + prices.overtime(this.overtime) + (time - departure[0]) * prices.minute;
   }
 
   /** About what reaching a position at this time would add to the price. */
   priceOfArrival(at: number, time: number): number {
-    const newlyLate = this.prices.lateBy(time - this.latestArrival[at]!);
+    const newlyLate = this.prices.overrunBy(time - this.latestArrival[at]!);
     return this.delayHasPrice
       ? newlyLate + this.priceOfDelay(at, time - this.start[at]!)
       : newlyLate;
@@ -58,9 +62,14 @@ export class Schedule {
 
   private priceOfDelay(at: number, delay: number): number {
     if (delay <= 0) return 0;
-    const { lateMinute, minute } = this.prices;
+    const { prices, overtime } = this;
     const laterFinish = Math.max(0, delay - this.waitingAhead[at]!);
-    return delay * this.lateAhead[at]! * lateMinute + laterFinish * minute;
+    return (
+      delay * this.lateAhead[at]! * prices.lateMinute +
+      laterFinish * prices.minute +
+      prices.overtime(overtime + laterFinish) -
+      prices.overtime(overtime)
+    );
   }
 
   private lookAhead(nodes: Int32Array, size: number): void {
@@ -84,8 +93,8 @@ export class Schedule {
       if (!this.delayHasPrice) continue;
 
       lateAhead[at] = late;
-      waitingAhead[at] = waiting;
-      // A wait soaks up the delays before it.
+      // A wait soaks up the delays before it, until they run into a door's closing time.
+      waitingAhead[at] = waiting = Math.min(waiting, timetable.staysOpenFor(node, start[at]!));
       if (start[at]! > arrival[at]!) late = 0;
       waiting += start[at]! - arrival[at]!;
     }

@@ -1,5 +1,10 @@
 import { insert } from '../insertion/insert.ts';
+import { NONE } from '../model/cargo.ts';
+import type { Task } from '../model/tasks.ts';
 import type { Search } from './search.ts';
+
+/** Lone stops fit into whatever room is left, so they go last. */
+const freedomOf = ({ isTied, second }: Task) => (isTied ? 0 : second === NONE ? 2 : 1);
 
 /** A first plan: every task at its cheapest place, in random order. */
 export function construct(search: Search): void {
@@ -7,6 +12,7 @@ export function construct(search: Search): void {
   plan.restore(model.vans.map((van) => van.keep ?? []));
   const tasks = [...model.tasks];
   random.shuffle(tasks);
+  tasks.sort((one, other) => freedomOf(one) - freedomOf(other));
 
   quota.closeAtLeastShare();
   const rest = tasks.filter((task) => !insert(search, task, Infinity));

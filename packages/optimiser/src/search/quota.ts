@@ -12,17 +12,26 @@ const MOST_OF_EVEN_SHARE = 1.4;
 export class Quota {
   private readonly least: number;
   private readonly most: number;
+  private readonly maxStops: number[];
   private readonly closesAt: Int32Array;
 
   constructor({ stopCount, vans, sharesWork }: Model) {
     const evenShare = stopCount / vans.length;
     this.least = sharesWork ? Math.max(1, Math.floor(LEAST_OF_EVEN_SHARE * evenShare)) : 0;
-    this.most = sharesWork ? Math.ceil(MOST_OF_EVEN_SHARE * evenShare) : stopCount;
+    this.maxStops = vans.map(({ maxStops = stopCount }) => maxStops);
+    const most = Math.ceil(MOST_OF_EVEN_SHARE * evenShare);
+    // What one van may not take, the others must.
+    this.most = sharesWork && Math.min(...this.maxStops) > most ? most : stopCount;
     this.closesAt = new Int32Array(vans.length);
   }
 
-  isFull({ size, van }: Route): boolean {
-    return size - 2 >= this.closesAt[van]!;
+  isOpen({ size, van }: Route): boolean {
+    return size - 2 < this.closesAt[van]!;
+  }
+
+  /** Unlike a van's share, its `maxStops` is never passed. */
+  hasRoom({ size, van }: Route, newStops: number): boolean {
+    return size - 2 + newStops <= this.maxStops[van]!;
   }
 
   /** How many stops the vans lack of their least share. No move may raise it. */

@@ -17,7 +17,7 @@ const STEPS_PER_MOVE = 100;
 export function refit(search: Search, until: number, evict: () => Task[]): boolean {
   const { model, plan, random, effort, quota } = search;
   const complete = plan.snapshot();
-  const ceiling = plan.penalty + model.prices.miss / 2;
+  const ceiling = plan.penalty + model.prices.miss / 10;
   const shortfall = quota.shortfall(plan);
   const timesLeftOut = new Int32Array(model.stopCount).fill(1);
   const weigh = (tasks: Task[]) => tasks.reduce((sum, task) => sum + timesLeftOut[task.first]!, 0);

@@ -47,10 +47,11 @@ function whenOpen(time, hours) {
   return Math.max(time, day + hours.opens);
 }
 
-/** Every stop once, pairs in order on one van, and kept stops as they were. */
+/** Every stop once, pairs in order on one van, kept stops as they were, and no van with too many. */
 export function obeysRules({ stops, jobs, vans }: Problem, routes: number[][]) {
   return (
     routes.length === vans.length &&
+    vans.every(({ maxStops = Infinity }, van) => routes[van].length <= maxStops) &&
     String(routes.flat().sort((a, b) => a - b)) === String([...stops.keys()]) &&
     jobs.every(
       ({ pickup, delivery }) =>
