@@ -1,4 +1,3 @@
-import { NONE } from '../model/cargo.ts';
 import { CLOSE } from '../model/neighbourhood.ts';
 import type { Search } from '../search/search.ts';
 import { mayOvertake, overtake, type Stretches } from './stretches.ts';
