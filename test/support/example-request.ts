@@ -15,7 +15,7 @@ const TEXTS: [RegExp, () => string | undefined][] = [
   [/password$/i, () => 'not their password'],
   [/^brandColor$/, () => '#112233'],
   [/^timeZone$/, () => 'Europe/London'],
-  [/^(cursor|hsCode)$/, () => undefined],
+  [/^(cursor|hsCode|mapping|fixes)$/, () => undefined],
 ];
 
 /**

@@ -1,0 +1,68 @@
+import type { Currency, PaymentMethod } from '@drumbun/shared/contracts/common';
+import { AppError } from '@drumbun/shared/errors/app-error';
+import { toE164 } from '@drumbun/shared/rules/phone';
+import { fold } from '@drumbun/shared/rules/text';
+import { COUNTRY_WORDS } from '../order-reader/vocabulary.ts';
+
+export type Cell = string | number | boolean | null | undefined;
+
+/** Without the marks that make a spreadsheet keep a number as text: '0740 and ="0740". */
+export function textOf(cell: Cell): string {
+  return String(cell ?? '')
+    .replace(/[\0\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim()
+    .replace(/^'(?=[\d+=@-])|^="(.*)"$/, '$1')
+    .normalize();
+}
+
+const CURRENCIES: Record<Currency, RegExp> = {
+  RON: /(?<![a-z])(ron|lei|leu)(?![a-z])/,
+  GBP: /£|(?<![a-z])(gbp|lir[ea]( sterline)?|pounds?)(?![a-z])/,
+  EUR: /€|(?<![a-z])eur(os?)?(?![a-z])/,
+};
+const METHODS: Record<PaymentMethod, RegExp> = {
+  cash: /^(cash|numerar|ramburs)$/,
+  transfer: /\b(transfer|virament|banca|bank|op|ordin de plata|cont|iban|revolut)\b/,
+  free: /^(free|gratuit|gratis)$/,
+};
+const UNITS = /(?<![a-z])(kgs?|buc(ati)?|colete?|pcs|pieces?)\.?$/;
+
+const keyMatching = <Key extends string>(patterns: Record<Key, RegExp>, text: string) =>
+  (Object.keys(patterns) as Key[]).find((key) => patterns[key].test(fold(text)));
+
+export const currencyIn = (text: string) => keyMatching(CURRENCIES, text);
+export const methodIn = (text: string) => keyMatching(METHODS, text);
+
+/** `largest` settles "12.500" where twelve thousand is out of the question. */
+export function numberIn(text: string, largest = Infinity): number {
+  const unit = currencyIn(text);
+  const digits = fold(text)
+    .replace(unit ? CURRENCIES[unit] : UNITS, '')
+    .trim()
+    .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '');
+
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits) && Number(digits.replace(/\D/, '')) <= largest)
+    throw new AppError('NUMBER_AMBIGUOUS');
+  if (/^[+-]?(\d+|\d*[.,]\d+)$/.test(digits)) return Number(digits.replace(',', '.'));
+  if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(digits)) return Number(digits.replaceAll(',', ''));
+  if (/^\d{1,3}(\.\d{3})+(,\d+)?$/.test(digits))
+    return Number(digits.replaceAll('.', '').replace(',', '.'));
+  throw new AppError('BAD_NUMBER');
+}
+
+/** Excel drops a leading 0 or +, and shows a long number rounded. */
+export function phoneIn(text: string): string {
+  if (/\de\+?\d+$/i.test(text)) throw new AppError('PHONE_ROUNDED');
+  const typed = text.replace(/(?<=^\d{9,})[.,]00?$/, '');
+  return toE164(typed) ?? (/^[1-9]\d{10,}$/.test(typed) ? `+${typed}` : typed);
+}
+
+export function countryIn(text: string): string {
+  const name = fold(text).replaceAll('.', '');
+  return (
+    Object.entries(COUNTRY_WORDS).find(([, words]) =>
+      new RegExp(`^(${words.source})$`).test(name),
+    )?.[0] ?? text.toUpperCase()
+  );
+}

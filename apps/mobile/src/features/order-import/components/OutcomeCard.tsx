@@ -1,0 +1,58 @@
+import { currency } from '@drumbun/shared/contracts/common';
+import { Card } from '../../../components/ui/Card';
+import { Checkbox } from '../../../components/ui/Checkbox';
+import { Chips } from '../../../components/ui/Chips';
+import { Field } from '../../../components/ui/Field';
+import { Column, Row } from '../../../components/ui/Layout';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/useFormat';
+import { newId } from '../../../services/newId';
+import { colors } from '../../../theme/theme';
+import type { ImportReview } from '../hooks/useImport';
+import { useImportText } from '../text';
+
+export function OutcomeCard({ review: { preview, options, change } }: { review: ImportReview }) {
+  const t = useImportText();
+  const format = useFormat();
+  const { created, skipped, errors } = preview;
+  const badRows = new Set(errors.map(({ row }) => row)).size;
+  const figures = [
+    { label: t('ready'), count: created, color: colors.primaryDark },
+    { label: t('skipped'), count: skipped, color: colors.text },
+    { label: t('bad'), count: badRows, color: colors.dangerDark },
+  ];
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        {figures.map(({ label, count, color }) => (
+          <Column key={label} role="group" aria-label={label} grow gap="none">
+            <Text variant="title" color={count > 0 ? color : colors.textMuted}>
+              {format.number(count)}
+            </Text>
+            <Text variant="small" muted>
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      {(!!options.currency || errors.some(({ code }) => code === 'CURRENCY_UNKNOWN')) && (
+        <Field label={t('currency')}>
+          <Chips
+            label={t('currency')}
+            options={currency.options.map((value) => ({ value, label: value }))}
+            value={options.currency}
+            onChange={(value) => change({ currency: value })}
+          />
+        </Field>
+      )}
+      {(skipped > 0 || !!options.id) && (
+        <Checkbox
+          label={t('again')}
+          value={!!options.id}
+          onChange={(again) => change({ id: again ? newId() : undefined })}
+        />
+      )}
+    </Card>
+  );
+}
