@@ -81,7 +81,7 @@ export function recognise(headers: string[]): (ImportField | null)[] {
     const part = firstIn(PARTY_COLUMNS, key) ?? (side && !besideSide ? 'name' : undefined);
     if (!part) return firstIn(ORDER_COLUMNS, key) ?? null;
     lastSide = side ?? lastSide;
-    return lastSide ? `${lastSide}.${part}` : null;
+    return lastSide ? (`${lastSide}.${part}` as const) : null;
   });
 }
 
