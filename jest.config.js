@@ -2,6 +2,7 @@
 const ES_MODULES = [
   '@nestjs',
   'jose',
+  'get-port',
   'nodemailer',
   'kdbush',
   'geokdbush',

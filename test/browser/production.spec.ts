@@ -5,7 +5,8 @@ import { expect, test as base } from '@playwright/test';
 import { execa } from 'execa';
 import { Person } from '../../dev/person.ts';
 import { PASSWORD } from '../support/company.ts';
-import { emptyInstallation, startProduction } from '../support/production.ts';
+import { emptyInstallation } from '../support/installation.ts';
+import { startProduction } from '../support/production.ts';
 import { startSmtpStandIn } from '../support/smtp-stand-in.ts';
 import { deliver, press, takePhoto } from './support/driver.ts';
 

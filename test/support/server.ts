@@ -7,7 +7,7 @@ import { realPorts } from '@drumbun/api/real-ports';
 import { Logger, runOnce } from 'graphile-worker';
 import { MovableClock } from '../../dev/stand-ins/movable-clock.ts';
 import { Outbox } from '../../dev/stand-ins/outbox.ts';
-import { emptyInstallation } from './production.ts';
+import { emptyInstallation } from './installation.ts';
 
 interface Options {
   env?: Record<string, string>;
