@@ -9,7 +9,7 @@ export type Cell = string | number | boolean | null | undefined;
 /** Without the marks that make a spreadsheet keep a number as text: '0740 and ="0740". */
 export function textOf(cell: Cell): string {
   return String(cell ?? '')
-    .replace(/[\0\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
+    .replace(/[\0\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(/^'(?=[\d+=@-])|^="(.*)"$/, '$1')
@@ -44,7 +44,7 @@ export function numberIn(text: string, largest = Infinity): number {
 
   if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits) && Number(digits.replace(/\D/, '')) <= largest)
     throw new AppError('NUMBER_AMBIGUOUS');
-  if (/^[+-]?(\d+|\d*[.,]\d+)$/.test(digits)) return Number(digits.replace(',', '.'));
+  if (/^[+-]?(\d+|\d*[.,]\d+)(e[+-]?\d+)?$/.test(digits)) return Number(digits.replace(',', '.'));
   if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(digits)) return Number(digits.replaceAll(',', ''));
   if (/^\d{1,3}(\.\d{3})+(,\d+)?$/.test(digits))
     return Number(digits.replaceAll('.', '').replace(',', '.'));

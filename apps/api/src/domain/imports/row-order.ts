@@ -89,8 +89,7 @@ function currencyOf(row: RowReader, context: RowContext, hasAmounts: boolean) {
     .map((field) => currencyIn(row.text(field)) ?? currencyIn(row.header(field) ?? ''));
   const [named, another] = uniq(compact([stated, ...besideAmounts]));
 
-  if (another)
-    return row.refuse(row.number('price') ? 'price' : 'codAmount', { code: 'CURRENCY_MIXED' });
+  if (another) row.refuse(row.number('price') ? 'price' : 'codAmount', { code: 'CURRENCY_MIXED' });
   return (
     named ??
     context.currency ??
