@@ -10,6 +10,7 @@ export const TOPICS = [
   'tariffs',
   'orders',
   'routes',
+  'plans',
   'positions',
   'money',
   'messages',

@@ -10,7 +10,7 @@ const depotOrPoint = point.extend({ id: id.nullish() });
 
 /** `toDepotId` takes the orders to that depot instead of to their recipients. */
 const cargo = z.object({ orderIds: ids, toDepotId: id.nullish() });
-const routeRequest = cargo.extend({
+export const routeRequest = cargo.extend({
   /** A draft to plan again, or the id to give a new one. */
   routeId: id.optional(),
   depot: depotOrPoint,

@@ -46,6 +46,26 @@ export const routeErrors = {
     en: 'A route takes at most {max} stops; this one would have {count}.',
     ro: 'O rută poate avea cel mult {max} de opriri; aceasta ar avea {count}.',
   },
+  TOO_FEW_VANS: {
+    status: 422,
+    en: 'A route takes at most {max} stops, so these orders need at least {needed} vans.',
+    ro: 'O rută are cel mult {max} de opriri, deci e nevoie de cel puțin {needed} mașini.',
+  },
+  NAMED_TWICE: {
+    status: 400,
+    en: 'Something is in this list twice',
+    ro: 'Lista conține o dublură',
+  },
+  PLAN_NOT_READY: {
+    status: 409,
+    en: 'This plan has no routes to assign.',
+    ro: 'Planul nu are rute de alocat.',
+  },
+  PLAN_ASSIGNED: {
+    status: 409,
+    en: 'The drivers already have these routes.',
+    ro: 'Șoferii au primit deja aceste rute.',
+  },
   DELIVERY_BEFORE_PICKUP: {
     status: 422,
     en: 'A delivery cannot come before its pickup.',

@@ -28,7 +28,7 @@ const NOT_VISITED = {
 /** The stops that take an order from whoever holds it to where this route leaves it. */
 export function stopsFor(order: Order, { routeId, loadAt, unloadAt }: Carriage) {
   const { holder } = order;
-  if (!canTravel(order, unloadAt)) throw new AppError('ORDER_NOT_ROUTABLE', { awb: order.awb });
+  if (!canTravel(order, unloadAt?.id)) throw new AppError('ORDER_NOT_ROUTABLE', { awb: order.awb });
 
   const stopAt = (kind: Stop['kind'], place: Side | Terminal): RouteStop => ({
     ...{ id: randomUUID(), routeId, orderId: order.id, kind },
@@ -77,11 +77,11 @@ export const atDepot = ({ id, name, lat, lon, town, country, timeZone }: Termina
 });
 
 /** A cancelled parcel that is still on the road can only be brought to a depot. */
-function canTravel({ status, holder }: Order, unloadAt: Terminal | null) {
+export function canTravel({ status, holder }: Order, toDepotId?: string | null) {
   if (status === 'delivered' || status === 'returned') return false;
-  if (unloadAt && holder.id === unloadAt.id) return false;
+  if (toDepotId && holder.id === toDepotId) return false;
   const onTheRoad = holder.kind === 'van' || holder.kind === 'partner';
-  return status !== 'cancelled' || (onTheRoad && !!unloadAt);
+  return status !== 'cancelled' || (onTheRoad && !!toDepotId);
 }
 
 function doorDetails(order: Order, kind: Stop['kind'], side: Side): StopDetails {

@@ -73,11 +73,14 @@ export function withDraggedOrder(route: RouteState, listed: RouteStop[]): RouteS
   return { ...reordered, dragged: true, ordering: 'manual', toPlace: [] };
 }
 
-/** An order solved elsewhere, as each stop's order id in turn. Stops that it lacks go first. */
-export function withPlannedOrder(route: RouteState, visits: string[]): RouteState {
-  const turnOf = (stop: RouteStop) =>
-    isCollection(stop) ? visits.indexOf(stop.orderId) : visits.lastIndexOf(stop.orderId);
-  return { ...withOpenStops(route, sortBy(route.stops.filter(isOpen), [turnOf])), toPlace: [] };
+/** An order solved before the route existed. The stops that it lacks are still to be placed. */
+export function withPlannedOrder(route: RouteState, visits: RouteStop[]): RouteState {
+  const open = route.stops.filter(isOpen);
+  const planned = visits.flatMap(({ orderId, kind }) =>
+    open.filter((stop) => stop.orderId === orderId && stop.kind === kind),
+  );
+  const others = difference(open, planned);
+  return { ...withOpenStops(route, [...planned, ...others]), toPlace: others.map(({ id }) => id) };
 }
 
 /**

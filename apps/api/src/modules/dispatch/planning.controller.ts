@@ -35,7 +35,7 @@ export class PlanningController {
   @Endpoint(routesApi.optimise)
   @OwnTransactions()
   optimise(@SignedIn() caller: Caller, @Input() { body }: In<typeof routesApi.optimise>) {
-    return this.planned(caller, () => this.draftRoute.run(caller, body));
+    return this.planned(caller, () => this.draftRoute.run(body));
   }
 
   @Endpoint(routesApi.update)

@@ -5,7 +5,7 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
-import { atDepot, stopsFor } from '../../../domain/routes/order-stops.policy.ts';
+import { atDepot, canTravel, stopsFor } from '../../../domain/routes/order-stops.policy.ts';
 import {
   openStopsOf,
   withStops,
@@ -54,25 +54,35 @@ export class RouteSetup {
   /** Claims the orders, which is safe only inside `Planner.edit`. Those it has already stay as they are. */
   async withOrders(route: RouteState, cargo: Cargo): Promise<RouteState> {
     const orderIds = uniq(cargo.orderIds).filter((id) => openStopsOf(route, id).length === 0);
-    const orders = await this.orders.getMany(orderIds);
-    const claims = await this.stops.claimsOn(orderIds);
-    const loadAt = await this.loadPlaces(route, orders);
-    const unloadAt = cargo.toDepotId ? await this.terminals.depot(cargo.toDepotId) : null;
-
-    const added = orders.flatMap((order) => {
-      const { id, awb, holder } = order;
-      const claim = claims.find(({ orderId, routeId }) => orderId === id && routeId !== route.id);
-      if (claim) throw new AppError('ORDER_CLAIMED', { ...claim, awb });
-      return stopsFor(order, { routeId: route.id, loadAt: loadAt(holder), unloadAt });
-    });
-
+    const added = await this.newStops(route, { ...cargo, orderIds });
     const stops = [...route.stops, ...added];
     if (stops.length > MAX_ROUTE_STOPS)
       throw new AppError('TOO_MANY_STOPS', { max: MAX_ROUTE_STOPS, count: stops.length });
     return toBeReplanned({ ...route, stops }, added);
   }
 
-  private async loadPlaces(route: RouteState, orders: RouteState['orders']) {
+  async newStops(route: Pick<RouteState, 'id' | 'depot'>, { orderIds, toDepotId }: Cargo) {
+    const orders = await this.orders.getMany(orderIds);
+    const claims = await this.stops.claimsOn(orderIds);
+    const loadAt = await this.loadPlaces(route, orders);
+    const unloadAt = toDepotId ? await this.terminals.depot(toDepotId) : null;
+
+    return orders.flatMap((order) => {
+      const { id, awb, holder } = order;
+      const claim = claims.find(({ orderId, routeId }) => orderId === id && routeId !== route.id);
+      if (claim) throw new AppError('ORDER_CLAIMED', { ...claim, awb });
+      return stopsFor(order, { routeId: route.id, loadAt: loadAt(holder), unloadAt });
+    });
+  }
+
+  /** Those of the orders that a new route could take now. */
+  async stillWaiting({ orderIds, toDepotId }: Cargo) {
+    const claimed = new Set((await this.stops.claimsOn(orderIds)).map(({ orderId }) => orderId));
+    const orders = await this.orders.getMany(orderIds);
+    return orders.filter((order) => !claimed.has(order.id) && canTravel(order, toDepotId));
+  }
+
+  private async loadPlaces(route: Pick<RouteState, 'depot'>, orders: RouteState['orders']) {
     const depots = new Map<Holder['id'], Terminal>();
     for (const { kind, id } of orders.map(({ holder }) => holder))
       if (kind === 'depot' && id && !depots.has(id)) depots.set(id, await this.terminals.depot(id));

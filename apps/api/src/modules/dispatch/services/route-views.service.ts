@@ -33,9 +33,12 @@ export class RouteViews {
   get(caller: Caller, id: string): Promise<Route> {
     return this.db.transaction(async () => {
       const route = await this.visibleTo(caller, id);
-      if (caller.role === 'driver') return this.forDriver(route);
-      return { ...(await this.whole(route)), conflicts: await this.conflicts.unresolvedOn(id) };
+      return caller.role === 'driver' ? this.forDriver(route) : this.forOffice(route);
     });
+  }
+
+  async forOffice(route: RouteState): Promise<Route> {
+    return { ...(await this.whole(route)), conflicts: await this.conflicts.unresolvedOn(route.id) };
   }
 
   /** The route as it stands once this work on it is done. */

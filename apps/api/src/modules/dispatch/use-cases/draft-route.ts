@@ -4,8 +4,7 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { isCollection } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import { isSubset } from 'es-toolkit';
-import type { Caller } from '../../../common/http/caller.ts';
-import { orderIdsOf, type RouteState } from '../../../domain/routes/route-state.ts';
+import { orderIdsOf, type RouteState, type RouteStop } from '../../../domain/routes/route-state.ts';
 import { withoutOrders, withPlannedOrder } from '../../../domain/routes/sequence.policy.ts';
 import { RoutesService } from '../../routes/services/routes.service.ts';
 import { RouteSaver } from '../services/route-saver.service.ts';
@@ -19,8 +18,8 @@ export class DraftRoute {
     private readonly saver: RouteSaver,
   ) {}
 
-  /** `visits` gives an order of stops that is already solved: each stop's order id, in turn. */
-  async run(caller: Caller, request: RouteRequest, visits?: string[]): Promise<RouteState> {
+  /** `visits` gives an order of stops that is already solved. */
+  async run(request: RouteRequest, visits?: RouteStop[]): Promise<RouteState> {
     const {
       routeId = randomUUID(),
       orderIds,
@@ -43,6 +42,6 @@ export class DraftRoute {
     const cleared = { ...withoutOrders(route, orderIdsOf(unwanted)), dragged: false };
     const equipped = await this.setup.withChanges(cleared, { ...request, end, vanId });
     const loaded = await this.setup.withOrders(equipped, request);
-    return this.saver.save(caller, route, visits ? withPlannedOrder(loaded, visits) : loaded);
+    return this.saver.save({}, route, visits ? withPlannedOrder(loaded, visits) : loaded);
   }
 }

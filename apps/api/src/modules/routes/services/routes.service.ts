@@ -41,6 +41,16 @@ export class RoutesService {
     return route;
   }
 
+  /** Those of them that have not been discarded. */
+  async getRemaining(ids: string[]): Promise<RouteState[]> {
+    const remaining: RouteState[] = [];
+    for (const id of ids) {
+      const route = await this.find(id);
+      if (route && !route.discardedAt) remaining.push(route);
+    }
+    return remaining;
+  }
+
   async lock(id: string): Promise<RouteState> {
     await this.repository.lock(id);
     return this.get(id);

@@ -1,0 +1,48 @@
+import type { Problem } from '@drumbun/optimiser/problem';
+import { MAX_VAN_ORDERS, type DayPlan } from '@drumbun/shared/contracts/day-plans';
+import type { Van } from '@drumbun/shared/contracts/fleet';
+import { isCollection } from '@drumbun/shared/rules/stops';
+import { sortBy, sumBy } from 'es-toolkit';
+import type { Work } from '../routes/errands.calculator.ts';
+import { orderIdsOf, type RouteStop } from '../routes/route-state.ts';
+
+/** One van's part of the day. `visits` lacks the stops that the optimiser could not place. */
+export interface Share {
+  van: Van;
+  orderIds: string[];
+  visits: RouteStop[];
+}
+
+export const fleetProblemOf = (
+  work: Work,
+  vans: Van[],
+  { goal, maxHours }: DayPlan['request'],
+): Problem => ({
+  ...work.problem,
+  goal,
+  vans: vans.map(({ capacityKg }) => ({
+    ...work.van,
+    capacity: capacityKg,
+    finishBy: maxHours ? maxHours * 60 : undefined,
+  })),
+});
+
+/** Every order gets a van: one with no place on the map joins the working van with most room. */
+export function sharesOf(stops: RouteStop[], solved: Omit<Share, 'orderIds'>[]): Share[] {
+  const kgOf = new Map(stops.filter(isCollection).map((stop) => [stop.orderId, stop.weightKg]));
+  const shares = solved.map((share) => ({
+    ...share,
+    orderIds: orderIdsOf(share.visits).slice(0, MAX_VAN_ORDERS),
+  }));
+  const placed = new Set(shares.flatMap(({ orderIds }) => orderIds));
+
+  for (const orderId of orderIdsOf(stops).filter((id) => !placed.has(id))) {
+    const [roomiest] = sortBy(shares, [
+      ({ orderIds }) => orderIds.length === MAX_VAN_ORDERS,
+      ({ orderIds }) => orderIds.length === 0,
+      ({ orderIds, van }) => sumBy(orderIds, (id) => kgOf.get(id) ?? 0) - van.capacityKg,
+    ]);
+    roomiest?.orderIds.push(orderId);
+  }
+  return shares.filter(({ orderIds }) => orderIds.length > 0);
+}
