@@ -93,6 +93,19 @@ CREATE TABLE "counters" (
 );
 --> statement-breakpoint
 ALTER TABLE "counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "day_plans" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"status" text NOT NULL,
+	"progress" double precision DEFAULT 0 NOT NULL,
+	"request" jsonb NOT NULL,
+	"route_ids" uuid[] NOT NULL,
+	"entry_order" jsonb,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "day_plans_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "day_plans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "directory" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -542,6 +555,7 @@ ALTER TABLE "conflicts" ADD CONSTRAINT "stop_fk" FOREIGN KEY ("company_id","stop
 ALTER TABLE "conflicts" ADD CONSTRAINT "order_fk" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "directory" ADD CONSTRAINT "directory_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "fixes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fixes" ADD CONSTRAINT "route_fk" FOREIGN KEY ("company_id","route_id") REFERENCES "public"."routes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -598,6 +612,7 @@ CREATE INDEX "expenses_company_id_at_index" ON "expenses" USING btree ("company_
 CREATE INDEX "expenses_awaiting_handover" ON "expenses" USING btree ("company_id") WHERE expenses.handed_over_at is null and expenses.voided_at is null;--> statement-breakpoint
 CREATE INDEX "handovers_company_id_route_id_index" ON "handovers" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("company_id","route_id") WHERE "conflicts"."resolved_at" is null;--> statement-breakpoint
+CREATE INDEX "day_plans_company_id_status_index" ON "day_plans" USING btree ("company_id","status");--> statement-breakpoint
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "messages_company_id_route_id_arrival_index" ON "messages" USING btree ("company_id","route_id","arrival");--> statement-breakpoint
 CREATE INDEX "messages_company_id_received_at_index" ON "messages" USING btree ("company_id","received_at");--> statement-breakpoint
@@ -637,6 +652,7 @@ CREATE POLICY "own_company" ON "commission_rates" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "own_company" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "conflicts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_company" ON "day_plans" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "fixes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "positions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_company" ON "depots" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

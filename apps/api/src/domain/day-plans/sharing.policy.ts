@@ -1,6 +1,7 @@
 import type { Problem } from '@drumbun/optimiser/problem';
 import { MAX_VAN_ORDERS, type DayPlan } from '@drumbun/shared/contracts/day-plans';
 import type { Van } from '@drumbun/shared/contracts/fleet';
+import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import { isCollection } from '@drumbun/shared/rules/stops';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { Work } from '../routes/errands.calculator.ts';
@@ -23,6 +24,7 @@ export const fleetProblemOf = (
   vans: vans.map(({ capacityKg }) => ({
     ...work.van,
     capacity: capacityKg,
+    maxStops: MAX_ROUTE_STOPS,
     finishBy: maxHours ? maxHours * 60 : undefined,
   })),
 });

@@ -19,6 +19,9 @@ export interface Errands extends Pick<
   crew: RouteState['crew'] | null;
 }
 
+/** What a minute of the crew's time is worth, so that no plan waits all night to save a mile. */
+const KM_PER_MINUTE_OUT = 0.3;
+
 type PlaceOf = (point: Point | null) => number | undefined;
 
 /** The distinct points that planning needs the roads between; the van is at the first. */
@@ -38,6 +41,7 @@ export function workOf(errands: Errands, matrix: RoadMatrix) {
 
   const problem: Omit<Problem, 'vans'> = {
     costs: roads.km,
+    minuteCost: KM_PER_MINUTE_OUT,
     durations: durationsOf(roads, depots, errands),
     stops: calls.map(({ stop, place }) => ({ place, ...timesAt(stop, errands) })),
     jobs: jobsOf(stops),
