@@ -61,7 +61,7 @@ test("an order's money is followed from its tariff to the handover @desk", async
   await tap(page, 'Record payment');
   await sheet.getByLabel('Amount').fill('2850');
   await sheet.getByRole('checkbox', { name: 'more than the 285 RON owed' }).click();
-  await tap(sheet, 'Record payment');
+  await tap(sheet, 'Save');
   await tap(page, '2,850 RON');
   await tap(sheet, 'Reverse payment');
   await page.getByLabel('Reason').fill('One zero too many');
