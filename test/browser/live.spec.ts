@@ -69,7 +69,7 @@ test('history shows the money at each stop; a stop is corrected and the route cl
 
   await openAs(page, dispatcher, '/routes');
   await page.getByRole('tab', { name: 'To close 1' }).click();
-  await button(page, /Route 1/).click();
+  await button(page, /Suceava → Luton/).click();
   await expect(page.getByText('Still on the van')).toBeVisible();
   await button(page, /Ion Pop.*early.*150\sRON.*Nobody home/).click();
   await page.getByLabel('Reason for the correction').fill('Tapped the wrong button');

@@ -35,6 +35,12 @@ const ROUTE_COLORS = [
   '#4D7C0F',
   '#7E22CE',
   '#9A3412',
+  '#0E7490',
+  '#A21CAF',
+  '#854D0E',
+  '#1D4ED8',
+  '#15803D',
+  '#881337',
 ];
 export const routeColor = (index: number) => ROUTE_COLORS[index % ROUTE_COLORS.length] as string;
 

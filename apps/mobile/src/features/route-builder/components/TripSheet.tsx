@@ -19,11 +19,13 @@ interface Props {
   trip: Trip;
   /** Where and when it left can no longer change. */
   started?: boolean;
+  /** For a plan that has several vans. */
+  withoutVan?: boolean;
   onSave(changes: Partial<Trip>): unknown;
   onClose(): void;
 }
 
-export function TripSheet({ trip, started, onSave, onClose }: Props) {
+export function TripSheet({ trip, started, withoutVan, onSave, onClose }: Props) {
   const t = useBuilderText();
   const common = useCommonText();
   const format = useFormat();
@@ -49,7 +51,7 @@ export function TripSheet({ trip, started, onSave, onClose }: Props) {
 
   return (
     <Sheet
-      title={t('trip')}
+      title={t(withoutVan ? 'startAndEnd' : 'trip')}
       onClose={onClose}
       footer={<Button main label={common('save')} onPress={save} />}
     >
@@ -83,19 +85,21 @@ export function TripSheet({ trip, started, onSave, onClose }: Props) {
         value={end}
         onChange={(next) => change({ end: next })}
       />
-      <SelectField
-        label={t('van')}
-        options={[
-          { value: null, label: t('noVan') },
-          ...vans.map((van) => ({
-            value: van.id,
-            label: van.plate,
-            detail: format.kg(van.capacityKg),
-          })),
-        ]}
-        value={vanId}
-        onChange={(next) => change({ vanId: next })}
-      />
+      {!withoutVan && (
+        <SelectField
+          label={t('van')}
+          options={[
+            { value: null, label: t('noVan') },
+            ...vans.map((van) => ({
+              value: van.id,
+              label: van.plate,
+              detail: format.kg(van.capacityKg),
+            })),
+          ]}
+          value={vanId}
+          onChange={(next) => change({ vanId: next })}
+        />
+      )}
       <ChipsField
         label={t('crew')}
         hint={t('crewHint')}

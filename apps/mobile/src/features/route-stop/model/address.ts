@@ -1,4 +1,4 @@
 import type { Party } from '@drumbun/shared/contracts/order';
 
 export const addressOf = ({ address, locality, county, postcode, country }: Party) =>
-  [address, locality, county, postcode, country].filter(Boolean).join(', ');
+  [...new Set([address, locality, county, postcode, country])].filter(Boolean).join(', ');

@@ -20,6 +20,7 @@ export function RoutesScreen() {
       onStatus={setStatus}
       onEndReached={routes.loadMore}
       onOpen={open}
+      onPlanDay={() => router.push('/routes/plan')}
       onNew={() => router.push('/routes/new')}
     />
   );

@@ -1,6 +1,7 @@
 import { routeStatus, type RouteStatus, type RouteSummary } from '@drumbun/shared/contracts/route';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Chips } from '../../../components/ui/Chips';
@@ -21,9 +22,10 @@ interface Props {
   onEndReached(): void;
   onOpen(route: RouteSummary): void;
   onNew(): void;
+  onPlanDay(): void;
 }
 
-export function RoutesView({ routes, counts, status, onStatus, onNew, ...list }: Props) {
+export function RoutesView({ routes, counts, status, onStatus, onNew, onPlanDay, ...list }: Props) {
   const t = useRoutesText();
   const isDesk = useIsDesk();
   const add = <Button main icon={Plus} label={t('newRoute')} onPress={onNew} />;
@@ -37,7 +39,18 @@ export function RoutesView({ routes, counts, status, onStatus, onNew, ...list }:
     : { title: t('emptyTitle'), body: t('emptyBody') };
 
   return (
-    <Screen wide scroll={false} title={t('title')} actions={isDesk && add} footer={!isDesk && add}>
+    <Screen
+      wide
+      scroll={false}
+      title={t('title')}
+      actions={
+        <>
+          <Button icon={Sparkles} label={t('planDay')} onPress={onPlanDay} />
+          {isDesk && add}
+        </>
+      }
+      footer={!isDesk && add}
+    >
       <Chips tabs label={t('status')} options={tabs} value={status} onChange={onStatus} />
       <Loaded query={routes}>
         {({ items }) => {
