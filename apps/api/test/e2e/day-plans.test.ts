@@ -76,6 +76,7 @@ test('work is shared among all vans, an order is moved, and all are assigned or 
 
 test.each([
   ['one does it all', 6, {}, 1],
+  ['none comes back from England to reload', 8, { toDepotId: null }, 2],
   ['a short day takes more', 6, { maxHours: 4 }, 2],
 ])('fewest vans: %s, and discarding frees the orders', async (_, count, options, vanCount) => {
   const orders = await createOrders(office, count);

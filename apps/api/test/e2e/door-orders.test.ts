@@ -3,11 +3,19 @@ import { doorOrdersApi } from '@drumbun/shared/contracts/door-orders';
 import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { hire, signUpCompany } from '../../../../test/support/company.ts';
-import { createOrder, orderBody } from '../../../../test/support/orders.ts';
+import { createOrder, createOrders, orderBody } from '../../../../test/support/orders.ts';
 import { uploadPhoto } from '../../../../test/support/photos.ts';
 import { act, assignedRoute, getRoute, SUCEAVA } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
-import { addDepot, localOrder, on, orderNow, TOWNS, unroutedIds } from '../support/route-checks.ts';
+import {
+  addDepot,
+  ids,
+  localOrder,
+  on,
+  orderNow,
+  TOWNS,
+  unroutedIds,
+} from '../support/route-checks.ts';
 
 const server = serverForFile();
 let company, office, driver, relief;
@@ -68,7 +76,13 @@ test('a collection round takes it to its depot; a local round keeps it on the va
   expect(await unroutedIds(office)).toContain(kept.id);
 });
 
+async function fillUp(route) {
+  const orderIds = ids(await createOrders(office, 124));
+  await office.call(routesApi.addOrders, on(route, { orderIds }));
+}
+
 test.each([
+  ['filled up', 'removed', fillUp],
   ['closed', 'route_ended', (route) => office.call(routesApi.close, on(route))],
   ['discarded', 'removed', (route) => office.call(routesApi.discard, { params: route })],
   [

@@ -6,6 +6,7 @@ import { isCollection } from '@drumbun/shared/rules/stops';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { Work } from '../routes/errands.calculator.ts';
 import { orderIdsOf, type RouteStop } from '../routes/route-state.ts';
+import { stopsForOneTrip } from './one-trip.policy.ts';
 
 /** One van's part of the day. `visits` lacks the stops that the optimiser could not place. */
 export interface Share {
@@ -20,6 +21,7 @@ export const fleetProblemOf = (
   { goal, maxHours }: DayPlan['request'],
 ): Problem => ({
   ...work.problem,
+  stops: stopsForOneTrip(work),
   goal,
   vans: vans.map(({ capacityKg }) => ({
     ...work.van,

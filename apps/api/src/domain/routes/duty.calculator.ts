@@ -27,6 +27,10 @@ const CONTINUOUS_TRACE_MIN = 15;
 
 export const RESTED: Duty = { stint: 0, driven: 0, spread: 0, stood: 0 };
 
+/** The part of a break that this much driving earns. */
+export const breakEarnedBy = (minutes: number, crew: Route['crew']) =>
+  (BREAK_MIN * minutes) / LIMITS[crew].stint;
+
 export function afterStanding(duty: Duty, minutes: number): Duty {
   const stood = duty.stood + minutes;
   if (stood >= REDUCED_REST_MIN || duty.spread === 0) return RESTED;

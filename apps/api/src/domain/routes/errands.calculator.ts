@@ -4,7 +4,7 @@ import type { Point } from '@drumbun/shared/contracts/common';
 import { isByVan, isCollection } from '@drumbun/shared/rules/stops';
 import { compact, memoize, uniq, uniqBy } from 'es-toolkit';
 import { doorDay, hoursAt } from './door-hours.policy.ts';
-import { afterDriving, RESTED } from './duty.calculator.ts';
+import { afterDriving, breakEarnedBy, RESTED } from './duty.calculator.ts';
 import { pointOf, type RouteState, type RouteStop } from './route-state.ts';
 import { minutesBetween } from './time.ts';
 import { pointKey } from './travel.ts';
@@ -92,8 +92,9 @@ function reachablePart(places: Point[], { size, km, minutes }: RoadMatrix) {
  * The optimiser knows neither driving-time rules nor depot visits. So each leg brings the pauses
  * of a rested crew, and a leg out of a depot the one service time of the visit that it ends.
  */
-function durationsOf({ size, minutes }: RoadMatrix, depots: number[], errands: Errands) {
-  const durations = errands.crew ? withPauses(minutes, errands.crew) : minutes.slice();
+function durationsOf(roads: RoadMatrix, depots: number[], errands: Errands) {
+  const { size, minutes } = roads;
+  const durations = errands.crew ? withPauses(roads, errands.crew) : minutes.slice();
   for (const depot of depots) {
     const legsOut = durations.subarray(depot * size, (depot + 1) * size);
     legsOut.set(legsOut.map((leg, to) => (to === depot ? leg : leg + errands.serviceMinutes)));
@@ -101,12 +102,16 @@ function durationsOf({ size, minutes }: RoadMatrix, depots: number[], errands: E
   return durations;
 }
 
-function withPauses(minutes: Float64Array, crew: RouteState['crew']) {
+function withPauses({ size, minutes }: RoadMatrix, crew: RouteState['crew']) {
   const pausesIn = memoize((driving: number) => {
     const { breakMin, restMin } = afterDriving(RESTED, driving, crew);
     return breakMin + restMin;
   });
-  return minutes.map((driving) => driving + pausesIn(Math.round(driving)));
+  return minutes.map((driving, cell) => {
+    // Short legs add up to a break too; only the first is known to find the crew fresh.
+    const earned = cell < size ? 0 : breakEarnedBy(driving, crew);
+    return driving + Math.max(earned, pausesIn(Math.round(driving)));
+  });
 }
 
 function timesAt(
