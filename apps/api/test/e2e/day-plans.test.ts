@@ -126,6 +126,16 @@ test('progress is stored, and cancelling stops the optimiser and leaves no draft
   expect(await finished).toMatchObject({ status: 'discarded', routes: [] });
 });
 
+test("the optimiser's order of stops is stored as it is", async () => {
+  const orders = await createOrders(office, 2);
+  solveWith(async () => ({ routes: [[], [2, 3, 0, 1], []] }));
+
+  const { routes } = await finish(await start(orders));
+
+  const stops = [1, 1, 0, 0].map((index) => ({ orderId: orders[index].id }));
+  expect(routes).toMatchObject([{ ...vans[1], stops }]);
+});
+
 test('a plan whose server died is taken over', async () => {
   const plan = await start(await createOrders(office, 3));
   await server.sql("update day_plans set status = 'solving' where id = $1", [plan.id]);
