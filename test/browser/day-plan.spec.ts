@@ -17,7 +17,8 @@ test('a day is planned, cancelled, planned again, rearranged and assigned', asyn
   await addVans(admin, 2);
   await createOrders(admin, 6);
   await createOrder(admin, { sender: { name: 'Radu Lost', locality: 'Nicăieri', county: null } });
-  await openAs(page, dispatcher, '/routes/plan');
+  await openAs(page, dispatcher, '/routes');
+  await button(page, 'Plan the day').click();
 
   await button(page, /^2 vans/).click();
   await button(page.getByRole('group', { name: 'SV 10 BEX' }), 'Choose a driver').click();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { commissionApi } from '@drumbun/shared/contracts/commission';
+import { dayPlansApi } from '@drumbun/shared/contracts/day-plans';
 import { expensesApi } from '@drumbun/shared/contracts/expenses';
 import { depotsApi, vansApi } from '@drumbun/shared/contracts/fleet';
 import { messagesApi } from '@drumbun/shared/contracts/messages';
@@ -28,10 +29,16 @@ export async function busyCompany(server: TestServer) {
   await admin.call(ordersApi.cancel, { params: cancelled });
   await completeStop(driver, stopOf(route, cancelled, 'pickup'));
 
+  const van = await admin.call(vansApi.create, { body: { plate: 'SV 10 BEX', capacityKg: 1200 } });
+
   const records = {
     order,
     route,
     photo,
+    van,
+    dayPlan: await admin.call(dayPlansApi.start, {
+      body: { orderIds: [drafted.id], depot: SUCEAVA, vans: [{ vanId: van.id }] },
+    }),
     toRoute: await draftRoute(admin, [drafted]),
     stop: stopOf(route, order, 'delivery'),
     user: driver.user,
@@ -39,7 +46,6 @@ export async function busyCompany(server: TestServer) {
     conflict: (await admin.call(routesApi.get, { params: route })).conflicts[0],
     notification: (await admin.call(ordersApi.get, { params: order })).notifications[0],
     depot: await admin.call(depotsApi.create, { body: { name: 'Burdujeni', ...SUCEAVA } }),
-    van: await admin.call(vansApi.create, { body: { plate: 'SV 10 BEX', capacityKg: 1200 } }),
     partner: await admin.call(partnersApi.create, {
       body: { name: 'Highland', contactPhone: '07400 123456' },
     }),

@@ -7,16 +7,7 @@ import {
   isCollection,
   isOpen,
 } from '@drumbun/shared/rules/stops';
-import {
-  difference,
-  differenceBy,
-  isEqual,
-  partition,
-  pick,
-  sortBy,
-  takeWhile,
-  union,
-} from 'es-toolkit';
+import { difference, differenceBy, isEqual, partition, pick, takeWhile, union } from 'es-toolkit';
 import { detailsOf } from './order-stops.policy.ts';
 import {
   hasEnded,

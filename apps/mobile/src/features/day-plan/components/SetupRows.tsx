@@ -42,7 +42,7 @@ export function SetupRows({ setup }: { setup: PlanSetup }) {
       </List>
       {editing === 'trip' && !trip && <DepotSheet onClose={close} />}
       {editing === 'trip' && trip && (
-        <TripSheet trip={trip} onSave={setup.changeTrip} onClose={close} />
+        <TripSheet withoutVan trip={trip} onSave={setup.changeTrip} onClose={close} />
       )}
       {editing === 'fleet' && (
         <FleetSheet fleet={fleet} onChange={setup.changeFleet} onClose={close} />
