@@ -7,7 +7,7 @@ import { act, assignedRoute, completeStop, getRoute, SUCEAVA } from '../support/
 import { expect, openAs, test } from './support/fixtures.ts';
 import { button } from './support/route-screens.ts';
 
-test('the live map follows a van, and catches up after a dropped connection', async ({
+test('the live map follows a van, and catches up after a dropped connection @phone', async ({
   page,
   context,
   server,

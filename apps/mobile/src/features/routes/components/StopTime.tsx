@@ -1,11 +1,17 @@
+import { memo } from 'react';
 import { Column } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors } from '../../../theme/theme';
 import { useRoutesText } from '../text';
 
+interface Props {
+  at: string | null | undefined;
+  zone?: string;
+}
+
 /** A time as the clocks at the stop show it, marked when the office's clocks differ. */
-export function StopTime({ at, zone }: { at: string | null | undefined; zone?: string }) {
+export const StopTime = memo(function StopTime({ at, zone }: Props) {
   const t = useRoutesText();
   const format = useFormat();
   if (!at) return null;
@@ -23,4 +29,4 @@ export function StopTime({ at, zone }: { at: string | null | undefined; zone?: s
       )}
     </Column>
   );
-}
+});

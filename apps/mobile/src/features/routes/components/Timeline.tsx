@@ -23,7 +23,7 @@ export function Timeline({ route, terminusAction, children }: Props) {
       <TimelineRow
         edge="first"
         mark={mark}
-        title={route.depot.name ?? t('start')}
+        title={route.depot.name ?? t('depot')}
         subtitle={[t('start'), route.vanPlate].filter(Boolean).join(' · ')}
         time={<StopTime at={route.startedAt ?? route.startAt} />}
         handle={terminusAction}
@@ -34,7 +34,7 @@ export function Timeline({ route, terminusAction, children }: Props) {
           edge="last"
           leg={route.endLeg}
           mark={mark}
-          title={route.end.name ?? t('end')}
+          title={route.end.name ?? t('depot')}
           subtitle={t('end')}
           time={<StopTime at={route.finishedAt ?? route.endLeg?.eta} />}
           handle={terminusAction}
