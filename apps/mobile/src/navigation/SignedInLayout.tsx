@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { DriverBackground } from '../features/driver/components/DriverBackground';
 import { PushListener } from '../features/messages/components/PushListener';
+import { isOthersPage } from '../features/settings/model/menu';
 import { useRead } from '../store/queries';
 import { sessionSlice, UserContext, useSessionUser } from '../store/session';
 import { useLiveUpdates } from '../store/useLiveUpdates';
@@ -36,6 +37,7 @@ function Shell({ user }: { user: User }) {
         {!isDesk && pathname === `/${section?.name}` && <TabBar />}
       </View>
       {section && !section.roles.includes(user.role) && <Redirect href={homeOf(user.role)} />}
+      {isOthersPage(user.role, pathname) && <Redirect href="/settings" />}
       <DriverBackground />
       <PushListener />
     </UserContext>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { currency, day, id, instant, paymentMethod, side } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
+import { expenseFields } from './expenses.ts';
 import { payment } from './payments.ts';
 import { sum } from './stats.ts';
 
@@ -13,13 +14,23 @@ const ledgerFilter = z
     method: paymentMethod,
     currency,
     /** With `commission`, the dates are those on which the commission was earned. */
-    only: z.enum(['commission', 'carriage', 'cod', 'awaiting_bank', 'with_driver']),
+    only: z.enum([
+      'commission',
+      'carriage',
+      'cod',
+      'awaiting_bank',
+      'awaiting_payout',
+      'with_driver',
+    ]),
   })
   .partial();
 const ledgerEntry = payment.extend({ awb: z.string(), payerName: z.string() });
+const expenseFilter = ledgerFilter.pick({ from: true, to: true, driverId: true, currency: true });
+const expenseEntry = expenseFields.extend({ id, routeId: id, at: instant, driverName: z.string() });
 
 /** An order's age: up to 7 days, up to 30, or more. */
 export const debtAge = z.enum(['week', 'month', 'older']);
+const debtFilter = z.object({ age: debtAge, currency }).partial();
 const customer = z.object({ name: z.string(), phone: z.string() });
 const debt = z.object({
   orderId: id,
@@ -41,6 +52,8 @@ const payout = sum.extend({
 
 export type LedgerFilter = z.infer<typeof ledgerFilter>;
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
+export type ExpenseFilter = z.infer<typeof expenseFilter>;
+export type DebtFilter = z.infer<typeof debtFilter>;
 export type DebtAge = z.infer<typeof debtAge>;
 export type Debt = z.infer<typeof debt>;
 export type Payout = z.infer<typeof payout>;
@@ -60,12 +73,21 @@ export const ledgerApi = {
     response: pageOf(ledgerEntry),
     reads: ['money'],
   },
+  expenses: {
+    summary: 'The expenses behind a total, newest first',
+    method: 'GET',
+    path: '/expenses',
+    access: OFFICE,
+    query: expenseFilter.extend({ cursor }),
+    response: pageOf(expenseEntry),
+    reads: ['money'],
+  },
   debts: {
     summary: 'Orders whose payment is overdue, oldest first',
     method: 'GET',
     path: '/debts',
     access: OFFICE,
-    query: z.object({ age: debtAge.optional(), cursor }),
+    query: debtFilter.extend({ cursor }),
     response: pageOf(debt).extend({
       counts: z.record(debtAge, z.int()),
       totals: z.array(sum),

@@ -17,6 +17,11 @@ export class LedgerController {
     return this.ledger.list(caller, query);
   }
 
+  @Endpoint(ledgerApi.expenses)
+  expenses(@Input() { query }: In<typeof ledgerApi.expenses>) {
+    return this.ledger.expenses(query);
+  }
+
   @Endpoint(ledgerApi.debts)
   unpaid(@Input() { query }: In<typeof ledgerApi.debts>) {
     return this.debts.unpaid(query);

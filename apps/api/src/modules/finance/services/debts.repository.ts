@@ -1,4 +1,4 @@
-import type { DebtAge } from '@drumbun/shared/contracts/ledger';
+import type { DebtAge, DebtFilter } from '@drumbun/shared/contracts/ledger';
 import { Injectable } from '@nestjs/common';
 import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
@@ -37,7 +37,11 @@ export class DebtsRepository {
       .groupBy(age, orders.currency);
   }
 
-  unpaid(limits: AgeLimits, { age, cursor }: { age?: DebtAge; cursor?: string }, limit: number) {
+  unpaid(
+    limits: AgeLimits,
+    { age, currency, cursor }: DebtFilter & { cursor?: string },
+    limit: number,
+  ) {
     return this.db.tx
       .select({
         orderId: orders.id,
@@ -52,7 +56,12 @@ export class DebtsRepository {
       })
       .from(orders)
       .where(
-        and(isInDebt, age && eq(ageOf(limits), age), cursor ? enteredAfter(cursor) : undefined),
+        and(
+          isInDebt,
+          age && eq(ageOf(limits), age),
+          currency && eq(orders.currency, currency),
+          cursor ? enteredAfter(cursor) : undefined,
+        ),
       )
       .orderBy(orders.createdAt, orders.id)
       .limit(limit);

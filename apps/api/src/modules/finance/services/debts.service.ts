@@ -1,5 +1,5 @@
 import { side as sides } from '@drumbun/shared/contracts/common';
-import type { DebtAge } from '@drumbun/shared/contracts/ledger';
+import type { DebtAge, DebtFilter } from '@drumbun/shared/contracts/ledger';
 import { dayIn, daysBetween } from '@drumbun/shared/rules/calendar';
 import { sumsOf } from '@drumbun/shared/rules/ledger';
 import { fromMinor } from '@drumbun/shared/rules/money';
@@ -22,7 +22,7 @@ export class DebtsService {
     private readonly clock: Clock,
   ) {}
 
-  async unpaid(query: { age?: DebtAge; cursor?: string }) {
+  async unpaid(query: DebtFilter & { cursor?: string }) {
     const { timeZone } = await this.company.get();
     const today = dayIn(timeZone, this.clock.now());
     const limits = ageLimitsOn(today, timeZone);

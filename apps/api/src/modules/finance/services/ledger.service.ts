@@ -1,5 +1,6 @@
-import type { LedgerEntry, LedgerFilter } from '@drumbun/shared/contracts/ledger';
+import type { ExpenseFilter, LedgerEntry, LedgerFilter } from '@drumbun/shared/contracts/ledger';
 import { spanOf } from '@drumbun/shared/rules/calendar';
+import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
 import { keyBy } from 'es-toolkit';
 import { found } from '../../../common/database/rows.ts';
@@ -21,9 +22,8 @@ export class LedgerService {
   ) {}
 
   async list(caller: Caller, query: LedgerFilter & { cursor?: string }) {
-    const { timeZone } = await this.company.get();
     const filter = { ...query, driverId: onlyDriverFor(caller) ?? query.driverId };
-    const span = spanOf(timeZone, { ...ALL_TIME, ...query });
+    const span = await this.spanFor(query);
     const page = pageOf(await this.repository.ids(filter, span, PAGE_SIZE + 1), (id) => id);
     return { ...page, items: await this.entries(page.items) };
   }
@@ -31,6 +31,21 @@ export class LedgerService {
   async get(caller: Caller, id: string): Promise<LedgerEntry> {
     const ownId = onlyDriverFor(caller);
     return found((await this.entries([id])).filter(({ driverId }) => !ownId || driverId === ownId));
+  }
+
+  async expenses(query: ExpenseFilter & { cursor?: string }) {
+    // Every expense comes out of a driver's bag.
+    if (query.driverId === 'office') return { items: [], nextCursor: null };
+    const rows = await this.repository.expenses(query, await this.spanFor(query), PAGE_SIZE + 1);
+    return pageOf(
+      rows.map(({ amountMinor, ...expense }) => ({ ...expense, amount: fromMinor(amountMinor) })),
+      ({ id }) => id,
+    );
+  }
+
+  private async spanFor(days: Pick<LedgerFilter, 'from' | 'to'>) {
+    const { timeZone } = await this.company.get();
+    return spanOf(timeZone, { ...ALL_TIME, ...days });
   }
 
   private async entries(ids: string[]): Promise<LedgerEntry[]> {

@@ -3,18 +3,24 @@ import type { MoneyTotal, Work } from '@drumbun/shared/contracts/stats';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import type { FigureColumn } from '../components/figures/FigureTable';
-import { Amounts, Total } from '../components/figures/Total';
+import { Total } from '../components/figures/Total';
+import { ExpenseList } from '../components/ledger/ExpenseList';
 import { figureOf, type Figure } from '../model/sums';
 import { useMoneyText } from '../text/overview';
 
-const PAYMENTS_BEHIND: Record<Exclude<Figure, 'expenses'>, LedgerFilter> = {
+const ENTRIES_BEHIND: Record<Figure, LedgerFilter> = {
   collected: {},
   cash: { method: 'cash' },
   transfer: { method: 'transfer' },
   carriage: { only: 'carriage' },
   cod: { only: 'cod' },
   commission: { only: 'commission' },
+  expenses: {},
 };
+
+const listExpenses = (filter: LedgerFilter, close: () => void) => (
+  <ExpenseList filter={filter} onLeave={close} />
+);
 
 export function useMoneyColumns<Item>(
   figures: Figure[],
@@ -30,12 +36,12 @@ export function useMoneyColumns<Item>(
       cell(item) {
         const { name, money, filter } = describe(item);
         const sums = figureOf(money, figure);
-        if (figure === 'expenses') return <Amounts sums={sums} />;
         return (
           <Total
             sums={sums}
             title={`${name} · ${header}`}
-            filter={{ ...filter, ...PAYMENTS_BEHIND[figure] }}
+            filter={{ ...filter, ...ENTRIES_BEHIND[figure] }}
+            list={figure === 'expenses' ? listExpenses : undefined}
           />
         );
       },

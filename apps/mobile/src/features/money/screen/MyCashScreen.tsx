@@ -6,10 +6,11 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Screen } from '../../../components/ui/Screen';
 import { useCommonText } from '../../../i18n/common';
 import { queries, useRead } from '../../../store/queries';
+import { PendingBadge } from '../../driver/components/Notices';
 import { Hero } from '../components/figures/Hero';
 import { MyEarnings } from '../components/MyEarnings';
 import { RouteCashCard } from '../components/RouteCashCard';
-import { heldIn } from '../model/sums';
+import { useMyCash } from '../hooks/useMyCash';
 import { useCashText } from '../text/cash';
 
 export function MyCashScreen() {
@@ -17,17 +18,20 @@ export function MyCashScreen() {
   const common = useCommonText();
   const dispatch = useDispatch();
   const query = useRead(cashApi.bags, {});
+  const sums = useMyCash(query.data);
   // A driver's phone holds no stream of changes, so it asks again on each visit.
   useFocusEffect(
     useCallback(() => void dispatch(queries.util.invalidateTags(['money'])), [dispatch]),
   );
 
   return (
-    <Screen title={t('mine')}>
+    <Screen title={t('mine')} actions={<PendingBadge />}>
+      {(query.data || sums.length > 0) && (
+        <Hero label={t('inMyBag')} sums={sums} filter={{ only: 'with_driver' }} />
+      )}
       <Loaded query={query}>
         {(bags) => (
           <>
-            <Hero label={t('inMyBag')} sums={heldIn(bags)} filter={{ only: 'with_driver' }} />
             {bags.map(({ routeId, routeNumber, routeName }) => (
               <RouteCashCard
                 key={routeId}

@@ -21,7 +21,7 @@ export function PayoutsScreen() {
             <EmptyState drawing="done" title={t('payoutsEmpty')} />
           ) : (
             <>
-              <Hero label={t('toPayOver')} sums={totals} />
+              <Hero label={t('toPayOver')} sums={totals} filter={{ only: 'awaiting_payout' }} />
               {[...senders].map(([phone, sender]) => (
                 <SenderPayoutCard
                   key={phone}

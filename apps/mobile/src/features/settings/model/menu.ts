@@ -41,12 +41,19 @@ const GROUPS = [
   },
 ] as const;
 
+const isFor = (role: Role, { roles }: { roles: readonly Role[] }) => roles.includes(role);
+
 export function menuFor(role: Role, onWeb: boolean) {
   return GROUPS.map(({ name, pages }) => ({
     name,
-    pages: pages.filter(
-      (page) => page.roles.some((allowed) => allowed === role) && (onWeb || !('webOnly' in page)),
-    ),
+    pages: pages.filter((page) => isFor(role, page) && (onWeb || !('webOnly' in page))),
   })).filter(({ pages }) => pages.length > 0);
 }
+
+/** Whether this address is a settings page that is not for the role. */
+export const isOthersPage = (role: Role, pathname: string) =>
+  GROUPS.some(({ pages }) =>
+    pages.some((page) => pathname === `/settings/${page.name}` && !isFor(role, page)),
+  );
+
 export type Menu = ReturnType<typeof menuFor>;

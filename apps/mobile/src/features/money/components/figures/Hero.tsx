@@ -1,4 +1,3 @@
-import type { LedgerFilter } from '@drumbun/shared/contracts/ledger';
 import type { Sum } from '@drumbun/shared/contracts/stats';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
@@ -6,21 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/useFormat';
 import { actionGradient, colors, radius, space } from '../../../../theme/theme';
-import { OpensLedger } from '../ledger/OpensLedger';
+import { OpensLedger, type Behind } from '../ledger/OpensLedger';
 
-interface Props {
+interface Props extends Behind {
   label: string;
   sums: Sum[];
-  /** The payments behind the figures, if they can be opened. */
-  filter?: LedgerFilter;
   children?: ReactNode;
 }
 
 /** The screen's large figures, one for each currency. */
-export function Hero({ label, sums, filter, children }: Props) {
+export function Hero({ label, sums, filter, list, children }: Props) {
   const format = useFormat();
   const large = (text: string) => (
-    <Text key={text} variant="hero" color={colors.onDark}>
+    <Text variant="hero" color={colors.onDark}>
       {text}
     </Text>
   );
@@ -31,19 +28,16 @@ export function Hero({ label, sums, filter, children }: Props) {
       </Text>
       <View style={styles.figures}>
         {sums.length === 0 && large('0')}
-        {sums.map(({ amount, currency }) =>
-          filter ? (
-            <OpensLedger
-              key={currency}
-              title={`${label} · ${currency}`}
-              filter={{ ...filter, currency }}
-            >
-              {large(format.money(amount, currency))}
-            </OpensLedger>
-          ) : (
-            large(format.money(amount, currency))
-          ),
-        )}
+        {sums.map(({ amount, currency }) => (
+          <OpensLedger
+            key={currency}
+            title={`${label} · ${currency}`}
+            filter={{ ...filter, currency }}
+            list={list}
+          >
+            {large(format.money(amount, currency))}
+          </OpensLedger>
+        ))}
       </View>
       {children}
     </LinearGradient>

@@ -1,13 +1,12 @@
-import type { LedgerFilter } from '@drumbun/shared/contracts/ledger';
 import type { Sum } from '@drumbun/shared/contracts/stats';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/useFormat';
 import { colors } from '../../../../theme/theme';
 import { useIsDesk } from '../../../../theme/useIsDesk';
-import { OpensLedger } from '../ledger/OpensLedger';
+import { OpensLedger, type Behind } from '../ledger/OpensLedger';
 
 /** A table's total, a line for each currency. */
-export function Total({ sums, ...ledger }: { sums: Sum[]; title: string; filter: LedgerFilter }) {
+export function Total({ sums, ...ledger }: Behind & { sums: Sum[]; title: string }) {
   if (sums.length === 0) return <Amounts sums={sums} />;
   return (
     <OpensLedger compact {...ledger}>
@@ -16,7 +15,7 @@ export function Total({ sums, ...ledger }: { sums: Sum[]; title: string; filter:
   );
 }
 
-export function Amounts({ sums, color }: { sums: Sum[]; color?: string }) {
+function Amounts({ sums, color }: { sums: Sum[]; color?: string }) {
   const format = useFormat();
   const align = useIsDesk() ? 'right' : undefined;
   return (

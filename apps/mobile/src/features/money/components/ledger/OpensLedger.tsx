@@ -8,16 +8,21 @@ import { layout, space } from '../../../../theme/theme';
 import { usePaymentText } from '../../text/payments';
 import { Ledger } from './Ledger';
 
-interface Props {
-  title: string;
+export interface Behind {
   filter: LedgerFilter;
+  /** For a total of something other than payments. */
+  list?(filter: LedgerFilter, close: () => void): ReactNode;
+}
+
+interface Props extends Behind {
+  title: string;
   /** Reaches into the space round it, for a small figure in a table. */
   compact?: boolean;
   children: ReactNode;
 }
 
 /** Makes a total open the payments behind it. */
-export function OpensLedger({ title, filter, compact, children }: Props) {
+export function OpensLedger({ title, filter, list, compact, children }: Props) {
   const t = usePaymentText();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -28,7 +33,9 @@ export function OpensLedger({ title, filter, compact, children }: Props) {
       </Touchable>
       {open && (
         <Sheet title={title} onClose={close}>
-          <Ledger filter={filter} empty={<Text muted>{t('none')}</Text>} onLeave={close} />
+          {list?.(filter, close) ?? (
+            <Ledger filter={filter} empty={<Text muted>{t('none')}</Text>} onLeave={close} />
+          )}
         </Sheet>
       )}
     </>
