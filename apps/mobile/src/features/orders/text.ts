@@ -4,6 +4,7 @@ export const useOrdersText = defineText('orders', {
   en: {
     title: 'Orders',
     add: 'New order',
+    import: 'Import a file',
     search: 'Waybill, phone or name',
     'tab.pickup': 'Pickup',
     'tab.in_transit': 'In transit',
@@ -31,6 +32,7 @@ export const useOrdersText = defineText('orders', {
   ro: {
     title: 'Comenzi',
     add: 'Comandă nouă',
+    import: 'Importă un fișier',
     search: 'AWB, telefon sau nume',
     'tab.pickup': 'Ridicare',
     'tab.in_transit': 'În tranzit',

@@ -15,6 +15,7 @@ export function OrdersScreen() {
       openId={isDesk ? openId : null}
       onOpen={isDesk ? setOpenId : (id) => router.push(`/orders/${id}`)}
       onClose={() => setOpenId(null)}
+      onImport={() => router.push('/orders/import')}
       onAdd={() => router.push('/orders/new')}
     />
   );

@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -19,17 +20,28 @@ interface Props {
   openId: string | null;
   onOpen(id: string): void;
   onClose(): void;
+  onImport(): void;
   onAdd(): void;
 }
 
-export function OrdersView({ list, openId, onOpen, onClose, onAdd }: Props) {
+export function OrdersView({ list, openId, onOpen, onClose, onImport, onAdd }: Props) {
   const t = useOrdersText();
   const isDesk = useIsDesk();
   const clearance = useBottomClearance(true);
   const add = <Button main iconOnly={!isDesk} icon={Plus} label={t('add')} onPress={onAdd} />;
 
   return (
-    <Screen wide scroll={false} title={t('title')} actions={isDesk && add}>
+    <Screen
+      wide
+      scroll={false}
+      title={t('title')}
+      actions={
+        <>
+          <Button iconOnly={!isDesk} icon={FileUp} label={t('import')} onPress={onImport} />
+          {isDesk && add}
+        </>
+      }
+    >
       <CompanyNotices />
       <OrderFilters {...list} />
       {list.tab === 'financial' ? (
