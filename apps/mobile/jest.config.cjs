@@ -8,6 +8,8 @@ const UNCOMPILED = [
   'react-redux',
   'immer',
   'uuid',
+  'p-limit',
+  'yocto-queue',
   'lucide-react-native',
   'standard-navigation',
 ];

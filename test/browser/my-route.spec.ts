@@ -74,7 +74,7 @@ test('acceptance 8: two offline deliveries stay pending through a reload, then s
   await page.reload();
 
   await expect(page.getByText('No connection.')).toBeVisible();
-  await press(page, 'All stops');
+  await press(page, 'Stops');
   const badges = page.getByRole('dialog').getByText('Pending');
   await expect(badges).toHaveCount(2);
   expect(await statuses()).not.toContain('delivered');

@@ -66,6 +66,8 @@ export class Queue {
           if (file) await this.ports.files.write(file.name, file.content);
         await this.shelf.write(items);
       } catch {
+        // Half a tap must not come back after a restart, beside the one that the driver repeats.
+        await this.discard(items).catch(() => undefined);
         throw new AppError('STORAGE_FULL');
       }
 
@@ -82,10 +84,8 @@ export class Queue {
   undo(): Promise<void> {
     return this.inTapOrder(async () => {
       const { items, undoable } = this.state;
-      const undone = items.filter(({ tapId }) => tapId === undoable?.tapId);
-      // Out of the sender's sight first: the hold may end while the disk is busy.
-      this.update({ items: items.filter((item) => !undone.includes(item)), undoable: null });
-      await this.discard(undone);
+      await this.discard(items.filter(({ tapId }) => tapId === undoable?.tapId));
+      this.endHold();
     });
   }
 
@@ -108,15 +108,19 @@ export class Queue {
   }
 
   /** Tries now, giving up the chance to undo. */
-  flush() {
-    clearTimeout(this.undoTimer);
-    this.update({ undoable: null });
-    return this.wake();
+  async flush() {
+    await this.inTapOrder(() => this.endHold());
+    await this.wake();
   }
 
   stop() {
     clearTimeout(this.undoTimer);
     this.pump.stop();
+  }
+
+  private endHold() {
+    clearTimeout(this.undoTimer);
+    this.update({ undoable: null });
   }
 
   private async sendWaiting() {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
@@ -28,20 +29,22 @@ export function MainAction({ route, visits: { shown, show }, jobs, onHandover, o
 
   if (route.status === 'assigned') {
     const start = () => enqueue([routeItem('start', route.id, route.name)], t('started'));
-    return <Button main icon={Play} label={t('start')} onPress={start} />;
+    return <Button main grow icon={Play} label={t('start')} onPress={start} />;
   }
   if (!shown) {
-    if (route.status !== 'active') return null;
-    return <Button main icon={Flag} label={t('finish')} onPress={onFinish} />;
+    if (route.status !== 'active')
+      return <Button main grow label={t('myCash')} onPress={() => router.navigate('/my-cash')} />;
+    return <Button main grow icon={Flag} label={t('finish')} onPress={onFinish} />;
   }
   if (route.status !== 'active' || shown.awaitsPickup || !jobs.every(canBeDone))
-    return <Button main label={t('backToNext')} onPress={() => show()} />;
+    return <Button main grow label={t('backToNext')} onPress={() => show()} />;
 
   const { kind } = shown.stop;
   const atDepot = () => act({ action: kind === 'load' ? 'picked_up' : 'depot' });
   return (
     <Button
       main
+      grow
       icon={Check}
       label={visitText(`do.${kind}`)}
       disabled={jobs.length === 0}

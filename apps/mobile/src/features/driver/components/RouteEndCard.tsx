@@ -12,16 +12,15 @@ export function RouteEndCard({ route: { id, status, end } }: { route: WorkedRout
   const { navigateTo } = useServices();
   const stage = status === 'finished' ? 'finished' : 'allDone';
   return (
-    <Card gap="none">
-      <EmptyState drawing="done" title={t(stage)} body={t(`${stage}Body`)}>
-        {end && stage === 'allDone' && (
-          <Button
-            icon={Navigation}
-            label={t('toEnd', { name: end.name ?? t('depot') })}
-            onPress={() => navigateTo(`${end.lat},${end.lon}`)}
-          />
-        )}
-      </EmptyState>
+    <Card>
+      <EmptyState drawing="done" title={t(stage)} body={t(`${stage}Body`)} />
+      {end && stage === 'allDone' && (
+        <Button
+          icon={Navigation}
+          label={t('toEnd', { name: end.name ?? t('depot') })}
+          onPress={() => navigateTo(`${end.lat},${end.lon}`)}
+        />
+      )}
       <CashInBag routeId={id} />
     </Card>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
 import { colors, radius, space } from '../../../theme/theme';
 import { useRouteText } from '../text/route';
@@ -19,7 +20,8 @@ export function StopListSheet({
   onClose,
   ...list
 }: ComponentProps<typeof StopList> & { onClose(): void }) {
-  const title = useRouteText()('allStops');
+  const t = useRouteText();
+  const [title, back] = [t('allStops'), t('backToNext')];
   const close = useCommonText()('close');
   const { bottom } = useSafeAreaInsets();
 
@@ -48,13 +50,14 @@ export function StopListSheet({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView>
+          <Touchable aria-label={back} onPress={onClose} style={StyleSheet.absoluteFill} />
           <BottomSheet
             snapPoints={SNAP_POINTS}
             enablePanDownToClose
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             handleComponent={Header}
-            backgroundComponent={null}
+            backgroundComponent={Background}
             accessible={false}
             accessibilityRole="summary"
             accessibilityLabel={title}
@@ -70,11 +73,14 @@ export function StopListSheet({
   );
 }
 
+const Background = () => <View style={styles.background} />;
+
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  header: {
-    padding: space.sm,
-    paddingLeft: space.lg,
+  header: { padding: space.sm, paddingLeft: space.lg },
+  background: {
+    position: 'absolute',
+    inset: 0,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.surface,
@@ -86,5 +92,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.borderStrong,
   },
-  content: { flex: 1, paddingHorizontal: space.lg, backgroundColor: colors.surface },
+  content: { flex: 1, paddingHorizontal: space.lg },
 });

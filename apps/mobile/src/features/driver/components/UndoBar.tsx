@@ -1,4 +1,5 @@
 import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/ui/Button';
@@ -8,11 +9,12 @@ import { offlineSlice, useOfflineWork } from '../../../store/offline';
 import { colors, radius, space } from '../../../theme/theme';
 import { useRouteText } from '../text/route';
 
-export function UndoBar() {
+/** Takes the place of its children while the latest tap can be undone. */
+export function UndoBar({ children }: { children: ReactNode }) {
   const t = useRouteText();
   const { queue } = useOfflineWork();
   const undoable = useSelector(offlineSlice.selectors.undoable);
-  if (!undoable) return null;
+  if (!undoable) return children;
   return (
     <Row role="status" style={styles.bar}>
       <Text variant="label" color={colors.onDark} numberOfLines={2} grow>

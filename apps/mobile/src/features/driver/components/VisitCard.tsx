@@ -48,7 +48,11 @@ export function VisitCard({ visit, total, chosen, children }: Props) {
         </Text>
       </Row>
       <Column gap="xs">
-        <Text role="heading" aria-level={2} variant="title">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={visit.jobs.length > 1 && party ? 'heading' : 'title'}
+        >
           {titleOf(visit)}
         </Text>
         {!!address && <Text selectable>{address}</Text>}
@@ -75,7 +79,7 @@ export function VisitCard({ visit, total, chosen, children }: Props) {
           onPress={() => navigateTo(destinationOf(visit))}
         />
       </Row>
-      <JobList key={stop.id} jobs={visit.jobs} chosen={chosen} />
+      <JobList jobs={visit.jobs} chosen={chosen} />
       {party && <AmountDue jobs={chosen.jobs} />}
       {visit.awaitsPickup ? <Banner tone="warning" text={t('awaitsPickup')} /> : children}
     </Card>

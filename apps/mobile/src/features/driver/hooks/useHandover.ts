@@ -1,5 +1,6 @@
 import { stopAction } from '@drumbun/shared/contracts/stops';
 import { useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import type { Signature } from '../components/SignaturePad';
@@ -10,7 +11,7 @@ import { useStopActions } from './useStopActions';
 
 const handover = stopAction
   .pick({ receiverName: true })
-  .extend({ paid: z.enum(['cash', 'transfer', 'unpaid']) });
+  .extend({ paid: z.enum(['cash', 'transfer', 'unpaid']), signing: z.boolean() });
 
 /** Completes a pickup or a delivery: its money, its signature and its action, as one tap. */
 export function useHandover(jobs: Job[], isPickup: boolean, onDone: () => void) {
@@ -21,7 +22,7 @@ export function useHandover(jobs: Job[], isPickup: boolean, onDone: () => void) 
 
   const form = useSchemaForm(
     handover,
-    { receiverName: jobs.map(nameOf)[0], paid: byTransfer ? 'transfer' : 'cash' },
+    { receiverName: jobs.map(nameOf)[0], paid: byTransfer ? 'transfer' : 'cash', signing: false },
     async ({ receiverName, paid }) => {
       const inFull = (job: Job, method: 'cash' | 'transfer') =>
         paymentItem(job, { amount: owedAt(job), currency: job.order.currency, method });
@@ -33,5 +34,7 @@ export function useHandover(jobs: Job[], isPickup: boolean, onDone: () => void) 
       onDone();
     },
   );
-  return { form, signature };
+  // Part of the form, so that closing the sheet asks before it drops a signature.
+  const signing = useController({ control: form.control, name: 'signing' }).field;
+  return { form, signature, signing };
 }

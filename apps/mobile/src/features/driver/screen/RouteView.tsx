@@ -22,6 +22,7 @@ import {
 import { OnVanCard } from '../components/OnVanCard';
 import { OtherActions } from '../components/OtherActions';
 import { ProgressRail } from '../components/ProgressRail';
+import { QuickAction } from '../components/QuickAction';
 import { RouteChanges } from '../components/RouteChanges';
 import { RouteEndCard } from '../components/RouteEndCard';
 import type { StopSheetName } from '../components/sheets/stopSheets';
@@ -59,15 +60,23 @@ export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }
 
   const nextStep = (
     <>
-      <UndoBar />
-      <MainAction
-        {...{ route, visits, jobs: chosen.jobs }}
-        onHandover={() => onOpenFor('handover', chosen.jobs)}
-        onFinish={() => onOpen('finish')}
-      />
+      <UndoBar>
+        <ProgressRail visits={all} />
+      </UndoBar>
+      <Row align="stretch">
+        {!isDesk && (
+          <Row align="stretch" style={styles.listButton}>
+            <QuickAction icon={ListIcon} label={t('stops')} onPress={() => onOpen('stops')} />
+          </Row>
+        )}
+        <MainAction
+          {...{ route, visits, jobs: chosen.jobs }}
+          onHandover={() => onOpenFor('handover', chosen.jobs)}
+          onFinish={() => onOpen('finish')}
+        />
+      </Row>
     </>
   );
-  const allStops = <Button icon={ListIcon} label={t('allStops')} onPress={() => onOpen('stops')} />;
 
   return (
     <Screen
@@ -90,7 +99,7 @@ export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }
           {route.status !== 'finished' && <RouteChanges routeId={route.id} visits={all} />}
 
           {shown ? (
-            <VisitCard visit={shown} total={all.length} chosen={chosen}>
+            <VisitCard key={shown.stop.id} visit={shown} total={all.length} chosen={chosen}>
               {route.status !== 'assigned' && (
                 <OtherActions
                   visit={shown}
@@ -104,7 +113,6 @@ export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }
           )}
           {isDesk && nextStep}
 
-          <ProgressRail visits={all} action={!isDesk && allStops} />
           <OnVanCard jobs={leftOnVan(route)} onUnload={(jobs) => onOpenFor('depot', jobs)} />
           <Row wrap>
             <Button grow icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
@@ -127,5 +135,6 @@ const styles = StyleSheet.create({
   // Reaches into the margins, so that the cards' shadows are not cut off.
   scroller: { flex: 1, marginHorizontal: -space.lg },
   cards: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  listButton: { width: 76 },
   list: { marginBottom: space.xxl },
 });

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import SignatureIcon from 'lucide-react-native/icons/signature';
-import { useState } from 'react';
 import { Bound } from '../../../../components/form/Bound';
 import { FormError } from '../../../../components/form/FormError';
 import { FormSheet } from '../../../../components/form/FormSheet';
@@ -27,8 +26,7 @@ export function HandoverSheet({ jobs, onClose }: JobsSheetProps) {
   const t = useVisitText();
   const common = useCommonText();
   const isPickup = jobs.some(({ stop }) => stop.kind === 'pickup');
-  const { form, signature } = useHandover(jobs, isPickup, onClose);
-  const [signing, setSigning] = useState(false);
+  const { form, signature, signing } = useHandover(jobs, isPickup, onClose);
 
   const ways = [
     { value: 'cash', label: common('method.cash') },
@@ -73,15 +71,15 @@ export function HandoverSheet({ jobs, onClose }: JobsSheetProps) {
         )}
       </Bound>
       <PhotoRow jobs={jobs}>
-        {!signing && (
+        {!signing.value && (
           <QuickAction
             icon={SignatureIcon}
             label={t('addSignature')}
-            onPress={() => setSigning(true)}
+            onPress={() => signing.onChange(true)}
           />
         )}
       </PhotoRow>
-      {signing && <SignaturePad ref={signature} />}
+      {signing.value && <SignaturePad ref={signature} />}
       {money}
     </FormSheet>
   );
