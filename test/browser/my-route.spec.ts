@@ -1,6 +1,7 @@
 import { cashApi } from '@drumbun/shared/contracts/cash';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
-import { createOrder, createOrders } from '../support/orders.ts';
+import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
+import { createOrder, createOrders, orderBody } from '../support/orders.ts';
 import { assignedRoute, completeStops, getRoute, SUCEAVA } from '../support/routes.ts';
 import { deliver, press, takePhoto } from './support/driver.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
@@ -82,4 +83,45 @@ test('acceptance 8: two offline deliveries stay pending through a reload, then s
   await context.setOffline(false);
   await expect(badges).toHaveCount(0);
   expect(await statuses()).toEqual(['delivered', 'delivered']);
+});
+
+test('a parcel taken at the door offline gets its waybill with the sync @phone', async ({
+  page,
+  context,
+  company,
+}) => {
+  const lane = { fromCountry: 'RO', toCountry: 'GB', currency: 'RON' };
+  await company.admin.call(tariffsApi.create, { body: { ...lane, perKg: 8, minimum: 50 } });
+  const route = await assignedRoute(company, [await createOrder(company.dispatcher)]);
+  const { sender, recipient } = orderBody({}, 1);
+  await openAs(page, company.driver);
+  await press(page, 'Start route');
+  await context.setOffline(true);
+
+  await press(page, 'New parcel');
+  for (const [name, party] of Object.entries({ Sender: sender, Recipient: recipient })) {
+    const fields = page.getByRole('group', { name });
+    await fields.getByLabel('Phone').fill(party.phone);
+    await fields.getByLabel('Name').fill(party.name);
+    await fields.getByLabel('Street and number').fill(party.address);
+    await fields.getByLabel('Town or village').fill(party.locality);
+  }
+  await page.getByLabel('Total kg').fill('12');
+  await expect(page.getByLabel('Carriage', { exact: true })).toHaveValue('96');
+  await press(page, 'Save order');
+  await press(page, 'Picked up');
+  await takePhoto(page);
+  await press(page, 'Save');
+  await expect(page.getByText('1 of 4 done')).toBeVisible();
+
+  await context.setOffline(false);
+  const taken = async () =>
+    (await getRoute(company.admin, route)).orders.find((each) => each.sender.name === sender.name);
+  await expect
+    .poll(taken)
+    .toMatchObject({ status: 'picked_up', price: 96, payments: [{ amount: 96 }], photos: [{}] });
+  await press(page, 'Stops');
+  await page.getByRole('searchbox').fill((await taken()).awb);
+  await expect(page.getByRole('dialog').getByText(recipient.name)).toBeVisible();
+  await expect(page.getByText('New: ')).toBeHidden();
 });

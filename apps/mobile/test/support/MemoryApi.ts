@@ -6,6 +6,7 @@ import { depotsApi } from '@drumbun/shared/contracts/fleet';
 import { messagesApi } from '@drumbun/shared/contracts/messages';
 import { homeTab, ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { withQueue } from '../../src/features/driver/model/worked-route';
 import type { ApiClient } from '../../src/services/api/ApiClient';
@@ -65,6 +66,7 @@ export class MemoryApi implements ApiClient {
       [authApi.me, this.user],
       [companyApi.get, { name: 'Bucovina Express', timeZone: 'Europe/Bucharest', confirmed: true }],
       [depotsApi.list, [DEPOT]],
+      [tariffsApi.list, []],
       [ordersApi.list, { items: [], counts, nextCursor: null }],
       [routesApi.mine, this.routes.map((route) => withQueue(route, this.accepted))],
       [cashApi.ofRoute, { held: [], handovers: [], expenses: [] }],

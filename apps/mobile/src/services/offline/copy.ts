@@ -3,6 +3,7 @@ import { companyApi, type Company } from '@drumbun/shared/contracts/company';
 import { depotsApi, type Depot } from '@drumbun/shared/contracts/fleet';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { tariffsApi, type Tariff } from '@drumbun/shared/contracts/tariffs';
 import type { ApiClient } from '../api/ApiClient';
 
 /** A stop as the driver last saw it, to tell what dispatch has changed since. */
@@ -17,15 +18,17 @@ export interface SeenStop {
 export interface Copy {
   company: Company;
   depots: Depot[];
+  tariffs: Tariff[];
   routes: Route[];
   cash: Record<string, RouteCash>;
   seen: Record<string, SeenStop[] | undefined>;
 }
 
 export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
-  const [company, depots, routes] = await Promise.all([
+  const [company, depots, tariffs, routes] = await Promise.all([
     api.call(companyApi.get, {}),
     api.call(depotsApi.list, {}),
+    api.call(tariffsApi.list, {}),
     api.call(routesApi.mine, {}),
   ]);
   const cash = await Promise.all(
@@ -33,7 +36,7 @@ export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
       async ({ id }) => [id, await api.call(cashApi.ofRoute, { params: { id } })] as const,
     ),
   );
-  return { company, depots, routes, cash: Object.fromEntries(cash) };
+  return { company, depots, tariffs, routes, cash: Object.fromEntries(cash) };
 }
 
 export const photoIdsIn = (copy: Pick<Copy, 'routes'> | null) =>

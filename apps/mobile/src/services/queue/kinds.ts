@@ -1,3 +1,4 @@
+import { doorOrdersApi } from '@drumbun/shared/contracts/door-orders';
 import type { Contracts, RequestOf } from '@drumbun/shared/contracts/endpoint';
 import { expensesApi } from '@drumbun/shared/contracts/expenses';
 import { messagesApi } from '@drumbun/shared/contracts/messages';
@@ -13,6 +14,7 @@ import type { Refusal } from './refusal';
 export const QUEUED_CALLS = {
   start: routesApi.start,
   finish: routesApi.finish,
+  order: doorOrdersApi.take,
   photo: photosApi.upload,
   action: stopsApi.act,
   payment: paymentsApi.record,

@@ -5,6 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { useAction } from '../../../components/ui/useAction';
 import { useCopy, useOfflineWork } from '../../../store/offline';
+import { useUser } from '../../../store/session';
 import { colors } from '../../../theme/theme';
 import { useVisitWords } from '../hooks/useVisitWords';
 import { asSeen, changesSince } from '../model/route-changes';
@@ -18,9 +19,10 @@ export function RouteChanges({ routeId, visits }: { routeId: string; visits: Vis
   const t = useRouteText();
   const { fewOf } = useVisitWords();
   const { keeper } = useOfflineWork();
+  const driverId = useUser().id;
   const seen = useCopy()?.seen[routeId];
   const jobs = useMemo(() => visits.flatMap((visit) => visit.jobs), [visits]);
-  const changes = useMemo(() => seen && changesSince(seen, jobs), [seen, jobs]);
+  const changes = useMemo(() => seen && changesSince(seen, jobs, driverId), [seen, jobs, driverId]);
 
   const markSeen = useAction(() => keeper.markSeen(routeId, asSeen(jobs))).run;
   const onFirstSight = useEffectEvent(markSeen);

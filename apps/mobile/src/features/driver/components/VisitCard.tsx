@@ -14,7 +14,7 @@ import { addressOf } from '../../route-stop/model/address';
 import { LegLine } from '../../routes/components/LegLine';
 import type { ChosenJobs } from '../hooks/useChosenJobs';
 import { useVisitWords } from '../hooks/useVisitWords';
-import { destinationOf, type Visit } from '../model/visits';
+import { directionsTo, type Visit } from '../model/visits';
 import { useVisitText } from '../text/visit';
 import { JobList } from './JobList';
 import { AmountDue } from './Sums';
@@ -76,7 +76,7 @@ export function VisitCard({ visit, total, chosen, children }: Props) {
         <QuickAction
           icon={Navigation}
           label={t('navigate')}
-          onPress={() => navigateTo(destinationOf(visit))}
+          onPress={() => navigateTo(directionsTo(visit))}
         />
       </Row>
       <JobList jobs={visit.jobs} chosen={chosen} />

@@ -1,15 +1,12 @@
 import type { StopAction } from '@drumbun/shared/contracts/stops';
-import { AppError } from '@drumbun/shared/errors/app-error';
 import { useCommonText } from '../../../i18n/common';
 import type { NewItem } from '../../../services/queue/kinds';
 import { useServices } from '../../../services/Services';
 import { useEnqueue } from '../../../store/queue';
 import { actionItem, pinItems } from '../model/items';
+import { precisePosition } from '../model/precise-position';
 import { namesOf, type Job } from '../model/visits';
 import { useVisitText } from '../text/visit';
-
-/** Any vaguer, and the pin could be on a neighbour's door. */
-const PIN_ACCURACY_METRES = 50;
 
 export function useStopActions(jobs: Job[]) {
   const t = useVisitText();
@@ -28,13 +25,7 @@ export function useStopActions(jobs: Job[]) {
     },
 
     async saveSpot() {
-      const here = await locator
-        .isAllowed({ ask: true })
-        .then((allowed) => (allowed ? locator.here() : null))
-        .catch(() => null);
-      if (!here) throw new AppError('LOCATION_UNAVAILABLE');
-      if (here.accuracyMetres > PIN_ACCURACY_METRES)
-        throw new AppError('LOCATION_IMPRECISE', { metres: Math.round(here.accuracyMetres) });
+      const here = await precisePosition(locator, { ask: true });
       await enqueue(pinItems(jobs, here), t('spotSaved'));
     },
   };

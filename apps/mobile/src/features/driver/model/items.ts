@@ -1,14 +1,17 @@
 import type { Point } from '@drumbun/shared/contracts/common';
+import type { OrderFields } from '@drumbun/shared/contracts/order';
 import type { Weighing } from '@drumbun/shared/contracts/orders';
 import type { NewPayment } from '@drumbun/shared/contracts/payments';
 import type { Photo } from '@drumbun/shared/contracts/photos';
 import type { StopAction } from '@drumbun/shared/contracts/stops';
+import { destinationOf } from '@drumbun/shared/rules/door-order';
 import type { Bytes } from '../../../services/device';
 import { newId } from '../../../services/newId';
 import { photoFileName } from '../../../services/photos';
 import type { NewItem } from '../../../services/queue/kinds';
 import { owedAt } from './money';
 import { labelOf, type Job } from './visits';
+import type { WorkedRoute } from './worked-route';
 
 export const tapTime = () => new Date().toISOString();
 
@@ -17,6 +20,19 @@ export const routeItem = (kind: 'start' | 'finish', id: string, about: string): 
   about,
   request: { params: { id }, body: { at: tapTime() } },
 });
+
+export function doorOrderItem(route: WorkedRoute, fields: OrderFields): NewItem {
+  const parcels = fields.parcels.map((parcel) => ({ ...parcel, id: newId() }));
+  const body = {
+    order: { ...fields, id: newId(), parcels },
+    at: tapTime(),
+    pickup: { id: newId() },
+    drop: { id: newId() },
+    destination: destinationOf(route, fields.recipient.country),
+  };
+  const about = `${fields.sender.name} → ${fields.recipient.name}`;
+  return { kind: 'order', about, request: { params: { id: route.id }, body } };
+}
 
 export const actionItem = (job: Job, action: Omit<StopAction, 'id' | 'at'>): NewItem => ({
   kind: 'action',

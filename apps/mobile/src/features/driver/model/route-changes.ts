@@ -19,7 +19,7 @@ function seenStopOf(job: Job): SeenStop {
 }
 
 /** What happened to a route, other than by the driver's own hand, since they last looked. */
-export function changesSince(seen: SeenStop[], jobs: Job[]) {
+export function changesSince(seen: SeenStop[], jobs: Job[], driverId: string) {
   const before = new Map(seen.map((stop, place) => [stop.id, { ...stop, place }]));
   const present = new Set(jobs.map(({ stop }) => stop.id));
   const open = asSeen(jobs.filter(({ stop }) => isOpen(stop)));
@@ -28,11 +28,18 @@ export function changesSince(seen: SeenStop[], jobs: Job[]) {
       .filter(({ stop, order }) => stop.state === 'failed' || order.status === 'at_depot')
       .map(({ order }) => order.id),
   );
+  const takenAtDoor = new Set(
+    jobs
+      .filter(({ order }) =>
+        order.events.some((each) => each.type === 'created' && each.userId === driverId),
+      )
+      .map(({ order }) => order.id),
+  );
   const places = open.flatMap(({ id }) => before.get(id)?.place ?? []);
   const names = (stops: SeenStop[]) => [...new Set(stops.map(({ name }) => name))];
 
   return {
-    added: names(open.filter(({ id }) => !before.has(id))),
+    added: names(open.filter(({ id, orderId }) => !before.has(id) && !takenAtDoor.has(orderId))),
     removed: names(seen.filter(({ id, orderId }) => !present.has(id) && !givenUp.has(orderId))),
     edited: names(
       open.filter(({ id, details }) => (before.get(id)?.details ?? details) !== details),

@@ -89,10 +89,21 @@ export const hasPhoto = ({ stop, order }: Job) =>
   order.photos.some(({ stopId, kind }) => stopId === stop.id && kind === 'parcel');
 
 /** The typed address finds a house better than the centre of its village or district. */
-export const destinationOf = ({ stop, party }: Visit) =>
+export const directionsTo = ({ stop, party }: Visit) =>
   party && party.precision !== 'pin' && party.precision !== 'postcode'
     ? addressOf(party)
     : `${(party ?? stop).lat},${(party ?? stop).lon}`;
+
+/** From the country that the van is in to the other end of its trade: the likely way of a new parcel. */
+export function laneFrom(route: WorkedRoute) {
+  const doors = jobsOf(route).filter(({ stop }) => stop.side);
+  const nearest = doors.filter(({ stop }) => !isOpen(stop)).pop() ?? doors[0];
+  if (!nearest) return undefined;
+  const { sender, recipient } = nearest.order;
+  return nearest.stop.side === 'sender'
+    ? { from: sender.country, to: recipient.country }
+    : { from: recipient.country, to: sender.country };
+}
 
 export function matches({ jobs }: Visit, search: string) {
   const isNumber = /^[\d\s+().-]+$/.test(search);

@@ -1,3 +1,4 @@
+import { doorOrdersApi } from '@drumbun/shared/contracts/door-orders';
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { Payment } from '@drumbun/shared/contracts/payments';
 import type { Photo } from '@drumbun/shared/contracts/photos';
@@ -8,9 +9,12 @@ import { reweighed } from '@drumbun/shared/rules/parcels';
 import { applyStopAction } from '@drumbun/shared/rules/stop-action';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import type { Kind, QueuedItem } from '../../../services/queue/kinds';
+import { withDoorOrder } from './door-order';
 
-export interface WorkedOrder extends Order {
-  events: StateEvent[];
+type SetByServer = 'companyId' | 'eta' | 'version' | `tracking${string}` | `${string}At`;
+
+export interface WorkedOrder extends Omit<Order, SetByServer> {
+  events: (StateEvent & { userId?: string | null })[];
   photos: Pick<Photo, 'id' | 'stopId' | 'kind' | 'takenAt'>[];
   payments: Pick<Payment, 'id' | 'stopId' | 'amount' | 'currency' | 'method' | 'credit'>[];
 }
@@ -43,6 +47,10 @@ function withItem(route: WorkedRoute, { kind, request, at }: QueuedItem): Worked
     case 'finish':
       if (request.params.id !== route.id) return route;
       return { ...route, status: 'finished', stops: route.stops.filter((stop) => !isOpen(stop)) };
+    case 'order':
+      if (request.params.id !== route.id || holds(route.orders, request.body.order.id))
+        return route;
+      return withDoorOrder(route, doorOrdersApi.take.body.parse(request.body));
     case 'action':
       return withAction(route, request);
     case 'photo':

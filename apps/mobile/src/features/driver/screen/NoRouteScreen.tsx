@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -7,7 +8,7 @@ import { offlineSlice, useOfflineWork, useSavedRoutes } from '../../../store/off
 import { PendingBadge, RejectedNotice } from '../components/Notices';
 import { useRouteText } from '../text/route';
 
-export function NoRouteScreen() {
+export function NoRouteScreen({ back }: { back?: Href }) {
   const t = useRouteText();
   const { keeper } = useOfflineWork();
   const routes = {
@@ -16,7 +17,7 @@ export function NoRouteScreen() {
     refetch: () => keeper.refresh(),
   };
   return (
-    <Screen title={t('title')} actions={<PendingBadge />}>
+    <Screen back={back} title={t('title')} actions={<PendingBadge />}>
       <RejectedNotice />
       <Loaded query={routes}>
         {() => (

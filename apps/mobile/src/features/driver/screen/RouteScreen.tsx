@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ExpenseSheet } from '../components/sheets/ExpenseSheet';
 import { FinishSheet } from '../components/sheets/FinishSheet';
@@ -27,11 +28,17 @@ export function RouteScreen({ route, switcher }: { route: WorkedRoute; switcher:
     close();
   }
 
+  function addParcel() {
+    visits.show();
+    router.push({ pathname: '/my-route/new-order', params: { routeId: route.id } });
+  }
+
   return (
     <>
       <RouteView
         {...{ route, visits, chosen, switcher }}
         onOpen={setSheet}
+        onNewParcel={addParcel}
         onOpenFor={(name, jobs) => setOpened({ name, stopIds: jobs.map(({ stop }) => stop.id) })}
       />
       {StopSheet && openedJobs.length > 0 && (

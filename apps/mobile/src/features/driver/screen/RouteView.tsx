@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Fuel from 'lucide-react-native/icons/fuel';
 import ListIcon from 'lucide-react-native/icons/list';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
@@ -45,9 +46,11 @@ interface Props {
   switcher: ReactNode;
   onOpen(sheet: RouteSheetName): void;
   onOpenFor(sheet: StopSheetName, jobs: Job[]): void;
+  onNewParcel(): void;
 }
 
-export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }: Props) {
+export function RouteView(props: Props) {
+  const { route, visits, chosen, switcher, onOpen, onOpenFor, onNewParcel } = props;
   const t = useRouteText();
   const common = useCommonText();
   const format = useFormat();
@@ -114,10 +117,13 @@ export function RouteView({ route, visits, chosen, switcher, onOpen, onOpenFor }
           {isDesk && nextStep}
 
           <OnVanCard jobs={leftOnVan(route)} onUnload={(jobs) => onOpenFor('depot', jobs)} />
-          <Row wrap>
-            <Button grow icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
+          <Row align="stretch">
+            {isActive && (
+              <QuickAction icon={PackagePlus} label={t('newParcel')} onPress={onNewParcel} />
+            )}
+            <QuickAction icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
             {isActive && shown && (
-              <Button grow icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />
+              <QuickAction icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />
             )}
           </Row>
         </ScrollView>

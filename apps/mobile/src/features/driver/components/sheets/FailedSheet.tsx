@@ -5,8 +5,7 @@ import { isCollection } from '@drumbun/shared/rules/stops';
 import { Bound } from '../../../../components/form/Bound';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
-import { Chips } from '../../../../components/ui/Chips';
-import { Field } from '../../../../components/ui/Field';
+import { ChipsField } from '../../../../components/ui/ChipsField';
 import { TextField } from '../../../../components/ui/TextField';
 import { useCommonText } from '../../../../i18n/common';
 import { useStopActions } from '../../hooks/useStopActions';
@@ -35,11 +34,7 @@ export function FailedSheet({ jobs, onClose }: JobsSheetProps) {
   return (
     <FormSheet title={t('action.failed')} form={form} onClose={onClose}>
       <Bound form={form} name="reason">
-        {(field) => (
-          <Field label={t('whyFailed')} error={field.error}>
-            <Chips {...field} label={t('whyFailed')} options={reasons} />
-          </Field>
-        )}
+        {(field) => <ChipsField {...field} label={t('whyFailed')} options={reasons} />}
       </Bound>
       <Bound form={form} name="note">
         {(field) => <TextField {...field} label={t('note')} />}

@@ -1,0 +1,1 @@
+export { DoorOrderScreen as default } from '../../../src/features/driver/screen/DoorOrderScreen';
