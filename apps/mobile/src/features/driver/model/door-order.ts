@@ -9,7 +9,8 @@ import type { WorkedOrder, WorkedRoute } from './worked-route';
 const AWB_TO_COME = 'AWB …';
 
 const UNPLANNED = {
-  ...{ seq: 0, state: 'pending', side: null, lat: null, lon: null },
+  state: 'pending',
+  ...{ seq: 0, side: null, lat: null, lon: null },
   ...{ depotId: null, depotName: null, partnerId: null, partnerName: null },
   ...{ eta: null, plannedEta: null, arrivedAt: null, departedAt: null, failReason: null },
   legKm: 0,
