@@ -46,10 +46,6 @@ export const useRouteText = defineText('driver-route', {
     atSender: 'I am at the sender’s address',
     expense: 'Log an expense',
     expenseKind: 'Paid for',
-    'expense.fuel': 'Fuel',
-    'expense.ferry': 'Ferry',
-    'expense.tolls': 'Tolls',
-    'expense.other': 'Something else',
     expenseHint: 'Only what you paid from the cash bag.',
   },
   ro: {
@@ -98,10 +94,6 @@ export const useRouteText = defineText('driver-route', {
     atSender: 'Sunt la adresa expeditorului',
     expense: 'Notează o cheltuială',
     expenseKind: 'Plătit pentru',
-    'expense.fuel': 'Combustibil',
-    'expense.ferry': 'Feribot',
-    'expense.tolls': 'Taxe de drum',
-    'expense.other': 'Altceva',
     expenseHint: 'Doar ce ai plătit din numerarul încasat.',
   },
 });

@@ -1,13 +1,16 @@
 import { currency, type Currency } from '@drumbun/shared/contracts/common';
-import { Chips, type ChoiceProps } from '../../../../components/ui/Chips';
+import { ChipsField } from '../../../../components/ui/ChipsField';
 import { useVisitText } from '../../text/visit';
 
 const CURRENCIES = currency.options.map((value) => ({ value, label: value }));
 
-export function CurrencyChips({
-  value,
-  onChange,
-}: Omit<ChoiceProps<Currency>, 'label' | 'options'>) {
+interface Props {
+  value: Currency | undefined;
+  error?: string;
+  onChange(value: Currency): void;
+}
+
+export function CurrencyChips(field: Props) {
   const t = useVisitText();
-  return <Chips label={t('currency')} options={CURRENCIES} value={value} onChange={onChange} />;
+  return <ChipsField {...field} label={t('currency')} options={CURRENCIES} />;
 }

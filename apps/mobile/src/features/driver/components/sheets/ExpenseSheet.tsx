@@ -3,12 +3,12 @@ import { Bound } from '../../../../components/form/Bound';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { Chips } from '../../../../components/ui/Chips';
-import { Field } from '../../../../components/ui/Field';
 import { NumberField } from '../../../../components/ui/NumberField';
 import { TextField } from '../../../../components/ui/TextField';
 import { useFormat } from '../../../../i18n/useFormat';
 import { newId } from '../../../../services/newId';
 import { useEnqueue } from '../../../../store/queue';
+import { useCashText } from '../../../money/text/cash';
 import { tapTime } from '../../model/items';
 import { useRouteText } from '../../text/route';
 import { useVisitText } from '../../text/visit';
@@ -17,13 +17,17 @@ import { CurrencyChips } from './CurrencyChips';
 export function ExpenseSheet({ routeId, onClose }: { routeId: string; onClose(): void }) {
   const t = useRouteText();
   const visitText = useVisitText();
+  const cashText = useCashText();
   const format = useFormat();
   const enqueue = useEnqueue();
-  const kinds = expenseKind.options.map((value) => ({ value, label: t(`expense.${value}`) }));
+  const kinds = expenseKind.options.map((value) => ({
+    value,
+    label: cashText(`expense.${value}`),
+  }));
 
   // No currency is chosen at first: on a trip through three, a default would often be wrong.
   const form = useSchemaForm(expenseFields, { kind: 'fuel', note: '' }, async (fields) => {
-    const about = t(`expense.${fields.kind}`);
+    const about = cashText(`expense.${fields.kind}`);
     const body = { ...fields, id: newId(), routeId, at: tapTime() };
     await enqueue(
       [{ kind: 'expense', about, request: { body } }],
@@ -41,11 +45,7 @@ export function ExpenseSheet({ routeId, onClose }: { routeId: string; onClose():
         {(field) => <NumberField {...field} label={visitText('amount')} hint={t('expenseHint')} />}
       </Bound>
       <Bound form={form} name="currency">
-        {(field) => (
-          <Field label={visitText('currency')} error={field.error}>
-            <CurrencyChips {...field} />
-          </Field>
-        )}
+        {(field) => <CurrencyChips {...field} />}
       </Bound>
       <Bound form={form} name="note">
         {(field) => <TextField {...field} label={visitText('note')} />}
