@@ -4,6 +4,9 @@ import { DANA, VASILE } from './support/MemoryApi';
 import { aPhone, tap, type, wait } from './support/phone';
 import { anOrder, aRoute, DEPOT, party } from './support/routes';
 
+// The first test compiles the whole app.
+jest.setTimeout(300_000);
+
 const PAST_UNDO = 6;
 
 const shows = (text) => expect(screen.getAllByText(text)).not.toHaveLength(0);

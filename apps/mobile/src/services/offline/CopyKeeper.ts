@@ -1,4 +1,5 @@
 import { AppError } from '@drumbun/shared/errors/app-error';
+import pLimit from 'p-limit';
 import { photoFileName, readPhoto } from '../photos';
 import { Pump } from '../queue/Pump';
 import type { Queue, QueuePorts } from '../queue/Queue';
@@ -19,6 +20,7 @@ export class CopyKeeper {
   private readonly fileName: string;
   private readonly pump = new Pump(() => this.renew().catch((error: unknown) => this.fail(error)));
   private readonly photoPump = new Pump(() => this.fetchPhotos());
+  private readonly inTurn = pLimit(1);
   private savedText = '';
 
   constructor(
@@ -91,7 +93,7 @@ export class CopyKeeper {
     const text = JSON.stringify(copy);
     if (text === this.savedText) return;
     this.update({ copy });
-    await this.ports.files.write(this.fileName, text).catch(() => {
+    await this.inTurn(() => this.ports.files.write(this.fileName, text)).catch(() => {
       throw new AppError('STORAGE_FULL');
     });
     this.savedText = text;
@@ -109,7 +111,7 @@ export class CopyKeeper {
 
   private removeUnlessQueued(names: string[]) {
     const queued = new Set(this.queue.state.items.map(({ fileName }) => fileName));
-    return this.ports.files.remove(names.filter((name) => !queued.has(name)));
+    return this.inTurn(() => this.ports.files.remove(names.filter((name) => !queued.has(name))));
   }
 
   private fail(error: unknown): never {

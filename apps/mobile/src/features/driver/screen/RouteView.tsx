@@ -5,7 +5,6 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
