@@ -3,6 +3,7 @@ import { formatPhone } from '@drumbun/shared/rules/phone';
 import { SuggestField, useTyping } from '../../../components/ui/SuggestField';
 import type { TextFieldProps } from '../../../components/ui/TextField';
 import { useRead } from '../../../store/queries';
+import { useUser } from '../../../store/session';
 import { addressOf } from '../../route-stop/model/address';
 
 const LEAST_TYPED = 3;
@@ -14,9 +15,10 @@ export function CustomerField({
 }: TextFieldProps & { onChoose(customer: Customer): void }) {
   const typing = useTyping();
   const q = typing.settled;
+  const seesCustomers = useUser().role !== 'driver';
   const { data = [] } = useRead(
     orderEntryApi.customers,
-    q.length >= LEAST_TYPED ? { query: { q } } : null,
+    seesCustomers && q.length >= LEAST_TYPED ? { query: { q } } : null,
   );
   const suggestions = data.map((customer) => ({
     title: `${customer.party.name} · ${formatPhone(customer.party.phone)}`,

@@ -5,7 +5,9 @@ import { weightOf } from '@drumbun/shared/rules/parcels';
 import { priceFor, rateFor } from '@drumbun/shared/rules/tariff';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useCopy } from '../../../store/offline';
 import { useRead } from '../../../store/queries';
+import { useUser } from '../../../store/session';
 import { suggestCurrency } from '../model/currency';
 import type { OrderForm } from '../model/values';
 
@@ -14,7 +16,10 @@ export function useTariffPrice(
   { control, getValues, setValue }: OrderForm,
   order: Order | undefined,
 ) {
-  const tariffs = useRead(tariffsApi.list, {}).data ?? [];
+  // A driver prices by the copy on their phone, which needs no signal.
+  const saved = useCopy()?.tariffs;
+  const tariffs =
+    useRead(tariffsApi.list, useUser().role === 'driver' ? null : {}).data ?? saved ?? [];
   const [fromCountry, toCountry, currency, parcels] = useWatch({
     control,
     name: ['sender.country', 'recipient.country', 'currency', 'parcels'],

@@ -1,4 +1,5 @@
 import type { Order } from '@drumbun/shared/contracts/order';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,7 @@ import { useOrderFormText } from '../text';
 
 interface Props {
   title: string;
+  back?: Href;
   form: OrderForm;
   /** The order being edited. */
   order?: Order;
@@ -25,7 +27,7 @@ interface Props {
   notice: ReactNode;
 }
 
-export function OrderFormView({ title, form, order, saved, top, notice }: Props) {
+export function OrderFormView({ title, back = '/orders', form, order, saved, top, notice }: Props) {
   const t = useOrderFormText();
   const isDesk = useIsDesk();
   const { isDirty } = useFormState({ control: form.control });
@@ -40,7 +42,7 @@ export function OrderFormView({ title, form, order, saved, top, notice }: Props)
   );
 
   return (
-    <Screen wide back="/orders" title={title} subtitle={order?.awb} footer={footer}>
+    <Screen wide back={back} title={title} subtitle={order?.awb} footer={footer}>
       {top}
       <Column style={isDesk && styles.beside}>
         <Column grow={isDesk}>
