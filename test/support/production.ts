@@ -13,6 +13,7 @@ export async function startProduction(env: Record<string, string>) {
   if (await Promise.race([listening, server])) throw new Error((await server).stderr);
 
   return {
+    pid: server.pid,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       server.kill(signal);
       return (await server).exitCode;

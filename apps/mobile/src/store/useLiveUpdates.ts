@@ -1,11 +1,8 @@
-import type { Topic } from '@drumbun/shared/contracts/endpoint';
+import { paceChanges } from '@drumbun/shared/rules/change-pacing';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../services/Services';
 import { queries } from './queries';
-
-/** A topic's first change shows at once; those that follow it closely are refreshed together. */
-const quietMs = (topic: Topic) => (topic === 'positions' ? 3000 : 250);
 
 export function useLiveUpdates(enabled: boolean) {
   const { api } = useServices();
@@ -13,23 +10,11 @@ export function useLiveUpdates(enabled: boolean) {
 
   useEffect(() => {
     if (!enabled) return;
-    const resting = new Map<Topic, ReturnType<typeof setTimeout>>();
-    const missed = new Set<Topic>();
-
-    function refresh(topic: Topic) {
-      if (resting.has(topic)) return void missed.add(topic);
-      dispatch(queries.util.invalidateTags([topic]));
-      const wake = () => {
-        resting.delete(topic);
-        if (missed.delete(topic)) refresh(topic);
-      };
-      resting.set(topic, setTimeout(wake, quietMs(topic)));
-    }
-
-    const stop = api.watchChanges((topics) => topics.forEach(refresh));
+    const pace = paceChanges((topics) => dispatch(queries.util.invalidateTags(topics)));
+    const stopWatching = api.watchChanges(pace.hear);
     return () => {
-      stop();
-      resting.forEach((timer) => clearTimeout(timer));
+      stopWatching();
+      pace.stop();
     };
   }, [api, dispatch, enabled]);
 }
