@@ -65,7 +65,7 @@ export const orderEntryApi = {
     method: 'GET',
     path: '/repeat-customers',
     access: OFFICE,
-    query: z.object({ q: text(100) }),
+    query: z.object({ q: text(100).default('') }),
     response: z.array(customer),
     reads: ['orders'],
   },

@@ -58,7 +58,7 @@ export const placesApi = {
     method: 'GET',
     path: '/places/localities',
     access: EVERY_ROLE,
-    query: z.object({ q: text(120), country: country.optional() }),
+    query: z.object({ q: text(120).default(''), country: country.optional() }),
     response: z.array(locality),
   },
   locate: {

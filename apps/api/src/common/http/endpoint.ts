@@ -16,6 +16,7 @@ import {
   SetMetadata,
   type ExecutionContext,
 } from '@nestjs/common';
+import { omitBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { httpRequestOf } from './caller.ts';
 
@@ -62,9 +63,12 @@ export const Input = createParamDecorator((_: unknown, context: ExecutionContext
       fields: [{ path: 'file', code: 'REQUIRED', message: describeError('REQUIRED', 'en') }],
     });
   }
+  // In `?tab=&q=`, as forms and scripts write it, a blank is a parameter left out.
+  const query = omitBy(request.query, (value) => value === '');
+  const given = { params: request.params, body: request.body as unknown, query };
   const parts = INPUT_PARTS.map((part) => {
     const schema = contract?.[part];
-    return [part, schema && validated(schema, request[part] ?? {})];
+    return [part, schema && validated(schema, given[part] ?? {})];
   });
   return { ...Object.fromEntries(parts), file: request.file };
 });
