@@ -19,6 +19,8 @@ try {
     await flushReports?.();
     process.exit(1);
   });
+  // The queue does not await marking a job as done, which fails while the database restarts.
+  process.on('unhandledRejection', (error) => log.fault('unhandled rejection', error));
 
   serveConsole(app);
   serveApiDocs(app);

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import {
@@ -11,6 +12,7 @@ import {
 import { Config } from './config.ts';
 import { Database } from './database/database.ts';
 import { DirectoryRepository } from './database/directory.repository.ts';
+import { keepJobLeases } from './job-leases.ts';
 import { Log } from './log.ts';
 
 export interface Job<Payload> {
@@ -27,6 +29,7 @@ export class Jobs implements BeforeApplicationShutdown {
   readonly tasks: TaskList = {};
   private readonly schedule: CronItem[] = [];
   private runner?: Runner;
+  private stopLeases?: () => void;
 
   constructor(
     private readonly config: Config,
@@ -56,11 +59,14 @@ export class Jobs implements BeforeApplicationShutdown {
   /** Runs for each company on a cron schedule (UTC), once however many servers there are. */
   defineSweep(name: string, cron: string, handle: () => Promise<void>) {
     this.tasks[name] = async () => this.runFor(await this.directory.everyCompany(), name, handle);
-    this.schedule.push({ task: name, match: cron, options: { maxAttempts: 1, backfillPeriod: 0 } });
+    this.schedule.push({ task: name, match: cron, options: { maxAttempts: 5, backfillPeriod: 0 } });
   }
 
   async start() {
+    const events = new EventEmitter();
+    this.stopLeases = keepJobLeases(events, this.db, this.log);
     this.runner = await run({
+      events,
       connectionString: this.config.env.DATABASE_URL,
       taskList: this.tasks,
       parsedCronItems: parseCronItems(this.schedule),
@@ -72,6 +78,7 @@ export class Jobs implements BeforeApplicationShutdown {
 
   async beforeApplicationShutdown() {
     await this.runner?.stop();
+    this.stopLeases?.();
   }
 
   private async runFor(companyIds: string[], name: string, work: () => Promise<void>) {

@@ -3,10 +3,18 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import { Log } from '../log.ts';
 
 type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+
+const builders = new WeakMap<Pool | PoolClient, NodePgDatabase>();
+
+function queriesOn(client: Pool | PoolClient) {
+  const builder = builders.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  builders.set(client, builder);
+  return builder;
+}
 
 /** Runs every query for one company: row security hides all other rows, so queries need no filter. */
 @Injectable()
@@ -23,7 +31,7 @@ export class Database implements OnApplicationShutdown {
       client.on('error', (error) => log.fault('database connection', error)),
     );
     pool.on('error', () => undefined);
-    this.root = drizzle(pool, { casing: 'snake_case' });
+    this.root = queriesOn(pool);
   }
 
   get companyId(): string {
@@ -49,13 +57,17 @@ export class Database implements OnApplicationShutdown {
   }
 
   /** Opens a transaction for the company in scope, or joins the one that is open. */
-  transaction<T>(work: () => Promise<T>, settings?: PgTransactionConfig): Promise<T> {
+  async transaction<T>(work: () => Promise<T>, settings?: PgTransactionConfig): Promise<T> {
     if (this.scope.getStore()?.tx) return work();
     const { companyId } = this;
-    return this.root.transaction(async (tx) => {
-      await tx.execute(sql`select set_config('app.company_id', ${companyId}, true)`);
-      return this.scope.run({ companyId, tx }, work);
-    }, settings);
+    // Given the pool, Drizzle would never hand back a connection on which BEGIN fails.
+    const connection = await this.pool.connect();
+    return queriesOn(connection)
+      .transaction(async (tx) => {
+        await tx.execute(sql`select set_config('app.company_id', ${companyId}, true)`);
+        return this.scope.run({ companyId, tx }, work);
+      }, settings)
+      .finally(() => connection.release());
   }
 
   /** A transaction whose reads all see one moment, so that a report's parts agree. */

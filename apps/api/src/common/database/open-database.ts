@@ -25,6 +25,14 @@ const DEFINE_JOB_FUNCTIONS = `
   create or replace function drop_jobs_of(company text)
   returns void language sql security definer set search_path = '' as $$
     delete from graphile_worker._private_jobs where payload->>'companyId' = company
+  $$;
+  create or replace function renew_job_leases(running bigint[], lease interval)
+  returns void language sql security definer set search_path = '' as $$
+    update graphile_worker._private_jobs set locked_at = now()
+    where id = any(running) and locked_at is not null;
+    update graphile_worker._private_jobs set locked_at = null, locked_by = null
+    where locked_at < now() - lease;
+    delete from graphile_worker._private_jobs where locked_at is null and attempts >= max_attempts
   $$`;
 
 const GRANT_PLAIN_ROLE = `

@@ -36,7 +36,7 @@ export class SendingService {
     jobs: Jobs,
   ) {
     this.job = jobs.define('send-notification', (ticket) => this.tryToSend(ticket));
-    // The queue itself would hand a dead server's job to another only after four hours.
+    // A try that has begun outdates its job, so repeating a dead server's job would not resume it.
     jobs.defineSweep('rescue-notifications', '* * * * *', () =>
       db.transaction(() => this.rescue()),
     );
