@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
+import { Clock } from '@drumbun/api/common/clock';
 import { Config, SetupError } from '@drumbun/api/common/config';
 import { Jobs } from '@drumbun/api/common/jobs';
 import { createServer } from '@drumbun/api/create-server';
@@ -59,7 +60,7 @@ async function startApi() {
 try {
   const api = await startApi();
   const parked = new AbortController();
-  const vans = simulateVans(apiUrl, parked.signal);
+  const vans = simulateVans(apiUrl, api.get(Clock), parked.signal);
   console.log(`
   Drumbun     ${phone ? 'scan the code below with a development build' : appUrl}
   Outbox      ${apiUrl}/outbox

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { Clock } from '@drumbun/api/common/clock';
 import type { Point } from '@drumbun/shared/contracts/common';
 import { fixesApi } from '@drumbun/shared/contracts/fixes';
 import type { Route } from '@drumbun/shared/contracts/route';
@@ -15,11 +16,11 @@ const TICK_MS = 4000;
 const KM_PER_TICK = 0.3;
 
 /** Drives the demo drivers' routes through the real API, as their phones would, until aborted. */
-export function simulateVans(url: string, signal: AbortSignal) {
+export function simulateVans(url: string, clock: Clock, signal: AbortSignal) {
   return Promise.all(
     [LOGINS.mihai, LOGINS.costel, LOGINS.ionut].map(async (login) => {
       const driver = await Person.signIn(url, login).catch(() => null);
-      const van = driver && new Van(driver);
+      const van = driver && new Van(driver, clock);
       while (van && !signal.aborted) {
         await van.move().catch((error: Error) => console.warn(`${login.name}: ${error.message}`));
         await sleep(TICK_MS, null, { signal }).catch(() => undefined);
@@ -31,14 +32,17 @@ export function simulateVans(url: string, signal: AbortSignal) {
 class Van {
   private leg?: { stopId: string; path: Point[]; drivenKm: number };
 
-  constructor(private readonly driver: Person) {}
+  constructor(
+    private readonly driver: Person,
+    private readonly clock: Clock,
+  ) {}
 
   async move() {
     const routes = await this.driver.call(routesApi.mine);
     const route = routes.find(({ status }) => status === 'active');
     if (!route) {
       const due = routes.find(
-        ({ status, startAt }) => status === 'assigned' && Date.parse(startAt) <= Date.now(),
+        ({ status, startAt }) => status === 'assigned' && Date.parse(startAt) <= +this.clock.now(),
       );
       if (due) await this.driver.call(routesApi.start, { params: due });
       return;
@@ -48,7 +52,7 @@ class Van {
     if (!stop) return void (await this.driver.call(routesApi.finish, { params: route }));
     if (this.leg?.stopId !== stop.id) this.leg = await this.legTo(stop, route);
 
-    const at = new Date().toISOString();
+    const at = this.clock.nowIso();
     const position = pointAlong(this.leg.path, (this.leg.drivenKm += KM_PER_TICK));
     if (position)
       await this.driver.call(fixesApi.record, {
@@ -64,7 +68,8 @@ class Van {
       ([lat, lon]) => ({ lat, lon }),
     );
     const leftAt = route.stops.findLast(({ departedAt }) => departedAt)?.departedAt;
-    const minutesUnderWay = leftAt && !this.leg ? (Date.now() - Date.parse(leftAt)) / 60_000 : 0;
+    const minutesUnderWay =
+      leftAt && !this.leg ? (+this.clock.now() - Date.parse(leftAt)) / 60_000 : 0;
     return {
       stopId: stop.id,
       path,

@@ -23,7 +23,8 @@ export async function seedOnce(app: INestApplication, url: string, clock: Movabl
   console.log('Making the demo company…');
   await eraseInterruptedAttempt(app);
 
-  const now = new Date();
+  const now = clock.now();
+  const aheadMs = +now - Date.now();
   const goBack = (days: number, time: string) =>
     clock.set(momentAt(ZONE, dayIn(ZONE, subDays(now, days)), time));
 
@@ -66,7 +67,7 @@ export async function seedOnce(app: INestApplication, url: string, clock: Movabl
   goBack(1, '08:00');
   await leaveYesterdayOpen(company, office);
   await sendVansOut(company, office, (hours) => clock.set(subHours(now, hours)), +now);
-  clock.set(Date.now());
+  clock.set(Date.now() + aheadMs);
   await company.admin.call(usersApi.update, {
     params: company.admin.user,
     body: { email: LOGINS.admin.email },

@@ -1,14 +1,18 @@
 import 'reflect-metadata';
+import { fileURLToPath } from 'node:url';
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
+import express from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module.ts';
 import { CommonModule, type Ports } from './common/common.module.ts';
 import type { Config } from './common/config.ts';
 import { openDatabase } from './common/database/open-database.ts';
 import { Log } from './common/log.ts';
+
+const HELP_CLIPS = fileURLToPath(new URL('../assets/clips', import.meta.url));
 
 /** The whole server on a migrated database, not yet listening or running jobs. */
 export async function createServer(config: Config, ports: Ports): Promise<NestExpressApplication> {
@@ -26,6 +30,11 @@ export async function createServer(config: Config, ports: Ports): Promise<NestEx
   app.set('trust proxy', config.env.PROXY_HOPS);
   app.use(app.get(Log).requests);
   app.use(helmet({ contentSecurityPolicy: { directives } }), compression(), cookieParser());
+  app.use(
+    '/clips',
+    helmet.crossOriginResourcePolicy({ policy: 'cross-origin' }),
+    express.static(HELP_CLIPS),
+  );
   // WhatsApp's webhooks reach 3 MB.
   app.useBodyParser('json', { limit: '3mb' });
   return app;

@@ -4,6 +4,7 @@ export const useHelpText = defineText('help', {
   en: {
     title: 'Help',
     guide: 'Guide',
+    watch: 'Watch it in half a minute',
     contact: 'Talk to a person',
     write: 'Write to support',
     writeHint: '{{email}} · in Romanian or English',
@@ -54,6 +55,7 @@ export const useHelpText = defineText('help', {
   ro: {
     title: 'Ajutor',
     guide: 'Ghid',
+    watch: 'Vezi în jumătate de minut',
     contact: 'Vorbește cu un om',
     write: 'Scrie la asistență',
     writeHint: '{{email}} · în română sau engleză',

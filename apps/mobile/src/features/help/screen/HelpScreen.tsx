@@ -4,6 +4,7 @@ import { Chips } from '../../../components/ui/Chips';
 import { Screen } from '../../../components/ui/Screen';
 import { useCommonText } from '../../../i18n/common';
 import { useUser } from '../../../store/session';
+import { Clip } from '../components/Clip';
 import { Guide } from '../components/Guide';
 import { SupportCard } from '../components/SupportCard';
 import { useHelpText } from '../text';
@@ -25,6 +26,7 @@ export function HelpScreen() {
         />
       )}
       <Guide role={role} />
+      <Clip key={role} role={role} />
       <SupportCard />
     </Screen>
   );
