@@ -29,9 +29,13 @@ export class Film {
     return this.page.getByRole(role, { name: new RegExp(`^${this.say(name)}`) }).last();
   }
 
+  settle() {
+    return this.page.waitForTimeout(SETTLE_MS);
+  }
+
   async show(caption: Words, target?: Locator) {
     await target?.scrollIntoViewIfNeeded();
-    await this.page.waitForTimeout(SETTLE_MS);
+    await this.settle();
     await target?.evaluate((element) => element.setAttribute('data-ringed', ''));
     const shot = await this.page.screenshot({
       style: '[data-ringed] { outline: 4px solid #F59E0B !important; outline-offset: -2px }',

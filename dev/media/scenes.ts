@@ -71,6 +71,7 @@ async function driver({ page, film, picture }: Stage) {
   await picture('my-route');
 
   const pickedUp = film.find('button', ['Picked up$', 'Ridicat$']);
+  await film.settle();
   for (let first = true; await pickedUp.isVisible(); first = false) {
     const press = (target: typeof pickedUp, caption: Words) =>
       first ? film.press(target, caption) : target.click();
@@ -91,7 +92,7 @@ async function driver({ page, film, picture }: Stage) {
       'Save. It works without signal too.',
       'Salvează. Merge și fără semnal.',
     ]);
-    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await film.settle();
   }
 
   await film.press(film.find('button', ['Delivered$', 'Livrat$']), [

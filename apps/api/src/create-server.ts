@@ -25,6 +25,8 @@ export async function createServer(config: Config, ports: Ports): Promise<NestEx
   const directives = {
     imgSrc: ["'self'", 'data:', 'blob:'],
     connectSrc: ["'self'", 'data:', 'blob:'],
+    // The browser's barcode reader is WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     upgradeInsecureRequests: null,
   };
   app.set('trust proxy', config.env.PROXY_HOPS);
