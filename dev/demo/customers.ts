@@ -23,7 +23,6 @@ const BUCOVINA = [
   'Solca',
   'Arbore',
   'Salcea',
-  'Liteni',
   'Milișăuți',
   'Putna',
 ];
