@@ -9,15 +9,15 @@ import { partnersApi } from '@drumbun/shared/contracts/partners';
 import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
-import { signUpCompany } from './company.ts';
+import { signUpCompany, type TestCompany } from './company.ts';
 import { createOrders } from './orders.ts';
 import { uploadPhoto } from './photos.ts';
 import { act, assignedRoute, completeStop, draftRoute, stopOf, SUCEAVA } from './routes.ts';
 import type { TestServer } from './server.ts';
 
 /** A company with one of everything. `ids` names each by the word that paths and fields use. */
-export async function busyCompany(server: TestServer) {
-  const company = await signUpCompany(server);
+export async function busyCompany(server: TestServer, existing?: TestCompany) {
+  const company = existing ?? (await signUpCompany(server));
   const { admin, driver } = company;
   const at = server.clock.nowIso();
   const [order, cancelled, drafted] = await createOrders(admin, 3);
