@@ -612,6 +612,8 @@ CREATE INDEX "expenses_company_id_at_index" ON "expenses" USING btree ("company_
 CREATE INDEX "expenses_awaiting_handover" ON "expenses" USING btree ("company_id") WHERE expenses.handed_over_at is null and expenses.voided_at is null;--> statement-breakpoint
 CREATE INDEX "handovers_company_id_route_id_index" ON "handovers" USING btree ("company_id","route_id");--> statement-breakpoint
 CREATE INDEX "conflicts_company_id_route_id_index" ON "conflicts" USING btree ("company_id","route_id") WHERE "conflicts"."resolved_at" is null;--> statement-breakpoint
+CREATE INDEX "conflicts_company_id_stop_id_index" ON "conflicts" USING btree ("company_id","stop_id");--> statement-breakpoint
+CREATE INDEX "conflicts_company_id_order_id_index" ON "conflicts" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "day_plans_company_id_status_index" ON "day_plans" USING btree ("company_id","status");--> statement-breakpoint
 CREATE INDEX "directory_company_id_index" ON "directory" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "messages_company_id_route_id_arrival_index" ON "messages" USING btree ("company_id","route_id","arrival");--> statement-breakpoint
@@ -631,6 +633,7 @@ CREATE INDEX "orders_in_debt" ON "orders" USING btree ("company_id","created_at"
   else 0 end > 0;--> statement-breakpoint
 CREATE INDEX "payments_company_id_order_id_index" ON "payments" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_company_id_route_id_index" ON "payments" USING btree ("company_id","route_id");--> statement-breakpoint
+CREATE INDEX "payments_company_id_stop_id_index" ON "payments" USING btree ("company_id","stop_id");--> statement-breakpoint
 CREATE INDEX "payments_company_id_recorded_at_id_index" ON "payments" USING btree ("company_id","recorded_at","id");--> statement-breakpoint
 CREATE INDEX "payments_with_driver" ON "payments" USING btree ("company_id","route_id") WHERE payments.method = 'cash' and payments.driver_id is not null and payments.handed_over_at is null;--> statement-breakpoint
 CREATE INDEX "payments_awaiting_bank" ON "payments" USING btree ("company_id","recorded_at","id") WHERE payments.method = 'transfer' and payments.cleared_at is null and payments.reverses_id is null;--> statement-breakpoint

@@ -37,6 +37,9 @@ export const test = base.extend<{ company: TestCompany }, { server: TestServer }
   },
 });
 
+// Runs in the page, but is type-checked with the benchmarks, which know no browser.
+declare const localStorage: { setItem(key: string, value: string): void };
+
 /** Opens a screen as this person, skipping the sign-in form. */
 export async function openAs(page: Page, { user, url }: Person, path = '/') {
   await page.request.post(`${url}/auth/login`, {

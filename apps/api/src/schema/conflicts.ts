@@ -28,5 +28,8 @@ export const conflicts = pgTable(
     pointsTo('order', t, t.orderId, orders),
     pointsTo('user', t, t.userId, users),
     index().on(t.companyId, t.routeId).where(isNull(t.resolvedAt)),
+    // Deleting a stop or an order looks here for its conflicts.
+    index().on(t.companyId, t.stopId),
+    index().on(t.companyId, t.orderId),
   ],
 );

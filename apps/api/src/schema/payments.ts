@@ -49,6 +49,8 @@ export const payments = pgTable(
     unique().on(t.companyId, t.reversesId),
     index().on(t.companyId, t.orderId),
     index().on(t.companyId, t.routeId),
+    // Deleting a stop looks here for its payments.
+    index().on(t.companyId, t.stopId),
     index().on(t.companyId, t.recordedAt, t.id),
     index('payments_with_driver').on(t.companyId, t.routeId).where(isWithDriver),
     index('payments_awaiting_bank').on(t.companyId, t.recordedAt, t.id).where(awaitsBank),
