@@ -76,11 +76,11 @@ test('acceptance 10: 25 hours after delivery the photos are gone and the history
   expect(Date.parse(before.photos[0].deleteAfter) - Date.parse(departedAt)).toBe(24 * 3_600_000);
 
   server.clock.advance(23 * 60);
-  await server.runSweep('purge_photos');
+  await server.runSweep('purge-photos');
   expect(await files()).toHaveLength(2);
 
   server.clock.advance(2 * 60);
-  await server.runSweep('purge_photos');
+  await server.runSweep('purge-photos');
 
   const [kept] = (await detailOf(onTheVan)).photos;
   expect(await detailOf(delivered)).toMatchObject({ photos: [], events: before.events });

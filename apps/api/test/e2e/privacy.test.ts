@@ -156,14 +156,14 @@ test("after 14 days no row, file or job of the company remains, and another's ar
   const before = await remainsOf(staying);
 
   server.clock.advance(13 * 24 * 60);
-  await server.runSweep('erase_deleted_companies');
+  await server.runSweep('erase-deleted-companies');
   expect(await remainsOf(leaving)).toMatchObject({
     files: true,
     jobs: expect.arrayContaining([expect.anything()]),
   });
 
   server.clock.advance(25 * 60);
-  await server.runSweep('erase_deleted_companies');
+  await server.runSweep('erase-deleted-companies');
   expect(await remainsOf(leaving)).toEqual({ rows: {}, company: [], jobs: [], files: false });
   expect(await remainsOf(staying)).toEqual(before);
 });

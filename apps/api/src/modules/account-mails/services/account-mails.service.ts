@@ -39,7 +39,7 @@ export class AccountMailsService {
     private readonly config: Config,
     jobs: Jobs,
   ) {
-    this.job = jobs.define('send_account_mail', (errand) => this.deliver(errand));
+    this.job = jobs.define('send-account-mail', (errand) => this.deliver(errand));
   }
 
   async send(kind: AccountMail, userId: string) {

@@ -35,7 +35,7 @@ export class PhotosService {
     private readonly changes: Changes,
     jobs: Jobs,
   ) {
-    jobs.defineSweep('purge_photos', '*/10 * * * *', () => this.purge());
+    jobs.defineSweep('purge-photos', '*/10 * * * *', () => this.purge());
   }
 
   async store(caller: Caller, photo: NewPhoto, upload: Buffer): Promise<Photo> {

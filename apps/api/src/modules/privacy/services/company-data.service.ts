@@ -29,10 +29,10 @@ export class CompanyDataService {
     private readonly clock: Clock,
     jobs: Jobs,
   ) {
-    jobs.defineSweep('erase_deleted_companies', '17 * * * *', () =>
+    jobs.defineSweep('erase-deleted-companies', '17 * * * *', () =>
       db.transaction(() => this.eraseIfDue()),
     );
-    jobs.defineSweep('purge_sessions', '23 2 * * *', () =>
+    jobs.defineSweep('purge-sessions', '23 2 * * *', () =>
       db.transaction(() => tables.removeSessions(sub(clock.now(), REFRESH_LIFETIME).toISOString())),
     );
   }
