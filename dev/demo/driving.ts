@@ -4,16 +4,9 @@ import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { photosApi } from '@drumbun/shared/contracts/photos';
 import { stopsApi, type Stop } from '@drumbun/shared/contracts/stops';
 import { owedBy } from '@drumbun/shared/rules/owed';
-import { isByVan } from '@drumbun/shared/rules/stops';
+import { isByVan, SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import { Client } from '../client.ts';
 import { parcelPhoto } from './pictures.ts';
-
-const SUCCESS = {
-  pickup: 'picked_up',
-  load: 'picked_up',
-  delivery: 'delivered',
-  unload: 'depot',
-} as const;
 
 /** Does what a driver does at a stop: the photo, the money and the tap. */
 export async function workStop(driver: Client, stop: Stop, at: string, { paid = true } = {}) {
@@ -43,6 +36,6 @@ export async function workStop(driver: Client, stop: Stop, at: string, { paid = 
   const receiverName = side && kind === 'delivery' ? order[side].name : undefined;
   await driver.call(stopsApi.act, {
     params: stop,
-    body: { id: randomUUID(), action: SUCCESS[kind], at, receiverName },
+    body: { id: randomUUID(), action: SUCCESS_AT[kind], at, receiverName },
   });
 }

@@ -3,7 +3,7 @@ import type { RequestOf } from '@drumbun/shared/contracts/endpoint';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi, type Stop, type StopAction } from '@drumbun/shared/contracts/stops';
-import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
+import { isByVan, isOpen, SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import type { Client } from '../../dev/client.ts';
 import type { Person } from './company.ts';
 import { uploadPhoto } from './photos.ts';
@@ -12,13 +12,6 @@ type Identified = { id: string };
 type RouteOptions = Partial<RequestOf<typeof routesApi.optimise>['body']>;
 
 export const SUCEAVA = { lat: 47.6514, lon: 26.2556 };
-
-const SUCCESS = {
-  pickup: 'picked_up',
-  load: 'picked_up',
-  delivery: 'delivered',
-  unload: 'depot',
-} as const;
 
 /** From Suceava, unless the options say otherwise. */
 export const draftRoute = (office: Client, orders: Identified[], options?: RouteOptions) =>
@@ -65,7 +58,7 @@ export const act = (
 /** Does what the stop is for, with the photo that a pickup needs. */
 export async function completeStop(person: Client, stop: Stop, fields?: Partial<StopAction>) {
   if (stop.kind === 'pickup' && isByVan(stop)) await uploadPhoto(person, stop.id);
-  return act(person, stop, SUCCESS[stop.kind], fields);
+  return act(person, stop, SUCCESS_AT[stop.kind], fields);
 }
 
 export async function completeStops(driver: Client, stops: Stop[], fields?: Partial<StopAction>) {

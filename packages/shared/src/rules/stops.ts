@@ -8,6 +8,14 @@ export const isCollection = ({ kind }: Pick<Stop, 'kind'>) => kind === 'pickup' 
 
 export const isByVan = ({ partnerId }: Pick<Stop, 'partnerId'>) => partnerId === null;
 
+/** The action that completes each kind of stop. */
+export const SUCCESS_AT = {
+  pickup: 'picked_up',
+  load: 'picked_up',
+  delivery: 'delivered',
+  unload: 'depot',
+} as const;
+
 /** Whether, among these open stops, a parcel would be dropped before it is collected. */
 export function dropsBeforeCollecting(stops: readonly Pick<Stop, 'kind' | 'orderId'>[]) {
   const dropped = new Set<string>();

@@ -1,5 +1,6 @@
 import { failReason } from '@drumbun/shared/contracts/order-events';
 import { stopsApi, type StopCorrection } from '@drumbun/shared/contracts/stops';
+import { SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Bound } from '../../../components/form/Bound';
@@ -15,7 +16,7 @@ import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
 import { StopFacts } from '../../route-stop/components/StopFacts';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
-import { SUCCESS_AT, type Visit } from '../../routes/model/visits';
+import type { Visit } from '../../routes/model/visits';
 import { useRoutesText } from '../../routes/text';
 import { useHistoryText } from '../text';
 

@@ -1,6 +1,7 @@
 import { failReason, type FailReason } from '@drumbun/shared/contracts/order-events';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi, type StopAction } from '@drumbun/shared/contracts/stops';
+import { SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -11,7 +12,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { useCommonText } from '../../../i18n/common';
 import { newId } from '../../../services/newId';
 import { useSend } from '../../../store/queries';
-import { stopIdsOf, SUCCESS_AT, type Visit } from '../../routes/model/visits';
+import { stopIdsOf, type Visit } from '../../routes/model/visits';
 import { useRoutesText } from '../../routes/text';
 import { useStopText } from '../text';
 

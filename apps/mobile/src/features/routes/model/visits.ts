@@ -45,11 +45,3 @@ const isSameDepotCall = (a: Stop, b: Stop) =>
 
 export const stopIdsOf = (visits: readonly Visit[]) =>
   visits.flatMap((visit) => visit.stops.map((stop) => stop.id));
-
-/** The action that completes each kind of stop. */
-export const SUCCESS_AT = {
-  pickup: 'picked_up',
-  load: 'picked_up',
-  delivery: 'delivered',
-  unload: 'depot',
-} as const;
