@@ -1,3 +1,4 @@
+import { SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
@@ -40,7 +41,7 @@ export function MainAction({ route, visits: { shown, show }, jobs, onHandover, o
     return <Button main grow label={t('backToNext')} onPress={() => show()} />;
 
   const { kind } = shown.stop;
-  const atDepot = () => act({ action: kind === 'load' ? 'picked_up' : 'depot' });
+  const atDepot = () => act({ action: SUCCESS_AT[kind] });
   return (
     <Button
       main
