@@ -2,11 +2,12 @@ import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { isWithCustomer } from '@drumbun/shared/rules/order-state';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { dropWhile } from 'es-toolkit';
 import { withoutVanWork } from './lifecycle.policy.ts';
 import { areObsolete } from './order-stops.policy.ts';
-import { hasEnded, openStopsOf, type RouteState, type RouteStop } from './route-state.ts';
+import { openStopsOf, type RouteState, type RouteStop } from './route-state.ts';
 import { withoutOrders } from './sequence.policy.ts';
 import { byTime } from './time.ts';
 

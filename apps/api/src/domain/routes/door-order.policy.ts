@@ -1,10 +1,11 @@
 import type { DoorOrder } from '@drumbun/shared/contracts/door-orders';
 import type { Order } from '@drumbun/shared/contracts/order';
 import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isCollection } from '@drumbun/shared/rules/stops';
 import { partition } from 'es-toolkit';
 import { stopsFor } from './order-stops.policy.ts';
-import { hasEnded, type RouteState, type RouteStop, type Terminal } from './route-state.ts';
+import type { RouteState, RouteStop, Terminal } from './route-state.ts';
 import { toBeReplanned } from './sequence.policy.ts';
 
 /** The stops that the phone already shows. The van is at the sender's door, so none is announced. */

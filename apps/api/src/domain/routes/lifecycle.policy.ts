@@ -1,8 +1,9 @@
 import type { User } from '@drumbun/shared/contracts/users';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasEnded, hasStarted } from '@drumbun/shared/rules/route-status';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { compact, union, without } from 'es-toolkit';
-import { hasEnded, hasStarted, orderIdsOf, stopsAhead, type RouteState } from './route-state.ts';
+import { orderIdsOf, stopsAhead, type RouteState } from './route-state.ts';
 import { withoutOrders } from './sequence.policy.ts';
 
 type Driver = Pick<User, 'id' | 'name'> | null;

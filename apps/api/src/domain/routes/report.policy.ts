@@ -2,11 +2,12 @@ import type { Role } from '@drumbun/shared/contracts/common';
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { Conflict, StopAction } from '@drumbun/shared/contracts/stops';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { union, unionBy } from 'es-toolkit';
 import { mayReportOn } from './access.policy.ts';
 import { drivenAfterAll } from './lifecycle.policy.ts';
-import { hasEnded, type RouteState, type RouteStop } from './route-state.ts';
+import type { RouteState, RouteStop } from './route-state.ts';
 
 /** A stop action, and how things stood when it reached the server. The stop may be voided. */
 interface Report {

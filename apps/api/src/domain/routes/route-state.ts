@@ -52,9 +52,6 @@ export interface RouteState
 /** A fix taken just before a tap still says where the van is. */
 const FIX_HOLDS_MIN = 5;
 
-export const hasStarted = ({ status }: RouteState) => status !== 'draft' && status !== 'assigned';
-export const hasEnded = ({ status }: RouteState) => status === 'finished' || status === 'closed';
-
 export const pointOf = ({ lat, lon }: Pick<Stop, 'lat' | 'lon'>): Point | null =>
   lat === null || lon === null ? null : { lat, lon };
 

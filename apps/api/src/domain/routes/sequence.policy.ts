@@ -1,5 +1,6 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import {
   dropsBeforeCollecting,
   inSequence,
@@ -9,13 +10,7 @@ import {
 } from '@drumbun/shared/rules/stops';
 import { difference, differenceBy, isEqual, partition, pick, takeWhile, union } from 'es-toolkit';
 import { detailsOf } from './order-stops.policy.ts';
-import {
-  hasEnded,
-  openStopsOf,
-  withStops,
-  type RouteState,
-  type RouteStop,
-} from './route-state.ts';
+import { openStopsOf, withStops, type RouteState, type RouteStop } from './route-state.ts';
 
 /** Hands the optimiser every open stop or, once a dispatcher has dragged some, only these. */
 export function toBeReplanned(route: RouteState, newOrMoved: RouteStop[] = []): RouteState {

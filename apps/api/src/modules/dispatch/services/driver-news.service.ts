@@ -1,7 +1,8 @@
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../../common/http/caller.ts';
 import type { RouteNews } from '../../../domain/messaging/push-wording.ts';
-import { hasEnded, type RouteState } from '../../../domain/routes/route-state.ts';
+import type { RouteState } from '../../../domain/routes/route-state.ts';
 import { OrdersService } from '../../orders/services/orders.service.ts';
 import { PushesService } from '../../pushes/services/pushes.service.ts';
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { StopAction } from '@drumbun/shared/contracts/stops';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { applyStopAction, refusalOf } from '@drumbun/shared/rules/stop-action';
 import { isCollection } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
@@ -9,12 +10,7 @@ import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { atDepot, areObsolete, reopened } from '../../../domain/routes/order-stops.policy.ts';
 import { staysOf } from '../../../domain/routes/presence.calculator.ts';
-import {
-  hasEnded,
-  withStop,
-  type RouteState,
-  type RouteStop,
-} from '../../../domain/routes/route-state.ts';
+import { withStop, type RouteState, type RouteStop } from '../../../domain/routes/route-state.ts';
 import { NotificationsService } from '../../notifications/services/notifications.service.ts';
 import { OrdersService } from '../../orders/services/orders.service.ts';
 import { StopsRepository } from '../../routes/services/stops.repository.ts';

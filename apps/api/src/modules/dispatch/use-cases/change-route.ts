@@ -1,8 +1,8 @@
 import type { RouteChanges } from '@drumbun/shared/contracts/routes';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasStarted } from '@drumbun/shared/rules/route-status';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../../common/http/caller.ts';
-import { hasStarted } from '../../../domain/routes/route-state.ts';
 import { toBeReplanned } from '../../../domain/routes/sequence.policy.ts';
 import { RoutesService } from '../../routes/services/routes.service.ts';
 import { DriverNews } from '../services/driver-news.service.ts';

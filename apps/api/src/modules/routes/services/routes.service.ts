@@ -1,10 +1,11 @@
 import type { RouteRequest } from '@drumbun/shared/contracts/routes';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { Injectable } from '@nestjs/common';
 import { keyBy, uniq, uniqBy } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { CountersRepository } from '../../../common/database/counters.repository.ts';
-import { hasEnded, type RouteState, type RouteStop } from '../../../domain/routes/route-state.ts';
+import type { RouteState, RouteStop } from '../../../domain/routes/route-state.ts';
 import { RoutesRepository } from './routes.repository.ts';
 import { StopsRepository } from './stops.repository.ts';
 import { TerminalsService } from './terminals.service.ts';

@@ -1,4 +1,5 @@
 import type { Route } from '@drumbun/shared/contracts/route';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { useState, type ReactNode } from 'react';
 import type { NativeScrollEvent } from 'react-native';
@@ -9,7 +10,6 @@ import { Column } from '../../../components/ui/Layout';
 import { Timeline } from '../../routes/components/Timeline';
 import { VisitRow } from '../../routes/components/VisitRow';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
-import { hasEnded } from '../../routes/model/status';
 import { visitsOf, type Visit } from '../../routes/model/visits';
 import type { StopOrder } from '../hooks/useStopOrder';
 import { DragHandle } from './DragHandle';

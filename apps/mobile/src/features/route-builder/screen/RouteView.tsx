@@ -1,4 +1,5 @@
 import type { Route } from '@drumbun/shared/contracts/route';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,7 +12,6 @@ import { Button } from '../../../components/ui/Button';
 import { useCommonText } from '../../../i18n/common';
 import { PartnerLegs } from '../../route-stop/components/PartnerLegs';
 import { RouteTotals } from '../../routes/components/RouteTotals';
-import { hasEnded } from '../../routes/model/status';
 import { AssignButton } from '../components/AssignButton';
 import { OrderingNotice } from '../components/OrderingNotice';
 import { RouteMenu } from '../components/RouteMenu';

@@ -1,9 +1,9 @@
 import type { RouteStatus, RouteSummary } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useReadPages } from '../../../store/queries';
-import { hasEnded } from '../model/status';
 import { RoutesView } from './RoutesView';
 
 const open = (route: RouteSummary) =>
