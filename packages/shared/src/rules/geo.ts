@@ -3,6 +3,14 @@ import type { Point } from '../contracts/common.ts';
 const EARTH_DIAMETER_KM = 12_742;
 const RADIANS = Math.PI / 180;
 
+export const pointOf = ({
+  lat,
+  lon,
+}: {
+  lat?: number | null;
+  lon?: number | null;
+}): Point | null => (lat == null || lon == null ? null : { lat, lon });
+
 /** As the crow flies. */
 export function distanceKm(from: Point, to: Point): number {
   const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);

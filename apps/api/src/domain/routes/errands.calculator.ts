@@ -1,11 +1,12 @@
 import type { Job, Problem, Stop as ProblemStop, Van } from '@drumbun/optimiser/problem';
 import type { RoadMatrix } from '@drumbun/roads/types';
 import type { Point } from '@drumbun/shared/contracts/common';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isByVan, isCollection } from '@drumbun/shared/rules/stops';
 import { compact, memoize, uniq, uniqBy } from 'es-toolkit';
 import { doorDay, hoursAt } from './door-hours.policy.ts';
 import { afterDriving, breakEarnedBy, RESTED } from './duty.calculator.ts';
-import { pointOf, type RouteState, type RouteStop } from './route-state.ts';
+import type { RouteState, RouteStop } from './route-state.ts';
 import { minutesBetween } from './time.ts';
 import { pointKey } from './travel.ts';
 

@@ -1,8 +1,8 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
-import { distanceKm } from '@drumbun/shared/rules/geo';
+import { distanceKm, pointOf } from '@drumbun/shared/rules/geo';
 import { isEqual, pick } from 'es-toolkit';
 import { isSamePlace } from './presence.calculator.ts';
-import { pointOf, type RouteState, type RouteStop } from './route-state.ts';
+import type { RouteState, RouteStop } from './route-state.ts';
 import { isBefore, minutesBetween } from './time.ts';
 
 interface Watch {

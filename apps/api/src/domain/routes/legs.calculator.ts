@@ -1,8 +1,9 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Leg } from '@drumbun/shared/contracts/stops';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { clamp, isEqual } from 'es-toolkit';
-import { pointOf, type RouteState, type RouteStop } from './route-state.ts';
+import type { RouteState, RouteStop } from './route-state.ts';
 import { bareLeg, minutesOf } from './schedule.calculator.ts';
 import { minutesBetween } from './time.ts';
 import { minutesBy, NO_TRAVEL, pointKey, type Travel } from './travel.ts';

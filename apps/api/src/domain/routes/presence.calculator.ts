@@ -1,11 +1,10 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Fix } from '@drumbun/shared/contracts/fixes';
-import { distanceKm } from '@drumbun/shared/rules/geo';
+import { distanceKm, pointOf } from '@drumbun/shared/rules/geo';
 import { compact, takeRightWhile, takeWhile } from 'es-toolkit';
 import {
   currentFix,
   lastDeparture,
-  pointOf,
   stopsAhead,
   stopsBehind,
   withStops,

@@ -4,6 +4,7 @@ import type { Fix } from '@drumbun/shared/contracts/fixes';
 import type { Order, RequestedWindow } from '@drumbun/shared/contracts/order';
 import type { Route, Terminus } from '@drumbun/shared/contracts/route';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { compact, uniq } from 'es-toolkit';
 import { minutesBetween } from './time.ts';
@@ -51,9 +52,6 @@ export interface RouteState
 
 /** A fix taken just before a tap still says where the van is. */
 const FIX_HOLDS_MIN = 5;
-
-export const pointOf = ({ lat, lon }: Pick<Stop, 'lat' | 'lon'>): Point | null =>
-  lat === null || lon === null ? null : { lat, lon };
 
 export const stopsAhead = ({ stops }: RouteState) => stops.filter(isByVan).filter(isOpen);
 export const stopsBehind = ({ stops }: RouteState) =>

@@ -1,7 +1,7 @@
-import { distanceKm } from '@drumbun/shared/rules/geo';
+import { distanceKm, pointOf } from '@drumbun/shared/rules/geo';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { compact, maxBy, uniq } from 'es-toolkit';
-import { pointOf, stopsAhead, withStops, type RouteState } from './route-state.ts';
+import { stopsAhead, withStops, type RouteState } from './route-state.ts';
 
 /** Brings all that follows from a route's timed stops up to date. */
 export function summarised(route: RouteState): RouteState {

@@ -1,5 +1,6 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { round, sum, sumBy } from 'es-toolkit';
 import { dutyAfter, RESTED } from './duty.calculator.ts';
@@ -8,7 +9,6 @@ import {
   cargoOf,
   crossesBorder,
   lastDeparture,
-  pointOf,
   stopsAhead,
   stopsBehind,
   withStops,

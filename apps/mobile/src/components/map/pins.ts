@@ -17,10 +17,6 @@ export interface Pin extends Point {
   onMove?(point: Point): void;
 }
 
-/** Null for an address that could not be located. */
-export const pointOf = ({ lat, lon }: { lat?: number | null; lon?: number | null }) =>
-  lat == null || lon == null ? null : { lat, lon };
-
 export function depotPin(id: string, { lat, lon }: Point, title: string): Pin {
   return { id, lat, lon, title, shape: 'depot', color: colors.text };
 }

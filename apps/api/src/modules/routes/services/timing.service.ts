@@ -1,4 +1,5 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { inSequence } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
@@ -6,7 +7,6 @@ import { isSamePlace, withArrival } from '../../../domain/routes/presence.calcul
 import {
   crossesBorder,
   currentFix,
-  pointOf,
   vanPoint,
   type RouteState,
 } from '../../../domain/routes/route-state.ts';

@@ -1,5 +1,6 @@
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { useMemo } from 'react';
-import { depotPin, pointOf, type Pin } from '../../../components/map/pins';
+import { depotPin, type Pin } from '../../../components/map/pins';
 import type { MapLine } from '../../../services/map';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
 import { lookOf } from '../../routes/model/stopLook';

@@ -1,8 +1,8 @@
 import type { DayPlan, DriverChoices, PlannedDay } from '@drumbun/shared/contracts/day-plans';
 import { driverIdFor } from '@drumbun/shared/rules/day-plan';
-import { distanceKm } from '@drumbun/shared/rules/geo';
+import { distanceKm, pointOf } from '@drumbun/shared/rules/geo';
 import { isCollection } from '@drumbun/shared/rules/stops';
-import { pointOf, routeColor } from '../../../components/map/pins';
+import { routeColor } from '../../../components/map/pins';
 import { visitsOf, type Visit } from '../../routes/model/visits';
 import { kilogramsOf } from '../../routes/model/cargo';
 

@@ -1,8 +1,8 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import { depotsApi, type Depot } from '@drumbun/shared/contracts/fleet';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { useController } from 'react-hook-form';
 import { Bound } from '../../../components/form/Bound';
-import { pointOf } from '../../../components/map/pins';
 import { PointField } from '../../../components/map/PointField';
 import { RecordSheet } from '../../../components/records/RecordSheet';
 import { useRecordEditor, type EditorProps } from '../../../components/records/useRecordEditor';

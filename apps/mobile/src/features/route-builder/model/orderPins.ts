@@ -1,6 +1,7 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isWithCustomer } from '@drumbun/shared/rules/order-state';
-import { pointOf, type Pin } from '../../../components/map/pins';
+import type { Pin } from '../../../components/map/pins';
 import { endsOf } from './orderFilter';
 
 /** The doors that a route through these orders would call at. */

@@ -1,7 +1,7 @@
 import type { Point, Side } from '@drumbun/shared/contracts/common';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { useState } from 'react';
-import { pointOf } from '../../../components/map/pins';
 import { PointField } from '../../../components/map/PointField';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Layout';

@@ -1,8 +1,9 @@
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { useMemo } from 'react';
-import { depotPin, pointOf, routeColor, type Pin } from '../../../components/map/pins';
+import { depotPin, routeColor, type Pin } from '../../../components/map/pins';
 import type { MapLine } from '../../../services/map';
 import { useRead } from '../../../store/queries';
 import { colors } from '../../../theme/theme';
