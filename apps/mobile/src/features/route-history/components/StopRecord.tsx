@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/ui/Layout';
-import { Cell, TableHead, TableRow } from '../../routes/components/Table';
+import { Cell, TableHead, TableRow } from '../../../components/ui/Table';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { colors, space } from '../../../theme/theme';

@@ -3,11 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import { RouteStatusPill } from '../../../components/StatusPill';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Layout';
+import { Cell, TableHead, TableRow } from '../../../components/ui/Table';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { useRoutesText } from '../text';
 import { RouteProgress } from './RouteProgress';
-import { Cell, TableHead, TableRow } from './Table';
 
 const WIDTHS = [3, 2.2, 1.8, 1.4, 2, 1.3];
 

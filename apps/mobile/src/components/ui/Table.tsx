@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { colors, space } from '../../../theme/theme';
+import { colors, space } from '../../theme/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ColumnsProps {
   /** Each column's share of the width. */
