@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { trackingApi } from '@drumbun/shared/contracts/tracking';
 import { Controller, Header, Res, StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
+import { browserLanguage } from '../../common/http/browser-language.ts';
 import { Endpoint, Input, type In } from '../../common/http/endpoint.ts';
 import { TrackingService } from './services/tracking.service.ts';
 
@@ -18,8 +19,8 @@ export class TrackingController {
     @Input() { params, query }: In<typeof trackingApi.page>,
     @Res({ passthrough: true }) response: Response,
   ) {
-    const preferred = response.req.acceptsLanguages('ro', 'en') === 'ro' ? 'ro' : 'en';
-    const page = await this.tracking.page(params.trackingToken, query.lang ?? preferred);
+    const language = query.lang ?? browserLanguage(response.req);
+    const page = await this.tracking.page(params.trackingToken, language);
     response.status(page.status);
     return page.html;
   }
