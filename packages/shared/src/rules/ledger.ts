@@ -1,7 +1,7 @@
 import { currency as currencies, type Currency } from '../contracts/common.ts';
 import type { Payment } from '../contracts/payments.ts';
 import type { Sum } from '../contracts/stats.ts';
-import { fromMinor } from './money.ts';
+import { fromMinor, toMinor } from './money.ts';
 
 export interface MinorSum {
   currency: Currency;
@@ -15,6 +15,9 @@ export const sumsOf = (rows: MinorSum[]): Sum[] =>
     const minor = own.reduce((total, row) => total + row.amountMinor, 0);
     return own.length > 0 ? { currency, amount: fromMinor(minor) } : [];
   });
+
+export const addUp = (amounts: Sum[]): Sum[] =>
+  sumsOf(amounts.map(({ currency, amount }) => ({ currency, amountMinor: toMinor(amount) })));
 
 /** A transfer that a customer says was made, and that nobody has yet seen arrive. */
 export const awaitsBank = ({ method, clearedAt, reversed, reversesId }: Payment) =>

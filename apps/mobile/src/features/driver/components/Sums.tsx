@@ -1,3 +1,4 @@
+import type { Sum } from '@drumbun/shared/contracts/stats';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
@@ -5,7 +6,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useCopy } from '../../../store/offline';
 import { useQueue } from '../../../store/queue';
 import { radius, space, tones, type Tone } from '../../../theme/theme';
-import { cashInBag, dueAt, type Sum } from '../model/money';
+import { cashInBag, dueAt } from '../model/money';
 import type { Job } from '../model/visits';
 import { useRouteText } from '../text/route';
 import { useVisitText } from '../text/visit';

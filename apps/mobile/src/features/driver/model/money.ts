@@ -1,15 +1,12 @@
 import type { RouteCash } from '@drumbun/shared/contracts/cash';
-import { currency, type Currency } from '@drumbun/shared/contracts/common';
-import { fromMinor, toMinor } from '@drumbun/shared/rules/money';
+import type { Sum } from '@drumbun/shared/contracts/stats';
+import { addUp } from '@drumbun/shared/rules/ledger';
 import { owedBy } from '@drumbun/shared/rules/owed';
 import type { QueuedItem } from '../../../services/queue/kinds';
 import type { Job } from './visits';
 import { holds, type WorkedRoute } from './worked-route';
 
-export interface Sum {
-  amount: number;
-  currency: Currency;
-}
+const perCurrency = (sums: Sum[]) => addUp(sums).filter(({ amount }) => amount !== 0);
 
 export const owedAt = ({ stop, order }: Job) =>
   stop.side ? owedBy(order, order.payments, stop.side) : 0;
@@ -34,13 +31,4 @@ export function cashInBag(saved: WorkedRoute, cash: RouteCash, queue: readonly Q
   });
   const held = cash.held.map(({ expected, currency }) => ({ amount: expected, currency }));
   return perCurrency([...held, ...uncounted]);
-}
-
-function perCurrency(sums: Sum[]): Sum[] {
-  return currency.options.flatMap((each) => {
-    const minor = sums
-      .filter((sum) => sum.currency === each)
-      .reduce((total, { amount }) => total + toMinor(amount), 0);
-    return minor === 0 ? [] : { amount: fromMinor(minor), currency: each };
-  });
 }

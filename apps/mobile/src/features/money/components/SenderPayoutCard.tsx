@@ -1,5 +1,6 @@
 import type { Payout } from '@drumbun/shared/contracts/ledger';
 import { paymentsApi } from '@drumbun/shared/contracts/payments';
+import { addUp } from '@drumbun/shared/rules/ledger';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -13,7 +14,6 @@ import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { useSend } from '../../../store/queries';
-import { addUp } from '../model/sums';
 import { useBalancesText } from '../text/balances';
 import { usePaymentText } from '../text/payments';
 

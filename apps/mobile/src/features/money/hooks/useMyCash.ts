@@ -1,9 +1,10 @@
 import type { CashBag } from '@drumbun/shared/contracts/cash';
 import type { Sum } from '@drumbun/shared/contracts/stats';
+import { addUp } from '@drumbun/shared/rules/ledger';
 import { useCopy } from '../../../store/offline';
 import { useQueue } from '../../../store/queue';
 import { cashInBag } from '../../driver/model/money';
-import { addUp, heldIn } from '../model/sums';
+import { heldIn } from '../model/sums';
 
 /** What the driver holds now. The phone knows best about its own routes, unsent work included. */
 export function useMyCash(bags: CashBag[] = []): Sum[] {

@@ -1,12 +1,8 @@
 import type { CashBag } from '@drumbun/shared/contracts/cash';
 import type { MoneyTotal, Sum } from '@drumbun/shared/contracts/stats';
-import { sumsOf } from '@drumbun/shared/rules/ledger';
-import { toMinor } from '@drumbun/shared/rules/money';
+import { addUp } from '@drumbun/shared/rules/ledger';
 
 export type Figure = Exclude<keyof MoneyTotal, 'currency' | 'commissionBase'>;
-
-export const addUp = (amounts: Sum[]): Sum[] =>
-  sumsOf(amounts.map(({ currency, amount }) => ({ currency, amountMinor: toMinor(amount) })));
 
 export const heldIn = (bags: CashBag[]): Sum[] =>
   addUp(

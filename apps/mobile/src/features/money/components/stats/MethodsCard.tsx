@@ -1,5 +1,6 @@
 import type { Period } from '@drumbun/shared/contracts/period';
 import type { MethodTotal } from '@drumbun/shared/contracts/stats';
+import { addUp } from '@drumbun/shared/rules/ledger';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '../../../../components/ui/Card';
 import { Column, Row } from '../../../../components/ui/Layout';
@@ -7,7 +8,6 @@ import { Text } from '../../../../components/ui/Text';
 import { useCommonText } from '../../../../i18n/common';
 import { useFormat } from '../../../../i18n/useFormat';
 import { colors } from '../../../../theme/theme';
-import { addUp } from '../../model/sums';
 import { useMoneyText } from '../../text/overview';
 import { OpensLedger } from '../ledger/OpensLedger';
 
