@@ -1,11 +1,9 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Party, PartyFields } from '@drumbun/shared/contracts/order';
 import type { Place } from '@drumbun/shared/contracts/places';
+import { pointOf } from '@drumbun/shared/rules/geo';
 
 const ADDRESS_FIELDS = ['address', 'locality', 'county', 'postcode', 'country'] as const;
-
-export const pinOf = ({ lat, lon }: Partial<PartyFields>): Point | null =>
-  lat == null || lon == null ? null : { lat, lon };
 
 /** What was typed, untouched, beside the place that it was found to be. */
 export const partyAt = (typed: PartyFields, place: Place | null): Party => ({
@@ -35,7 +33,7 @@ export function editParty(
     typed.address && typed.country ? { locality: null, county: null, postcode: null } : {};
   const party = { ...stored, ...cleared, ...typed };
 
-  const pin = pinOf(changes);
+  const pin = pointOf(changes);
   const wasPinned = stored.precision === 'pin';
   // Coordinates that we gave out and got back are no new pin.
   if (pin && (pin.lat !== stored.lat || pin.lon !== stored.lon)) return { party, place: pin };

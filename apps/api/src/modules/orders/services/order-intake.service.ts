@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { NewOrder, Order, PartyFields } from '@drumbun/shared/contracts/order';
+import { pointOf } from '@drumbun/shared/rules/geo';
 import { orderStateOf } from '@drumbun/shared/rules/order-state';
 import { Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
@@ -9,7 +10,7 @@ import { DirectoryRepository } from '../../../common/database/directory.reposito
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { withIds } from '../../../domain/orders/parcel-ids.ts';
-import { partyAt, pinOf } from '../../../domain/orders/parties.ts';
+import { partyAt } from '../../../domain/orders/parties.ts';
 import { priceOf } from '../../../domain/orders/price.calculator.ts';
 import { waybillFor } from '../../../domain/orders/waybill.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
@@ -114,11 +115,11 @@ export class OrderIntakeService {
   }
 
   private async locatorFor(parties: PartyFields[]) {
-    const unpinned = parties.filter((party) => !pinOf(party));
+    const unpinned = parties.filter((party) => !pointOf(party));
     const places = await this.places.locateMany(unpinned);
     const placeOf = new Map(unpinned.map((party, index) => [party, places[index]]));
     return (party: PartyFields) => {
-      const pin = pinOf(party);
+      const pin = pointOf(party);
       return partyAt(
         party,
         pin ? this.places.pinAt(pin, party.country) : (placeOf.get(party) ?? null),
