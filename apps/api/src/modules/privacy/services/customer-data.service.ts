@@ -1,5 +1,5 @@
-import type { OrderStatus } from '@drumbun/shared/contracts/order';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { canCancel } from '@drumbun/shared/rules/order-state';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
 import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
@@ -19,8 +19,6 @@ import { PlacesService } from '../../places/services/places.service.ts';
 import { ArchiveService } from './archive.service.ts';
 import { CompanyTablesRepository } from './company-tables.repository.ts';
 import { CustomerTracesRepository } from './customer-traces.repository.ts';
-
-const ENDED: OrderStatus[] = ['delivered', 'returned', 'cancelled'];
 
 @Injectable()
 export class CustomerDataService {
@@ -57,7 +55,7 @@ export class CustomerDataService {
   async erase(caller: Caller, phone: string) {
     const ids = await this.orderIdsOf(phone);
     const orders = await this.orders.lockMany(ids);
-    const open = orders.filter(({ status }) => !ENDED.includes(status));
+    const open = orders.filter(canCancel);
     if (open.length > 0)
       throw new AppError('CUSTOMER_HAS_OPEN_ORDERS', {
         awbs: open
