@@ -1,5 +1,6 @@
 import type { NewUser, PasswordChange, User, UserChanges } from '@drumbun/shared/contracts/users';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { administers, drives } from '@drumbun/shared/rules/people';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../../common/http/caller.ts';
 import { AccountMailsService } from '../../account-mails/services/account-mails.service.ts';
@@ -8,9 +9,6 @@ import { SessionsService } from '../../auth/services/sessions.service.ts';
 import { StandingService } from '../../subscriptions/services/standing.service.ts';
 import { PasswordsService } from '../../users/services/passwords.service.ts';
 import { UsersService } from '../../users/services/users.service.ts';
-
-const drives = ({ active, role }: User) => active && role === 'driver';
-const administers = ({ active, role, invited }: User) => active && role === 'admin' && !invited;
 
 @Injectable()
 export class PeopleService {

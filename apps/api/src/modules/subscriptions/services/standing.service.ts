@@ -1,5 +1,6 @@
 import type { Standing } from '@drumbun/shared/contracts/subscription';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { drives } from '@drumbun/shared/rules/people';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
 import { standingOf } from '../../../domain/accounts/standing.calculator.ts';
@@ -35,8 +36,7 @@ export class StandingService {
   }
 
   async activeDrivers(): Promise<number> {
-    return (await this.users.list()).filter(({ role, active }) => active && role === 'driver')
-      .length;
+    return (await this.users.list()).filter(drives).length;
   }
 
   async assertMayAddOrders() {

@@ -2,6 +2,7 @@ import type { CommissionRate } from '@drumbun/shared/contracts/commission';
 import type { User } from '@drumbun/shared/contracts/users';
 import { dayIn } from '@drumbun/shared/rules/calendar';
 import { changeInForce, pctOn } from '@drumbun/shared/rules/commission';
+import { drives } from '@drumbun/shared/rules/people';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Button } from '../../../components/ui/Button';
@@ -28,7 +29,7 @@ export function CommissionView({ rates, users, onChange, onUndo }: Props) {
   const language = useLanguage();
   const today = dayIn(format.timeZone, new Date());
   const percent = (pct: number) => `${pct.toLocaleString(language)}%`;
-  const drivers = users.filter(({ active, role }) => active && role === 'driver');
+  const drivers = users.filter(drives);
 
   function rateRow(driverId: string | null, title: string) {
     const pct = changeInForce(rates, driverId, today)?.pct ?? null;

@@ -1,5 +1,5 @@
 import { usersApi } from '@drumbun/shared/contracts/users';
+import { drives } from '@drumbun/shared/rules/people';
 import { useRead } from '../../../store/queries';
 
-export const useDrivers = () =>
-  useRead(usersApi.list, {}).data?.filter(({ role, active }) => role === 'driver' && active) ?? [];
+export const useDrivers = () => useRead(usersApi.list, {}).data?.filter(drives) ?? [];

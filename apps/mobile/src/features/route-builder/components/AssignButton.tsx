@@ -1,6 +1,7 @@
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { usersApi } from '@drumbun/shared/contracts/users';
+import { drives } from '@drumbun/shared/rules/people';
 import { isByVan } from '@drumbun/shared/rules/stops';
 import Check from 'lucide-react-native/icons/check';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -40,7 +41,7 @@ function DriverSheet({ route, onClose }: { route: Route; onClose(): void }) {
   const toast = useToast();
   const people = useRead(usersApi.list, {});
   const openRoutes = useOpenRoutes().data;
-  const drivers = people.data?.filter((user) => user.role === 'driver' && user.active) ?? [];
+  const drivers = people.data?.filter(drives) ?? [];
 
   function workloadOf(driverId: string) {
     if (!openRoutes) return undefined;
