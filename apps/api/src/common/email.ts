@@ -7,6 +7,13 @@ import { render } from './templates.ts';
 
 type Letterhead = Pick<Company, 'name' | 'brandColor' | 'logoUrl' | 'replyEmail'>;
 
+export const DRUMBUN_LETTERHEAD: Letterhead = {
+  name: 'Drumbun',
+  brandColor: '#0F766E',
+  logoUrl: null,
+  replyEmail: null,
+};
+
 /** Plain text throughout: the layout escapes it. */
 export interface Letter {
   language: Language;

@@ -15,8 +15,15 @@ export const thresholdsAt = (now: Date, timeZone: string) => ({
   lastEvening: reminderEvening(timeZone, now).at,
 });
 
+export const silentOnes = (vans: LiveVan[], now: Date) =>
+  vans.flatMap((van) => {
+    const { routeId, routeNumber, routeName, driverName, driverPhone } = van;
+    const at = silentSince(van, now);
+    return at ? { id: routeId, at, routeId, routeNumber, routeName, driverName, driverPhone } : [];
+  });
+
 /** When a van that still has stops to make was last heard from, if that is too long ago. */
-export function silentSince({ fix, startedAt, openStopCount }: LiveVan, now: Date) {
+function silentSince({ fix, startedAt, openStopCount }: LiveVan, now: Date) {
   const heardAt = fix?.at ?? startedAt;
   const isSilent = heardAt !== null && heardAt < minutesBefore(now, SILENT_AFTER_MIN);
   return isSilent && openStopCount > 0 ? heardAt : null;

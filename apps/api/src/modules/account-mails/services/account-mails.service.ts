@@ -3,7 +3,7 @@ import type { User } from '@drumbun/shared/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../../../common/config.ts';
 import { Database } from '../../../common/database/database.ts';
-import { brandedEmail } from '../../../common/email.ts';
+import { brandedEmail, DRUMBUN_LETTERHEAD } from '../../../common/email.ts';
 import { Jobs, type Job } from '../../../common/jobs.ts';
 import { MessageSender } from '../../../common/message-sender.ts';
 import { Tokens } from '../../../common/tokens.ts';
@@ -11,13 +11,6 @@ import { accountLetter, type AccountMail } from '../../../domain/accounts/accoun
 import { CompanyService } from '../../company/services/company.service.ts';
 import { PasswordsService } from '../../users/services/passwords.service.ts';
 import { UsersService } from '../../users/services/users.service.ts';
-
-export const DRUMBUN_LETTERHEAD = {
-  name: 'Drumbun',
-  brandColor: '#0F766E',
-  logoUrl: null,
-  replyEmail: null,
-};
 
 interface Errand {
   kind: AccountMail;

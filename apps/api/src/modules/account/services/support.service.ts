@@ -3,10 +3,9 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../../../common/config.ts';
 import { Database } from '../../../common/database/database.ts';
-import { brandedEmail } from '../../../common/email.ts';
+import { brandedEmail, DRUMBUN_LETTERHEAD } from '../../../common/email.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { MessageSender } from '../../../common/message-sender.ts';
-import { DRUMBUN_LETTERHEAD } from '../../account-mails/services/account-mails.service.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { UsersService } from '../../users/services/users.service.ts';
 

@@ -1,7 +1,7 @@
-import type { Concern, LiveVan } from '@drumbun/shared/contracts/live';
+import type { Concern } from '@drumbun/shared/contracts/live';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
-import { silentSince, thresholdsAt } from '../../../domain/live/attention.policy.ts';
+import { silentOnes, thresholdsAt } from '../../../domain/live/attention.policy.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { OrderWatchRepository } from './order-watch.repository.ts';
 import { RouteWatchRepository } from './route-watch.repository.ts';
@@ -37,10 +37,3 @@ export class LiveService {
     ];
   }
 }
-
-const silentOnes = (vans: LiveVan[], now: Date) =>
-  vans.flatMap((van) => {
-    const { routeId, routeNumber, routeName, driverName, driverPhone } = van;
-    const at = silentSince(van, now);
-    return at ? { id: routeId, at, routeId, routeNumber, routeName, driverName, driverPhone } : [];
-  });

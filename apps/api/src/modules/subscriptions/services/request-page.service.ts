@@ -1,35 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../../common/http/caller.ts';
 import { render } from '../../../common/templates.ts';
+import { PAYMENT_REQUEST_WORDS } from '../../../domain/accounts/payment-request-words.ts';
 import { printPage } from '../../documents/print.ts';
 import { DocumentsService } from '../../documents/services/documents.service.ts';
 import { PlansRepository } from './plans.repository.ts';
 import { SubscriptionsService } from './subscriptions.service.ts';
-
-const WORDS = {
-  en: {
-    title: 'Payment request',
-    payee: 'Pay to',
-    reference: 'Bank reference',
-    plan: 'Drumbun plan',
-    months: 'Months',
-    payer: 'Billed to',
-    issued: 'Issued',
-    paid: 'Paid',
-    note: 'Quote the reference with the transfer. This request is not a tax invoice.',
-  },
-  ro: {
-    title: 'Cerere de plată',
-    payee: 'Beneficiar',
-    reference: 'Referința plății',
-    plan: 'Abonament Drumbun',
-    months: 'Luni',
-    payer: 'Plătitor',
-    issued: 'Emisă',
-    paid: 'Plătită',
-    note: 'Trece referința în detaliile transferului. Această cerere nu este factură fiscală.',
-  },
-};
 
 @Injectable()
 export class RequestPageService {
@@ -45,7 +21,7 @@ export class RequestPageService {
     const terms = await this.plans.terms();
     const letterhead = await this.documents.letterheadFor(caller);
     const { format, language } = letterhead;
-    const words = WORDS[language];
+    const words = PAYMENT_REQUEST_WORDS[language];
 
     const facts = [
       [words.payee, terms?.payee],
