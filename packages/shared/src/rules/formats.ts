@@ -7,6 +7,7 @@ import type { Currency, Language } from '../contracts/common.ts';
 
 const numbersIn = (tag: string) => ({
   cents: new Intl.NumberFormat(tag, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+  exact: new Intl.NumberFormat(tag),
   plain: new Intl.NumberFormat(tag, { maximumFractionDigits: 1 }),
 });
 const CONVENTIONS = {
@@ -16,7 +17,7 @@ const CONVENTIONS = {
 
 /** How figures and times read on screens, pages, reports and messages. */
 export function formatsFor(language: Language, timeZone: string) {
-  const { locale, cents, plain } = CONVENTIONS[language];
+  const { locale, cents, exact, plain } = CONVENTIONS[language];
   const pattern =
     (shape: string) =>
     (moment: Date | string, zone = timeZone) =>
@@ -31,6 +32,8 @@ export function formatsFor(language: Language, timeZone: string) {
     /** For a column of figures, whose heading names the currency. */
     amount: (amount: number) => cents.format(amount),
     percent: (share: number) => `${Math.round(share * 100)}%`,
+    /** An agreed percentage, from 0 to 100, which is never rounded. */
+    rate: (pct: number) => `${exact.format(pct)}%`,
     km: (km: number) => `${plain.format(km >= 100 ? Math.round(km) : km)}\u00a0km`,
     kg: (kg: number) => `${plain.format(kg)}\u00a0kg`,
     duration,

@@ -10,7 +10,6 @@ import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Layout';
 import { List, ListRow } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
-import { useLanguage } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors } from '../../../theme/theme';
 import type { RateDraft } from '../components/RateSheet';
@@ -26,9 +25,7 @@ interface Props {
 export function CommissionView({ rates, users, onChange, onUndo }: Props) {
   const t = useCommissionText();
   const format = useFormat();
-  const language = useLanguage();
   const today = dayIn(format.timeZone, new Date());
-  const percent = (pct: number) => `${pct.toLocaleString(language)}%`;
   const drivers = users.filter(drives);
 
   function rateRow(driverId: string | null, title: string) {
@@ -42,7 +39,7 @@ export function CommissionView({ rates, users, onChange, onUndo }: Props) {
         onPress={() => onChange({ title, rate: { driverId, pct, since: today } })}
         trailing={
           <Row gap="md">
-            <Text variant="heading">{percent(pctOn(rates, driverId, today))}</Text>
+            <Text variant="heading">{format.rate(pctOn(rates, driverId, today))}</Text>
             <Pencil size={18} color={colors.primaryDark} />
           </Row>
         }
@@ -65,7 +62,7 @@ export function CommissionView({ rates, users, onChange, onUndo }: Props) {
               <ListRow
                 key={rate.id}
                 title={users.find(({ id }) => id === rate.driverId)?.name ?? t('company')}
-                subtitle={`${t('sinceDay', { day: format.day(rate.since) })} · ${rate.pct === null ? t('company') : percent(rate.pct)}`}
+                subtitle={`${t('sinceDay', { day: format.day(rate.since) })} · ${rate.pct === null ? t('company') : format.rate(rate.pct)}`}
                 trailing={
                   <Button
                     plain

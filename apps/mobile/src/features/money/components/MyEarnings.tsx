@@ -2,7 +2,7 @@ import { statsApi } from '@drumbun/shared/contracts/stats';
 import { Card } from '../../../components/ui/Card';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Text } from '../../../components/ui/Text';
-import { useLanguage } from '../../../i18n/i18n';
+import { useFormat } from '../../../i18n/useFormat';
 import { useRead } from '../../../store/queries';
 import { usePeriod } from '../hooks/usePeriod';
 import { useCashText } from '../text/cash';
@@ -12,7 +12,7 @@ import { CurrencyTable } from './stats/CurrencyTable';
 
 export function MyEarnings() {
   const t = useCashText();
-  const language = useLanguage();
+  const format = useFormat();
   const choice = usePeriod('month');
   const earnings = useRead(statsApi.mine, { query: choice.period });
   return (
@@ -32,7 +32,7 @@ export function MyEarnings() {
             )}
             {commissionPct > 0 && (
               <Text variant="small" muted>
-                {t('myRate', { pct: commissionPct.toLocaleString(language) })}
+                {t('myRate', { rate: format.rate(commissionPct) })}
               </Text>
             )}
           </>

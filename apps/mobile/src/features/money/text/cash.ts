@@ -27,7 +27,7 @@ export const useCashText = defineText('cash', {
     mine: 'My cash',
     inMyBag: 'To hand over',
     myEarnings: 'My collections and commission',
-    myRate: 'Your commission is {{pct}}% of what you collect on delivered orders.',
+    myRate: 'Your commission is {{rate}} of what you collect on delivered orders.',
   },
   ro: {
     title: 'Predarea banilor',
@@ -55,6 +55,6 @@ export const useCashText = defineText('cash', {
     mine: 'Banii mei',
     inMyBag: 'De predat',
     myEarnings: 'Încasările și comisionul meu',
-    myRate: 'Comisionul tău este {{pct}}% din ce încasezi pe comenzile livrate.',
+    myRate: 'Comisionul tău este {{rate}} din ce încasezi pe comenzile livrate.',
   },
 });

@@ -17,7 +17,7 @@ export function LogRow({
 
   const facts = [
     details.role && common(`role.${details.role}`),
-    details.pct != null && `${format.number(details.pct)}%`,
+    details.pct != null && format.rate(details.pct),
     details.fields?.map((field) => settingName(field)).join(', '),
     userName,
     format.dateTime(at),
