@@ -1,5 +1,6 @@
-import { currency, paymentMethod, side } from '@drumbun/shared/contracts/common';
+import { paymentMethod, side } from '@drumbun/shared/contracts/common';
 import type { OrderDetail } from '@drumbun/shared/contracts/orders';
+import { CurrencyField } from '../../../components/CurrencyField';
 import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { Checkbox } from '../../../components/ui/Checkbox';
@@ -11,8 +12,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useOfficePayment } from '../hooks/useOfficePayment';
 import { useMoneyText } from '../text/overview';
 import { usePaymentText } from '../text/payments';
-
-const CURRENCIES = currency.options.map((value) => ({ value, label: value }));
 
 export function OfficePaymentSheet({ order, onClose }: { order: OrderDetail; onClose(): void }) {
   const t = usePaymentText();
@@ -58,7 +57,7 @@ export function OfficePaymentSheet({ order, onClose }: { order: OrderDetail; onC
       </Bound>
       {!isFree && (
         <Bound form={form} name="currency">
-          {(field) => <ChipsField {...field} label={money('currency')} options={CURRENCIES} />}
+          {(field) => <CurrencyField {...field} />}
         </Bound>
       )}
       {isForeign && (

@@ -1,7 +1,8 @@
-import { currency as currencies, paymentMethod, side } from '@drumbun/shared/contracts/common';
+import { paymentMethod, side } from '@drumbun/shared/contracts/common';
 import type { Order } from '@drumbun/shared/contracts/order';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { CurrencyField } from '../../../components/CurrencyField';
 import { Bound } from '../../../components/form/Bound';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -29,13 +30,7 @@ export function ChargeFields({ form, order }: { form: OrderForm; order: Order | 
   return (
     <Card title={t('payment')}>
       <OrderField form={form} name="currency">
-        {(field) => (
-          <ChipsField
-            {...field}
-            label={t('currency')}
-            options={currencies.options.map((value) => ({ value, label: value }))}
-          />
-        )}
+        {(field) => <CurrencyField {...field} />}
       </OrderField>
       <Row align="flex-start">
         <OrderField grow form={form} name="price">

@@ -1,8 +1,6 @@
-import { currency } from '@drumbun/shared/contracts/common';
+import { CurrencyField } from '../../../components/CurrencyField';
 import { Card } from '../../../components/ui/Card';
 import { Checkbox } from '../../../components/ui/Checkbox';
-import { Chips } from '../../../components/ui/Chips';
-import { Field } from '../../../components/ui/Field';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
@@ -37,14 +35,11 @@ export function OutcomeCard({ review: { preview, options, change } }: { review: 
         ))}
       </Row>
       {(!!options.currency || errors.some(({ code }) => code === 'CURRENCY_UNKNOWN')) && (
-        <Field label={t('currency')}>
-          <Chips
-            label={t('currency')}
-            options={currency.options.map((value) => ({ value, label: value }))}
-            value={options.currency}
-            onChange={(value) => change({ currency: value })}
-          />
-        </Field>
+        <CurrencyField
+          label={t('currency')}
+          value={options.currency}
+          onChange={(currency) => change({ currency })}
+        />
       )}
       {(skipped > 0 || !!options.id) && (
         <Checkbox

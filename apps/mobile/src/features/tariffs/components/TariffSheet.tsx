@@ -1,16 +1,14 @@
-import { currency } from '@drumbun/shared/contracts/common';
 import { tariffsApi, type Tariff } from '@drumbun/shared/contracts/tariffs';
 import { CountryField } from '../../../components/CountryField';
+import { CurrencyField } from '../../../components/CurrencyField';
 import { Bound } from '../../../components/form/Bound';
 import { RecordSheet } from '../../../components/records/RecordSheet';
 import { useRecordEditor, type EditorProps } from '../../../components/records/useRecordEditor';
-import { ChipsField } from '../../../components/ui/ChipsField';
 import { Row } from '../../../components/ui/Layout';
 import { NumberField } from '../../../components/ui/NumberField';
 import { useTariffsText } from '../text';
 
 const API = { ...tariffsApi, archive: tariffsApi.remove };
-const CURRENCIES = currency.options.map((value) => ({ value, label: value }));
 
 export function TariffSheet(props: EditorProps<Tariff>) {
   const t = useTariffsText();
@@ -35,7 +33,7 @@ export function TariffSheet(props: EditorProps<Tariff>) {
         ))}
       </Row>
       <Bound form={form} name="currency">
-        {(field) => <ChipsField {...field} label={t('currency')} options={CURRENCIES} />}
+        {(field) => <CurrencyField {...field} />}
       </Bound>
       <Row align="flex-start">
         {(['perKg', 'minimum'] as const).map((name) => (

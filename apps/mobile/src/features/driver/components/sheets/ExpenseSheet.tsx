@@ -1,4 +1,5 @@
 import { expenseFields, expenseKind } from '@drumbun/shared/contracts/expenses';
+import { CurrencyField } from '../../../../components/CurrencyField';
 import { Bound } from '../../../../components/form/Bound';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../../components/form/useSchemaForm';
@@ -12,7 +13,6 @@ import { useCashText } from '../../../money/text/cash';
 import { tapTime } from '../../model/items';
 import { useRouteText } from '../../text/route';
 import { useVisitText } from '../../text/visit';
-import { CurrencyChips } from './CurrencyChips';
 
 export function ExpenseSheet({ routeId, onClose }: { routeId: string; onClose(): void }) {
   const t = useRouteText();
@@ -45,7 +45,7 @@ export function ExpenseSheet({ routeId, onClose }: { routeId: string; onClose():
         {(field) => <NumberField {...field} label={visitText('amount')} hint={t('expenseHint')} />}
       </Bound>
       <Bound form={form} name="currency">
-        {(field) => <CurrencyChips {...field} />}
+        {(field) => <CurrencyField {...field} />}
       </Bound>
       <Bound form={form} name="note">
         {(field) => <TextField {...field} label={visitText('note')} />}

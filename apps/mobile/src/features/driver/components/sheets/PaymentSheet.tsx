@@ -1,5 +1,6 @@
 import { paymentMethod } from '@drumbun/shared/contracts/common';
 import { useWatch } from 'react-hook-form';
+import { CurrencyField } from '../../../../components/CurrencyField';
 import { Bound } from '../../../../components/form/Bound';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { Checkbox } from '../../../../components/ui/Checkbox';
@@ -10,7 +11,6 @@ import { useCommonText } from '../../../../i18n/common';
 import { useFormat } from '../../../../i18n/useFormat';
 import { usePaymentForm } from '../../hooks/usePaymentForm';
 import { useVisitText } from '../../text/visit';
-import { CurrencyChips } from './CurrencyChips';
 import type { JobSheetProps } from './props';
 
 export function PaymentSheet({ job, onClose }: JobSheetProps) {
@@ -31,7 +31,7 @@ export function PaymentSheet({ job, onClose }: JobSheetProps) {
         {(field) => <NumberField {...field} label={t('amount')} hint={t('owed', { sum })} />}
       </Bound>
       <Bound form={form} name="currency">
-        {(field) => <CurrencyChips {...field} />}
+        {(field) => <CurrencyField {...field} />}
       </Bound>
       {isForeign && owed > 0 && (
         <Bound form={form} name="settlesAll">

@@ -5,6 +5,7 @@ import { Card } from '../../../../components/ui/Card';
 import { Chips } from '../../../../components/ui/Chips';
 import { Row } from '../../../../components/ui/Layout';
 import { Text } from '../../../../components/ui/Text';
+import { useCommonText } from '../../../../i18n/common';
 import { useFormat } from '../../../../i18n/useFormat';
 import { colors } from '../../../../theme/theme';
 import { usePeriodLabel } from '../../hooks/usePeriod';
@@ -16,6 +17,7 @@ import { BarChart } from './BarChart';
 /** One currency at a time, since they share no scale. */
 export function CollectionsCard({ stats }: { stats: Stats }) {
   const t = useMoneyText();
+  const common = useCommonText();
   const format = useFormat();
   const periodLabel = usePeriodLabel();
   const [wanted, setWanted] = useState<Currency>();
@@ -51,7 +53,7 @@ export function CollectionsCard({ stats }: { stats: Stats }) {
         </OpensLedger>
         {currencies.length > 1 && (
           <Chips
-            label={t('currency')}
+            label={common('currency')}
             options={currencies.map((value) => ({ value, label: value }))}
             value={currency}
             onChange={setWanted}

@@ -1,8 +1,8 @@
 import type { Period } from '@drumbun/shared/contracts/period';
 import type { MoneyTotal } from '@drumbun/shared/contracts/stats';
+import { useCommonText } from '../../../../i18n/common';
 import { useMoneyColumns } from '../../hooks/useColumns';
 import type { Figure } from '../../model/sums';
-import { useMoneyText } from '../../text/overview';
 import { FigureTable } from '../figures/FigureTable';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function CurrencyTable({ money, period, figures }: Props) {
-  const t = useMoneyText();
+  const common = useCommonText();
   const columns = useMoneyColumns(figures, (total: MoneyTotal) => ({
     name: total.currency,
     money: [total],
@@ -22,7 +22,7 @@ export function CurrencyTable({ money, period, figures }: Props) {
     <FigureTable
       items={money}
       keyOf={({ currency }) => currency}
-      subject={{ header: t('currency'), cell: ({ currency }) => currency, narrow: true }}
+      subject={{ header: common('currency'), cell: ({ currency }) => currency, narrow: true }}
       columns={columns}
     />
   );
