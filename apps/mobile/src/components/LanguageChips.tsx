@@ -1,6 +1,6 @@
 import type { Language } from '@drumbun/shared/contracts/common';
-import { Chips, type ChoiceProps } from './ui/Chips';
-import { Field } from './ui/Field';
+import type { ChoiceProps } from './ui/Chips';
+import { ChipsField } from './ui/ChipsField';
 
 // Each in its own words, so that someone lost in the other language can find theirs.
 const LANGUAGES = [
@@ -9,9 +9,5 @@ const LANGUAGES = [
 ] as const;
 
 export function LanguageChips(choice: Omit<ChoiceProps<Language>, 'options'>) {
-  return (
-    <Field label={choice.label}>
-      <Chips {...choice} options={LANGUAGES} />
-    </Field>
-  );
+  return <ChipsField {...choice} options={LANGUAGES} />;
 }

@@ -2,8 +2,7 @@ import { role } from '@drumbun/shared/contracts/common';
 import type { User } from '@drumbun/shared/contracts/users';
 import { useFormContext } from 'react-hook-form';
 import { Bound } from '../../../components/form/Bound';
-import { Chips } from '../../../components/ui/Chips';
-import { Field } from '../../../components/ui/Field';
+import { ChipsField } from '../../../components/ui/ChipsField';
 import { EmailField, TextField } from '../../../components/ui/TextField';
 import { useCommonText } from '../../../i18n/common';
 import { usePeopleText } from '../text';
@@ -18,9 +17,12 @@ export function PersonFields() {
     <>
       <Bound form={form} name="role">
         {(field) => (
-          <Field label={t('role')} hint={t(`hint.${field.value}`)}>
-            <Chips {...field} label={t('role')} options={roles} />
-          </Field>
+          <ChipsField
+            {...field}
+            label={t('role')}
+            hint={t(`hint.${field.value}`)}
+            options={roles}
+          />
         )}
       </Bound>
       <Bound form={form} name="name">
