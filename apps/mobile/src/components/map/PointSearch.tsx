@@ -2,8 +2,8 @@ import type { Point } from '@drumbun/shared/contracts/common';
 import { placesApi } from '@drumbun/shared/contracts/places';
 import { readPoint } from '@drumbun/shared/rules/geo';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useSettled } from '../../hooks/useSettled';
 import { useRead } from '../../store/queries';
-import { useSettled } from '../form/useSettled';
 import { LocalityField } from '../LocalityField';
 import { useMapText } from './text';
 

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSettled } from '../../hooks/useSettled';
 import { colors, layout, radius, space } from '../../theme/theme';
-import { useSettled } from '../form/useSettled';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';

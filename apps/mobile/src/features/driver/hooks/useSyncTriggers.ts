@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { useAppState } from '../../../hooks/useAppState';
 import { useServices } from '../../../services/Services';
 import { useOfflineWork } from '../../../store/offline';
-import { useAppState } from './useAppState';
 
 /** A push tells of most changes at once; this catches the rest, such as new ETAs. */
 const REFRESH_MS = 60_000;

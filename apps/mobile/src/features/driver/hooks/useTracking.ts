@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAppState } from '../../../hooks/useAppState';
 import { useServices } from '../../../services/Services';
 import { offlineSlice, useOfflineWork } from '../../../store/offline';
 import { useRouteText } from '../text/route';
-import { useAppState } from './useAppState';
 import { useWorkedRoutes } from './useWorkedRoutes';
 
 export function useLocationAccess() {

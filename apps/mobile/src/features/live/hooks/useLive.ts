@@ -1,7 +1,7 @@
 import { liveApi } from '@drumbun/shared/contracts/live';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useNow } from '../../../services/useNow';
+import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../store/queries';
 
 const TICK_MS = 20_000;

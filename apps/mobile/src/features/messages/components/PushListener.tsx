@@ -1,11 +1,11 @@
 import type { Push } from '@drumbun/shared/contracts/pushes';
 import { router, usePathname } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import type { PushTarget } from '../../../services/push';
 import { useServices } from '../../../services/Services';
 import { useUser } from '../../../store/session';
 import { useIncomingPushes } from '../hooks/useIncomingPushes';
-import { useIsForeground } from '../hooks/useIsForeground';
 import { useLocalReminders } from '../hooks/useLocalReminders';
 import { screenFor } from '../model/pushTargets';
 import { PushToast } from './PushToast';

@@ -1,11 +1,11 @@
 import { messagesApi, type Message } from '@drumbun/shared/contracts/messages';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useServices } from '../../../services/Services';
 import { useRead, useSend, type Failure, type Query } from '../../../store/queries';
 import { useQueued } from '../../../store/queue';
 import { useUser } from '../../../store/session';
-import { useIsForeground } from './useIsForeground';
 
 const POLL_WHILE_READING_MS = 3000;
 

@@ -2,11 +2,11 @@ import { pushesApi, type Push } from '@drumbun/shared/contracts/pushes';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useServices } from '../../../services/Services';
 import { queries, useRead } from '../../../store/queries';
 import { useUser } from '../../../store/session';
 import { screenFor } from '../model/pushTargets';
-import { useIsForeground } from './useIsForeground';
 
 /** Receives pushes, and reports each one whose news is not already in front of the user. */
 export function useIncomingPushes(onNews: (push: Push) => void) {

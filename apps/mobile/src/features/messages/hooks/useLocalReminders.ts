@@ -1,12 +1,12 @@
 import { LEFT_OPEN, reminderEvening, reminderFor } from '@drumbun/shared/rules/reminder';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useLanguage } from '../../../i18n/i18n';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../services/Services';
 import { sessionSlice } from '../../../store/session';
 import { useWorkedRoutes } from '../../driver/hooks/useWorkedRoutes';
-import { useIsForeground } from './useIsForeground';
 import { useThreads } from './useThreads';
 
 const EVENINGS_AHEAD = [1, 2, 3, 4, 5];

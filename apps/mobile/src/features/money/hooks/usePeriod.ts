@@ -1,8 +1,8 @@
 import type { Period } from '@drumbun/shared/contracts/period';
 import { dayIn } from '@drumbun/shared/rules/calendar';
 import { useState } from 'react';
+import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../i18n/useFormat';
-import { useNow } from '../../../services/useNow';
 import { PRESETS, type Preset } from '../model/periods';
 
 /** A preset follows the company's calendar, so a screen left open moves on at midnight. */

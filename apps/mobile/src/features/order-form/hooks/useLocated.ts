@@ -2,7 +2,7 @@ import type { Side } from '@drumbun/shared/contracts/common';
 import { hasValidPostcode } from '@drumbun/shared/contracts/order';
 import { placesApi } from '@drumbun/shared/contracts/places';
 import { useWatch } from 'react-hook-form';
-import { useSettled } from '../../../components/form/useSettled';
+import { useSettled } from '../../../hooks/useSettled';
 import { useRead } from '../../../store/queries';
 import type { OrderForm } from '../model/values';
 

@@ -1,6 +1,6 @@
 import { ordersApi, type HomeTab } from '@drumbun/shared/contracts/orders';
 import { useState } from 'react';
-import { useSettled } from '../../../components/form/useSettled';
+import { useSettled } from '../../../hooks/useSettled';
 import { useReadPages } from '../../../store/queries';
 
 export function useOrderList() {
