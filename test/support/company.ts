@@ -6,8 +6,6 @@ import { Client } from '../../dev/client.ts';
 import { Person } from '../../dev/person.ts';
 import type { TestServer } from './server.ts';
 
-export { Person };
-
 export const PASSWORD = 'long enough to pass';
 export const uniqueEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 

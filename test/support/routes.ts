@@ -5,7 +5,7 @@ import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi, type Stop, type StopAction } from '@drumbun/shared/contracts/stops';
 import { isByVan, isOpen, SUCCESS_AT } from '@drumbun/shared/rules/stops';
 import type { Client } from '../../dev/client.ts';
-import type { Person } from './company.ts';
+import type { Person } from '../../dev/person.ts';
 import { uploadPhoto } from './photos.ts';
 
 type Identified = { id: string };

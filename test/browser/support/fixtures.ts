@@ -1,7 +1,8 @@
 import { serveConsole } from '@drumbun/api/serve-console';
 import { test as base, expect, type Page } from '@playwright/test';
 import getPort from 'get-port';
-import { PASSWORD, signUpCompany, type Person, type TestCompany } from '../../support/company.ts';
+import type { Person } from '../../../dev/person.ts';
+import { PASSWORD, signUpCompany, type TestCompany } from '../../support/company.ts';
 import { startServer, type TestServer } from '../../support/server.ts';
 
 /** The built console on the built server, with a new company for each test. */

@@ -5,13 +5,8 @@ import { privacyApi } from '@drumbun/shared/contracts/privacy';
 import { usersApi } from '@drumbun/shared/contracts/users';
 import sharp from 'sharp';
 import { Client } from '../../../../dev/client.ts';
-import {
-  hire,
-  PASSWORD,
-  Person,
-  signUpCompany,
-  uniqueEmail,
-} from '../../../../test/support/company.ts';
+import { Person } from '../../../../dev/person.ts';
+import { hire, PASSWORD, signUpCompany, uniqueEmail } from '../../../../test/support/company.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 
 const server = serverForFile({ env: { SUPPORT_EMAIL: 'help@drumbun.test' } });
