@@ -41,6 +41,7 @@ export function formatsFor(language: Language, timeZone: string) {
     date,
     weekday: pattern('EEE d MMM'),
     dateTime: pattern('EEE d MMM, HH:mm'),
+    fullDateTime: pattern('d MMM yyyy, HH:mm'),
     /** A YYYY-MM-DD day, which belongs to no zone. */
     day: (day: string) => date(`${day}T00:00:00Z`, 'UTC'),
     ago: (moment: Date | string, now: Date | number) =>

@@ -11,7 +11,7 @@ export function printReceipt(letterhead: Letterhead, entry: LedgerEntry) {
   const facts = [
     [words.status, entry.reversed && words.reversed],
     [words.waybill, entry.awb],
-    [words.date, `${format.date(entry.recordedAt)}, ${format.time(entry.recordedAt)}`],
+    [words.date, format.fullDateTime(entry.recordedAt)],
     [words.paidBy, entry.payerName],
     [words.takenBy, entry.driverName ?? entry.takenByName],
     [words.method, words.methodNames[entry.method]],

@@ -35,7 +35,7 @@ export function PaymentSheet({ entry, onOpenOrder, onClose }: Props) {
   const facts = [
     [t('paidBy'), entry.payerName],
     [t('method'), common(`method.${entry.method}`)],
-    [t('date'), `${format.date(entry.recordedAt)}, ${format.time(entry.recordedAt)}`],
+    [t('date'), format.fullDateTime(entry.recordedAt)],
     [t('takenBy'), entry.driverName ?? money('office')],
     [t('enteredBy'), entry.takenByName !== entry.driverName && entry.takenByName],
     [money('carriage'), entry.carriage !== 0 && format.money(entry.carriage, currency)],
