@@ -1,3 +1,28 @@
-import type { ScannerServices } from '@drumbun/mobile/src/services/scanner';
+import { CameraUnavailable } from '@drumbun/mobile/src/features/scanning/components/CameraUnavailable';
+import { ALARM_BUZZ, type ScannerServices } from '@drumbun/mobile/src/services/scanner';
+import { lazy } from 'react';
 
-export const scannerServices: ScannerServices = {};
+const SOUNDS = {
+  good: { type: 'sine', frequency: 1320, seconds: 0.08 },
+  again: { type: 'sine', frequency: 520, seconds: 0.2 },
+  wrong: { type: 'square', frequency: 180, seconds: 0.9 },
+} as const;
+
+let audio: AudioContext | undefined;
+
+export const scannerServices: ScannerServices = {
+  // A scanner that types must keep working if the camera's script cannot be fetched.
+  BarcodeCamera: lazy<ScannerServices['BarcodeCamera']>(() =>
+    import('./barcodeCamera').catch(() => ({ default: CameraUnavailable })),
+  ),
+
+  signalScan(signal) {
+    const { seconds, ...tone } = SOUNDS[signal];
+    audio ??= new AudioContext();
+    const oscillator = new OscillatorNode(audio, tone);
+    oscillator.connect(new GainNode(audio, { gain: 0.4 })).connect(audio.destination);
+    oscillator.start();
+    oscillator.stop(audio.currentTime + seconds);
+    if (signal === 'wrong' && 'vibrate' in navigator) navigator.vibrate(ALARM_BUZZ);
+  },
+};

@@ -13,6 +13,10 @@ export const failReason = z.enum([
 ]);
 export type FailReason = z.infer<typeof failReason>;
 
+/** Where pieces were scanned against a list. */
+export const checkpoint = z.enum(['pickup', 'load', 'unload', 'delivery']);
+export type Checkpoint = z.infer<typeof checkpoint>;
+
 const orderEventType = z.enum([
   'created',
   'edited',
@@ -39,6 +43,9 @@ const orderEventType = z.enum([
   /** A dispatcher struck out the events in `data.voids`. */
   'corrected',
   'weighed',
+  /** A scan found every piece. */
+  'pieces_checked',
+  /** A scan did not find those in `data.pieces`. */
   'pieces_missing',
 ]);
 
@@ -67,6 +74,7 @@ export const orderEvent = z.object({
       /** The order's version that this edit made. */
       version: z.int(),
       weightKg: z.number(),
+      checkpoint,
       pieces: z.array(z.int()),
     })
     .partial(),

@@ -2,6 +2,7 @@ import { accountErrors } from './accounts.ts';
 import { commonErrors } from './common.ts';
 import { driverErrors } from './driver.ts';
 import { importErrors } from './imports.ts';
+import { labelErrors } from './labels.ts';
 import { messagingErrors } from './messaging.ts';
 import { moneyErrors } from './money.ts';
 import { orderErrors } from './orders.ts';
@@ -12,6 +13,7 @@ export const ERRORS = {
   ...accountErrors,
   ...orderErrors,
   ...importErrors,
+  ...labelErrors,
   ...routeErrors,
   ...driverErrors,
   ...messagingErrors,

@@ -1,4 +1,5 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { readPieceCode } from '@drumbun/shared/rules/piece-code';
 import { fold } from '@drumbun/shared/rules/text';
 import { uniq } from 'es-toolkit';
 
@@ -30,7 +31,9 @@ export const termsOf = (order: Pick<Order, 'awb'> & Record<'sender' | 'recipient
   ]);
 
 export function searchFor(typed: string): Search {
-  const words = wordsOf(typed);
+  // With spaces it could as well be a name and a phone number.
+  const scanned = typed.includes(' ') ? null : readPieceCode(typed);
+  const words = wordsOf(scanned?.awb ?? typed);
   const joined = words.join('');
   if (/^\d+$/.test(joined)) return [spellingsOfNumber(typed)];
   // Digits beside letters: a spaced-out waybill, or a name with a part of its phone number.

@@ -16,9 +16,11 @@ interface Page {
 /** A branded A4 page that needs no network: the phone and the browser each print it as it is. */
 export function printPage(letterhead: Letterhead, page: Page) {
   const accent = accentOf(letterhead.company.brandColor);
-  const html = render('print/page', { ...letterhead, ...page, accent });
-  return new StreamableFile(Buffer.from(html), { type: 'text/html; charset=utf-8' });
+  return htmlFile(render('print/page', { ...letterhead, ...page, accent }));
 }
+
+export const htmlFile = (html: string) =>
+  new StreamableFile(Buffer.from(html), { type: 'text/html; charset=utf-8' });
 
 export const printTable = (format: Formats, { title, columns, rows }: Table<unknown>) =>
   render('print/table', {

@@ -21,7 +21,9 @@ export const useTimelineText = defineText('orderTimeline', {
     cancelled: 'Cancelled',
     corrected: 'Corrected by dispatch',
     weighed: 'Weighed',
+    pieces_checked: 'All pieces counted',
     pieces_missing: 'Pieces missing',
+    pieceNumbers: 'No. {{numbers}}',
     synced: 'Synced {{time}}',
   },
   ro: {
@@ -44,7 +46,9 @@ export const useTimelineText = defineText('orderTimeline', {
     cancelled: 'Anulată',
     corrected: 'Corectată de dispecerat',
     weighed: 'Cântărită',
+    pieces_checked: 'Toate coletele numărate',
     pieces_missing: 'Colete lipsă',
+    pieceNumbers: 'Nr. {{numbers}}',
     synced: 'Sincronizat {{time}}',
   },
 });

@@ -4,6 +4,7 @@ import { Card } from '../../../components/ui/Card';
 import { List, ListRow } from '../../../components/ui/List';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
+import { OrderLabelsButton } from '../../labels/components/OrderLabelsButton';
 import { useOrderText } from '../text';
 
 export function ContentsCard({ order }: { order: Order }) {
@@ -11,7 +12,7 @@ export function ContentsCard({ order }: { order: Order }) {
   const common = useCommonText();
   const format = useFormat();
   return (
-    <Card gap="xs" title={t('parcels')}>
+    <Card gap="xs" title={t('parcels')} action={<OrderLabelsButton order={order} />}>
       <List>
         {order.parcels.map(({ id, count, weightKg, description, value, hsCode }) => (
           <ListRow

@@ -49,7 +49,8 @@ function Entry({ event, struck, oldest }: { event: OrderEvent; struck: boolean; 
     data.reason && common(`reason.${data.reason}`),
     data.receiverName,
     data.weightKg ? format.kg(data.weightKg) : fieldNames(data.fields),
-    data.pieces?.join(', '),
+    data.checkpoint && common(`stop.${data.checkpoint}`),
+    data.pieces?.length && t('pieceNumbers', { numbers: data.pieces.join(', ') }),
     data.note,
   ]);
   const cameLate = differenceInMinutes(receivedAt, at) >= LATE_SYNC_MINUTES;

@@ -1,14 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
-import { Column } from '../../../components/ui/Layout';
+import { Column, Row } from '../../../components/ui/Layout';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useIsDesk } from '../../../theme/useIsDesk';
+import { FindOrderButton } from '../../scanning/components/FindOrderButton';
 import type { OrderListState } from '../hooks/useOrderList';
 import { useOrdersText } from '../text';
 
 const TABS = ['pickup', 'in_transit', 'delivery', 'return', 'financial', 'cancelled'] as const;
 
-export function OrderFilters({ orders, tab, openTab, search, setSearch }: OrderListState) {
+interface Props extends OrderListState {
+  onOpen(id: string): void;
+}
+
+export function OrderFilters({ orders, tab, openTab, search, setSearch, onOpen }: Props) {
   const t = useOrdersText();
   const isDesk = useIsDesk();
   const counts = orders.latest?.counts;
@@ -22,9 +27,12 @@ export function OrderFilters({ orders, tab, openTab, search, setSearch }: OrderL
 
   return (
     <Column style={isDesk && styles.inOneLine}>
-      <View style={isDesk && styles.search}>
-        <SearchField label={t('search')} maxLength={100} value={search} onChange={setSearch} />
-      </View>
+      <Row style={isDesk && styles.search}>
+        <Column grow>
+          <SearchField label={t('search')} maxLength={100} value={search} onChange={setSearch} />
+        </Column>
+        <FindOrderButton onOpen={onOpen} />
+      </Row>
       <View style={styles.tabs}>
         <Chips tabs label={t('title')} options={options} value={tab} onChange={openTab} />
       </View>

@@ -43,7 +43,7 @@ export function OrdersView({ list, openId, onOpen, onClose, onImport, onAdd }: P
       }
     >
       <CompanyNotices />
-      <OrderFilters {...list} />
+      <OrderFilters {...list} onOpen={onOpen} />
       {list.tab === 'financial' ? (
         <FinancialTab />
       ) : (

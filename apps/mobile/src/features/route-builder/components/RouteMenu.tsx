@@ -12,7 +12,9 @@ import { List, ListRow } from '../../../components/ui/List';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useCommonText } from '../../../i18n/common';
 import { useSend } from '../../../store/queries';
+import { RoutePapers } from '../../labels/components/RoutePapers';
 import { useRoutesText } from '../../routes/text';
+import { DepotChecks } from '../../scanning/components/DepotChecks';
 import { useBuilderText } from '../text';
 
 export function RouteMenu({ route }: { route: Route }) {
@@ -54,6 +56,8 @@ export function RouteMenu({ route }: { route: Route }) {
                 onPress={() => go(`/messages/${id}`)}
               />
             )}
+            <DepotChecks route={route} onDone={() => setOpen(false)} />
+            <RoutePapers route={route} />
             {(route.status === 'draft' || route.status === 'assigned') && (
               <ListRow
                 icon={Trash}
