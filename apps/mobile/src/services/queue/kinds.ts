@@ -5,6 +5,7 @@ import { messagesApi } from '@drumbun/shared/contracts/messages';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { photosApi } from '@drumbun/shared/contracts/photos';
+import { pieceChecksApi } from '@drumbun/shared/contracts/piece-checks';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
 import type { Bytes } from '../device';
@@ -21,6 +22,7 @@ export const QUEUED_CALLS = {
   expense: expensesApi.record,
   weight: ordersApi.reweigh,
   pin: ordersApi.movePin,
+  scan: pieceChecksApi.record,
   message: messagesApi.send,
 } satisfies Contracts;
 

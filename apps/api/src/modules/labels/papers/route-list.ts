@@ -49,8 +49,14 @@ export function routeListFile(
   }
 
   const body = render('print/route-list', {
-    trip: printTable(format, { ...trip, title: '' }),
-    sections: sections.map((section) => ({ ...section, table: printTable(format, section.table) })),
+    trip: printTable(format, untitled(trip)),
+    sections: sections.map((section) => ({
+      ...section,
+      table: printTable(
+        format,
+        section.table.title === title ? untitled(section.table) : section.table,
+      ),
+    })),
     notes,
   });
   return printPage(letterhead, {
@@ -60,6 +66,8 @@ export function routeListFile(
     body,
   });
 }
+
+const untitled = (list: Table<unknown>) => ({ ...list, title: '' });
 
 export function totalsOf({ format, language }: Letterhead, rows: { order: Order }[]) {
   const words = WORDS[language];

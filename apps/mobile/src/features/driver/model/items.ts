@@ -3,6 +3,7 @@ import type { OrderFields } from '@drumbun/shared/contracts/order';
 import type { Weighing } from '@drumbun/shared/contracts/orders';
 import type { NewPayment } from '@drumbun/shared/contracts/payments';
 import type { Photo } from '@drumbun/shared/contracts/photos';
+import type { PieceCheck } from '@drumbun/shared/contracts/piece-checks';
 import type { StopAction } from '@drumbun/shared/contracts/stops';
 import { destinationOf } from '@drumbun/shared/rules/door-order';
 import type { Bytes } from '../../../services/device';
@@ -69,6 +70,12 @@ export const weightItem = (job: Job, parcels: Weighing['parcels']): NewItem => (
   kind: 'weight',
   about: labelOf(job),
   request: { params: { id: job.order.id }, body: { id: newId(), at: tapTime(), parcels } },
+});
+
+export const pieceCheckItem = ({ id, name }: WorkedRoute, body: PieceCheck): NewItem => ({
+  kind: 'scan',
+  about: name,
+  request: { params: { id }, body },
 });
 
 export const pinItems = (jobs: Job[], { lat, lon }: Point) =>

@@ -42,7 +42,7 @@ export function RouteScreen({ route, switcher }: { route: WorkedRoute; switcher:
         onOpenFor={(name, jobs) => setOpened({ name, stopIds: jobs.map(({ stop }) => stop.id) })}
       />
       {StopSheet && openedJobs.length > 0 && (
-        <StopSheet jobs={openedJobs} onClose={() => setOpened(undefined)} />
+        <StopSheet route={route} jobs={openedJobs} onClose={() => setOpened(undefined)} />
       )}
       {sheet === 'stops' && (
         <StopListSheet visits={visits.all} shown={visits.shown} onPick={pick} onClose={close} />

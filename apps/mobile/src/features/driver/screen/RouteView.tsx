@@ -1,10 +1,13 @@
+import { isOpen } from '@drumbun/shared/rules/stops';
 import Flag from 'lucide-react-native/icons/flag';
 import Fuel from 'lucide-react-native/icons/fuel';
 import ListIcon from 'lucide-react-native/icons/list';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
@@ -12,6 +15,8 @@ import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { space } from '../../../theme/theme';
 import { useIsDesk } from '../../../theme/useIsDesk';
+import { useScanText } from '../../scanning/text';
+import { CargoAction } from '../components/CargoAction';
 import { MainAction } from '../components/MainAction';
 import {
   ConnectionNotice,
@@ -51,6 +56,7 @@ interface Props {
 export function RouteView(props: Props) {
   const { route, visits, chosen, switcher, onOpen, onOpenFor, onNewParcel } = props;
   const t = useRouteText();
+  const scanText = useScanText();
   const common = useCommonText();
   const format = useFormat();
   const isDesk = useIsDesk();
@@ -109,6 +115,15 @@ export function RouteView(props: Props) {
                   onOpen={(sheet) => onOpenFor(sheet, chosen.jobs)}
                 />
               )}
+              {isActive && isOpen(shown.stop) && !shown.awaitsPickup && (
+                <Button
+                  tone="quiet"
+                  icon={ScanBarcode}
+                  label={scanText('scanLabels')}
+                  disabled={chosen.jobs.length === 0}
+                  onPress={() => onOpenFor('scan', chosen.jobs)}
+                />
+              )}
             </VisitCard>
           ) : (
             <RouteEndCard route={route} />
@@ -120,6 +135,7 @@ export function RouteView(props: Props) {
             {isActive && (
               <QuickAction icon={PackagePlus} label={t('newParcel')} onPress={onNewParcel} />
             )}
+            <CargoAction route={route} visits={visits} />
             <QuickAction icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
             {isActive && shown && (
               <QuickAction icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />

@@ -3,6 +3,7 @@ import { FailedSheet } from './FailedSheet';
 import { forOneOrder } from './forOneOrder';
 import { HandoverSheet } from './HandoverSheet';
 import { PaymentSheet } from './PaymentSheet';
+import { ScanSheet } from './ScanSheet';
 import { SpotSheet } from './SpotSheet';
 import { WeightSheet } from './WeightSheet';
 
@@ -12,6 +13,7 @@ export const STOP_SHEETS = {
   depot: DepotSheet,
   payment: forOneOrder(PaymentSheet),
   weight: forOneOrder(WeightSheet),
+  scan: ScanSheet,
   spot: SpotSheet,
 };
 
