@@ -30,7 +30,7 @@ export function toLoad<O extends Held>(route: Laden<O>) {
   return withSomeDue(
     inLoadingOrder(route).map(({ order, collection }) => ({
       order,
-      optional: !!collection && !isSameCall(collection, depot),
+      optional: collection ? !isSameCall(collection, depot) : order.holder.id !== route.id,
     })),
   );
 }

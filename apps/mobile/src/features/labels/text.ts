@@ -3,7 +3,7 @@ import { defineText } from '../../i18n/i18n';
 export const useLabelsText = defineText('labels', {
   en: {
     labels: 'Labels',
-    labelsHint: 'One for each piece, with its barcode',
+    labelsHint: 'One for each piece',
     paper: 'Paper',
     'paper.a4': 'A4, four to a sheet',
     'paper.100x150': '100 × 150 mm',
@@ -25,7 +25,7 @@ export const useLabelsText = defineText('labels', {
   },
   ro: {
     labels: 'Etichete',
-    labelsHint: 'Una pentru fiecare colet, cu cod de bare',
+    labelsHint: 'Una pentru fiecare colet',
     paper: 'Hârtie',
     'paper.a4': 'A4, patru pe coală',
     'paper.100x150': '100 × 150 mm',

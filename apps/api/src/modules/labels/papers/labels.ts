@@ -4,6 +4,7 @@ import type { Order } from '@drumbun/shared/contracts/order';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { addressOf } from '@drumbun/shared/rules/address';
 import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
+import { formatPhone } from '@drumbun/shared/rules/phone';
 import { pieceCodeOf, pieceNumbersOf } from '@drumbun/shared/rules/piece-code';
 import { chunk, compact, sumBy, uniq } from 'es-toolkit';
 import { render } from '../../../common/templates.ts';
@@ -42,7 +43,7 @@ export async function printLabels(letterhead: Letterhead, orders: Order[], layou
 }
 
 /** What all the labels of an order have in common. */
-function faceOf({ format }: Letterhead, order: Order) {
+function faceOf({ company, format }: Letterhead, order: Order) {
   const { sender, recipient, returning, parcels, codAmount } = order;
   const [from, to] = returning ? [recipient, sender] : [sender, recipient];
   const collects = codAmount > 0 && !returning;
@@ -52,9 +53,16 @@ function faceOf({ format }: Letterhead, order: Order) {
     to.country === 'GB' ? [to.postcode, town] : [town, to.county, to.postcode],
   );
   return {
+    carrier: { name: company.name, phone: company.phone ? formatPhone(company.phone) : '' },
     returning,
     from: compact([from.name, from.locality ?? from.town, from.country]).join(', '),
-    to: { ...to, address: addressOf(to), headline, area: rest.join(' ') },
+    to: {
+      ...to,
+      phone: formatPhone(to.phone),
+      address: addressOf(to),
+      headline,
+      area: rest.join(' '),
+    },
     total: piecesOf(parcels),
     weight: format.kg(weightOf(parcels)),
     cod: collects ? format.money(codAmount, order.currency) : null,

@@ -12,8 +12,8 @@ interface Props {
 export function MissingQuestion({ tally, ...answers }: Props) {
   const t = useScanText();
   const short = tally.filter(({ missing }) => missing.length > 0);
-  const lines = short.map(({ order, missing }) =>
-    t('missingLine', {
+  const lines = short.map(({ order, found, missing }) =>
+    t(found.length > 0 ? 'missingSome' : 'missingAll', {
       order: `${order.awb} · ${order.recipient.name}`,
       pieces: missing.join(', '),
       total: piecesOf(order.parcels),

@@ -10,7 +10,6 @@ import { useIsDesk } from '../../../theme/useIsDesk';
 import type { Answer } from '../model/answers';
 import { useScanText } from '../text';
 import { AnswerPanel } from './AnswerPanel';
-import { BarcodeCamera } from './BarcodeCamera';
 
 /** A barcode counts again only once it has been out of the camera's sight for this long. */
 const OUT_OF_SIGHT_MS = 2000;
@@ -32,9 +31,11 @@ export function Scanner({ onScan, ref }: Props) {
   const [byCamera, setByCamera] = useState(!useIsDesk());
   const [typed, setTyped] = useState('');
   const [answer, setAnswer] = useState<Answer>();
-  const input = useRef<TextInput>(null);
+  const input = useRef<TextInput & { focus(inBrowser: { preventScroll: boolean }): void }>(null);
   const lastSeen = useRef(new Map<string, number>());
-  useImperativeHandle(ref, () => ({ listen: () => void (byCamera || input.current?.focus()) }));
+  useImperativeHandle(ref, () => ({
+    listen: () => void (byCamera || input.current?.focus({ preventScroll: true })),
+  }));
 
   async function scan(code: string) {
     const next = await onScan(code);
