@@ -1,7 +1,7 @@
 import { authApi } from '@drumbun/shared/contracts/auth';
 import type { User } from '@drumbun/shared/contracts/users';
 import { Redirect, Stack, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { DriverBackground } from '../features/driver/components/DriverBackground';
@@ -17,7 +17,14 @@ import { TabBar } from './TabBar';
 
 export function SignedInLayout() {
   const user = useSessionUser();
-  return user ? <Shell key={user.id} user={user} /> : <Redirect href="/sign-in" />;
+  const pathname = usePathname();
+  // Someone who followed a link while signed out is taken there after signing in.
+  const [params] = useState(!user && sectionAt(pathname) ? { next: pathname } : {});
+  return user ? (
+    <Shell key={user.id} user={user} />
+  ) : (
+    <Redirect href={{ pathname: '/sign-in', params }} />
+  );
 }
 
 function Shell({ user }: { user: User }) {

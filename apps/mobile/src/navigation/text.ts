@@ -8,7 +8,7 @@ export const useNavigationText = defineText('navigation', {
     money: 'Money',
     'my-route': 'My route',
     'my-cash': 'My cash',
-    messages: 'Chat',
+    messages: 'Messages',
     settings: 'Settings',
     lostTitle: 'This page does not exist',
     goHome: 'Go to the start',

@@ -10,6 +10,7 @@ import { useIsDesk } from '../../theme/useIsDesk';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { useBottomClearance } from '../ui/Screen';
+import { TabTitle } from '../ui/TabTitle';
 import { Text } from '../ui/Text';
 import { MapSheet, USUAL_SHARE } from './MapSheet';
 import { PinMap, type PinMapProps } from './PinMap';
@@ -41,6 +42,7 @@ export function MapScreen(props: Props) {
 
   const header = (
     <Row style={[styles.header, isDesk && { paddingTop: top + space.lg }]}>
+      <TabTitle title={title} />
       {back && (
         <Button iconOnly icon={ArrowLeft} label={common('back')} onPress={() => goBack(back)} />
       )}

@@ -1,5 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../theme/theme';
+import { useIsDesk } from '../../theme/useIsDesk';
+import { SideScroller } from './SideScroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,7 +19,7 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-/** One choice among a few pills. As `tabs` they scroll sideways; otherwise they wrap. */
+/** One choice among a few pills. They wrap, except for `tabs` on a phone, which scroll. */
 export function Chips<Value>({
   label,
   options,
@@ -25,11 +27,13 @@ export function Chips<Value>({
   onChange,
   tabs,
 }: ChoiceProps<Value> & { tabs?: boolean }) {
+  const isDesk = useIsDesk();
+  const scrolls = tabs && !isDesk;
   const chips = (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, !tabs && styles.wrap]}
+      style={[styles.row, !scrolls && styles.wrap]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -56,16 +60,10 @@ export function Chips<Value>({
       })}
     </View>
   );
-  if (!tabs) return chips;
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      {chips}
-    </ScrollView>
-  );
+  return scrolls ? <SideScroller>{chips}</SideScroller> : chips;
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
   chip: {

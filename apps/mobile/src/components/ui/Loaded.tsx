@@ -35,6 +35,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
         style={styles.spinner}
       />
     );
+  if (error.code === 'NOT_FOUND') return <EmptyState drawing="road" title={errorText(error)} />;
   return (
     <EmptyState drawing="offline" title={common('loadFailed')} body={errorText(error)}>
       <Button {...retry} />

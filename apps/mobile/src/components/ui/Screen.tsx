@@ -10,6 +10,7 @@ import { colors, layout, space } from '../../theme/theme';
 import { useIsDesk } from '../../theme/useIsDesk';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
+import { TabTitle } from './TabTitle';
 import { Text } from './Text';
 
 /** The mint ground, clear of the status bar and the keyboard. */
@@ -67,6 +68,7 @@ export function Screen({
 
   return (
     <Page>
+      <TabTitle title={title} />
       <Row style={[column, styles.header]}>
         {back && (
           <Button iconOnly icon={ArrowLeft} label={common('back')} onPress={() => goBack(back)} />

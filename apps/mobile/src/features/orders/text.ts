@@ -27,7 +27,7 @@ export const useOrdersText = defineText('orders', {
     cod: 'Cash on delivery',
     status: 'Status',
     eta: 'Expected {{time}}',
-    unlocated: 'Address not located',
+    unlocated: 'Address not found',
   },
   ro: {
     title: 'Comenzi',
@@ -55,6 +55,6 @@ export const useOrdersText = defineText('orders', {
     cod: 'Ramburs',
     status: 'Stare',
     eta: 'Estimat {{time}}',
-    unlocated: 'Adresă nelocalizată',
+    unlocated: 'Adresă negăsită',
   },
 });

@@ -59,6 +59,7 @@ export function DayPlanScreen() {
 
   return (
     <MapScreen
+      opensTall
       title={t('title')}
       back="/routes"
       map={{ pins, focus: { key: `${depot?.id} ${toDepotId} ${choice.ids.size}` } }}
