@@ -47,6 +47,13 @@ const STREETS: [form: RegExp, countries?: string[]][] = [
     | \b${FLAT}${COMMA}(?:${WORD}${GAP}){1,2}(?:house|court)\b`,
     ['GB', 'IE'],
   ],
+  // With no number, or no word for "street", it must fill its part of the line.
+  [
+    pattern`(?<=^|\n|[,:]\s)(?:(?:${WORD}${GAP}){1,2}(?:cottage|house|farm|lodge)${COMMA})?
+    (?:${WORD}${GAP}){1,2}(?:road|rd|street|lane|avenue|close|drive|crescent)(?=$|[,\n])`,
+    ['GB', 'IE'],
+  ],
+  [pattern`(?<=(?:address|adresa):?\s)${HOUSE}(?:${GAP}${WORD}){1,4}(?=$|[,\n])`],
 ];
 const HOUSE_IN_VILLAGE = pattern`\b(?:casa${GAP})?(?:nr|numarul|no)[.:]?${GAP}?${HOUSE}${IN_BLOCK}`;
 

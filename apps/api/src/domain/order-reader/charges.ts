@@ -24,7 +24,7 @@ const AMOUNTS = [
   pattern`(?<!\d)(?<unit>[£€])(?<figure>${FIGURE})(?!\d)`,
   pattern`(?<!\d[.,]?)(?<figure>${FIGURE})\s?(?:de\s)?(?<unit>${CURRENCY})(?![a-z])`,
   pattern`(?<![a-z])(?<unit>[£€]|gbp|eur|ron)\s?(?<figure>${FIGURE})(?!\d)`,
-  pattern`(?<=\b(?:ramburs(?:ul)?|ra?mb|c\.?o\.?d\.?|cash\son\sdelivery|incasat|pret|price)(?:\sde|\sof)?[\s:=-]{0,3})
+  pattern`(?<=\b(?:ramburs(?:ul)?|ra?mb|c\.?o\.?d\.?|cash\son\sdelivery|incasat|pret|price:)(?:\sde|\sof)?[\s:=-]{0,3})
     (?!\d{5})(?<figure>${FIGURE})(?![.,]?\d|\s?(?:k[gi]|colet|pachet|parcel|box))`,
 ];
 const NO_COD = pattern`\b(?:fara|no|nu\s(?:are|e|este|am)|without|zero)\s(?:ramburs|cod\b(?!\spostal)|cash\son\sdelivery)

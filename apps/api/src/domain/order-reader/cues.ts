@@ -9,7 +9,7 @@ export interface Cue {
 }
 
 /** A preposition reaches over a few words, as in "for my sister, Ana", but not past a sentence. */
-const CLOSE_BY = String.raw`(?=[.:]?(?:[\s,:(-]+[a-z'-]+\.?){0,4}[\s,:(-]*$)`;
+const CLOSE_BY = String.raw`(?=[.:]?(?:[\s,:(-]+[a-z']+\.?){0,4}[\s,:(-]*$)`;
 const ADJOINING = String.raw`(?=[\s:]*$)`;
 
 const CUES: (Cue & { words: RegExp; before?: Mention['kind'][] })[] = [

@@ -9,7 +9,7 @@ const GREETING = /\b(?:hi|hello|hey|dear|salut|buna|ziua|seara),? $/;
 
 export function nameAt(spot: Spot): Mention | undefined {
   const { message, word, before } = spot;
-  const words = nameWordsFrom(word);
+  const words = firmWordsFrom(word) ?? nameWordsFrom(word);
   const end = words.at(-1)?.end;
   if (!end || PLACE_LABEL.test(before) || PLACE_PREPOSITION.test(before)) return;
   if (words.length === 1 && GREETING.test(before)) return;
@@ -46,13 +46,19 @@ export function nameAt(spot: Spot): Mention | undefined {
   };
 }
 
+function firmWordsFrom(word: Word): Word[] | undefined {
+  const words = phraseFrom(word, 5, (each) => !each.isCommon);
+  const last = words.findIndex(({ plain }) => /^(?:srl|ltd|limited|gmbh|pfa)$/.test(plain));
+  return last > 0 ? words.slice(0, last + 1) : undefined;
+}
+
 /** As many words as can be one person's name, stopping short of the town that follows it. */
 function nameWordsFrom(word: Word): Word[] {
   const isSurname = (each: Word) =>
     each === word.next &&
-    word.isGivenName &&
+    !word.locality &&
     each.isCapitalised &&
-    /^(?:mare|mic|bun|day|good|luca)$/.test(each.plain);
+    /^(?:mare|mic|bun|day|good|price|cash|house)$/.test(each.plain);
   const [first, second, third] = phraseFrom(word, 3, (each) => !each.isCommon || isSurname(each));
   if (!first) return [];
   if (!second || startsTown(second)) return [first];

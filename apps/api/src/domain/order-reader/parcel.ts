@@ -1,9 +1,9 @@
-import { sum } from 'es-toolkit';
+import { sortBy, sum } from 'es-toolkit';
 import { pattern, type Match, type Message } from './message.ts';
 import { GOODS } from './vocabulary.ts';
 
 const NUMBER_WORDS = [
-  'un|o|una|unu|one|an?',
+  'un|o|una|unul?|altul|alta|one|an?|another',
   'doua|doi|two',
   'trei|three',
   'patru|four',
@@ -14,12 +14,15 @@ const NUMBER_WORDS = [
   'noua|nine',
   'zece|ten',
 ];
-const PIECE = pattern`colet(?:e|el)? | pachet(?:e|el)? | cuti[ei] | geanta | genti | saci? | sacos[aei] | bagaje?
+const PIECE = pattern`col(?:et|ete|etel)? | pach(?:et|ete|etel)? | cuti[ei] | geanta | genti | saci? | sacos[aei] | bagaje?
   | valiz[ae] | trolere? | geamantane? | buc(?:ata|ati)? | bax(?:uri)? | bidon | bidoane | plic(?:uri)? | paleti?
   | lada | lazi | biciclet[ae] | televizor | parcels? | packages? | box(?:es)? | bags? | sacks? | (?:suit)?cases?
   | pieces? | pcs? | items? | envelopes? | pallets? | cartons? | crates? | holdalls? | bikes? | bicycles?`;
 const SIZE = 'singur|singura|big|large|small|medium|heavy|little|more|cardboard|single';
 const PIECES = pattern`\b(?<count>\d{1,2}(?:\s?x)?\s?|${NUMBER_WORDS.join('|')}\s)(?<!\n)(?:de\s|${SIZE}\s)?${PIECE}\b(?!:\s?\d+\s*(?:$|[\n,]))`;
+/** The second piece in "un colet de 20 kg și unul de 8". */
+const ONE_MORE =
+  /(?<=\b(?:si|and) )(?<count>(?:unul|una|altul|alta|one|another) )(?=(?:de|of) \d)/g;
 const LABELLED_PIECES = pattern`\b(?:(?:nr|numar|no)\.?\s(?:de\s|of\s)?)?(?:${PIECE}|qty|quantity|cantitate)\s?[:=x-]?\s?
   (?<count>\d{1,2})\b(?![.,]\d|\s?(?:de\s)?k)`;
 
@@ -34,7 +37,7 @@ const CONTENTS =
 const LIST_OF_GOODS = pattern`\b${GOODS}(?:(?:,\s?|\s(?:si|and|&|\+)\s|\s)${GOODS})*\b`;
 
 export function takeParcel(message: Message) {
-  const counted = message.take(PIECES);
+  const counted = sortBy([...message.take(PIECES), ...onesMore(message)], ['start']);
   const stated = message.take(WEIGHT);
   const weights = stated.length > 0 ? stated : message.take(LABELLED_WEIGHT);
   const count =
@@ -50,6 +53,12 @@ export function takeParcel(message: Message) {
     unsure: certain ? [] : ['parcels.0.weightKg'],
   };
 }
+
+/** "2 colete, unul de 20 kg și unul de 8" has counted them already. */
+const onesMore = (message: Message) =>
+  /(?<!\b(?:si|and) )\b(?:unul|una|one) (?:de|of) \d/.test(message.rest)
+    ? []
+    : message.take(ONE_MORE);
 
 const piecesIn = ({ groups: { count = '' } }: Match) =>
   parseInt(count) || NUMBER_WORDS.findIndex((words) => pattern`^${words}\s`.test(count)) + 1;

@@ -41,7 +41,7 @@ export function wordsLeftIn(message: Message, localitiesNamed: LocalitiesNamed):
   });
   for (const word of words) {
     word.locality = phraseFrom(word, LONGEST_LOCALITY)
-      .filter((last) => last !== word || !word.isCommon)
+      .filter((last) => !word.isCommon || (last !== word && word.isCapitalised))
       .map(({ end }) => ({
         end,
         namesakes: localitiesNamed(message.plain.slice(word.start, end)).toSorted(
