@@ -1,6 +1,5 @@
 import type { OrderDetail } from '@drumbun/shared/contracts/orders';
 import { canCancel } from '@drumbun/shared/rules/order-state';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Plus from 'lucide-react-native/icons/plus';
@@ -23,7 +22,7 @@ import { useOrderText } from '../text';
 export function WhereaboutsCard({ order }: { order: OrderDetail }) {
   const t = useOrderText();
   const common = useCommonText();
-  const { documents } = useServices();
+  const { documents, openLink } = useServices();
   const toast = useToast();
   const unplanned = canCancel(order) && !order.routes.some(({ pending }) => pending);
 
@@ -70,7 +69,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
           iconOnly
           icon={ExternalLink}
           label={t('openTracking')}
-          onPress={() => openURL(order.trackingUrl)}
+          onPress={() => openLink(order.trackingUrl)}
         />
       </Row>
       <Text variant="caption" muted selectable numberOfLines={1}>

@@ -1,3 +1,4 @@
+import type { PartyFields } from '@drumbun/shared/contracts/order';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
@@ -33,6 +34,9 @@ export function NewOrderScreen() {
   );
 }
 
+/** In an edit, null coordinates would forget a pin that the address has from earlier orders. */
+const keepingPin = (party: PartyFields) => ({ ...party, lat: party.lat ?? undefined });
+
 function NewOrder({ initial }: { initial: OrderValues }) {
   const t = useOrderFormText();
   const send = useSend();
@@ -47,7 +51,10 @@ function NewOrder({ initial }: { initial: OrderValues }) {
     const isRetry = tries.current++ > 0;
     const { awb } = await send(ordersApi.create, { body: { ...body, id } });
     // The earlier try may be the one that was stored, without what has been typed since.
-    if (isRetry) await send(ordersApi.edit, { params: { id }, body });
+    if (isRetry) {
+      const parties = { sender: keepingPin(body.sender), recipient: keepingPin(body.recipient) };
+      await send(ordersApi.edit, { params: { id }, body: { ...body, ...parties } });
+    }
     toast(t('saved', { awb }));
     setSaved(true);
   });
