@@ -1,12 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
-import { Pool, type PoolClient } from 'pg';
+import { escapeLiteral, Pool, type PoolClient, type QueryResult } from 'pg';
 import { Log } from '../log.ts';
-
-type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
 
 const builders = new WeakMap<Pool | PoolClient, NodePgDatabase>();
 
@@ -16,10 +13,12 @@ function queriesOn(client: Pool | PoolClient) {
   return builder;
 }
 
+const enter = (companyId: string) => `set local app.company_id = ${escapeLiteral(companyId)}`;
+
 /** Runs every query for one company: row security hides all other rows, so queries need no filter. */
 @Injectable()
 export class Database implements OnApplicationShutdown {
-  private readonly scope = new AsyncLocalStorage<{ companyId: string; tx?: Transaction }>();
+  private readonly scope = new AsyncLocalStorage<{ companyId: string; tx?: NodePgDatabase }>();
   private readonly root: NodePgDatabase;
 
   constructor(
@@ -40,14 +39,14 @@ export class Database implements OnApplicationShutdown {
     return companyId;
   }
 
-  get tx(): Transaction {
+  get tx(): NodePgDatabase {
     const tx = this.scope.getStore()?.tx;
     if (!tx) throw new Error('No transaction is open');
     return tx;
   }
 
   /** For tables that belong to no company: the open transaction if there is one, else the pool. */
-  get unscoped(): Transaction | NodePgDatabase {
+  get unscoped(): NodePgDatabase {
     return this.scope.getStore()?.tx ?? this.root;
   }
 
@@ -57,26 +56,41 @@ export class Database implements OnApplicationShutdown {
   }
 
   /** Opens a transaction for the company in scope, or joins the one that is open. */
-  async transaction<T>(work: () => Promise<T>, settings?: PgTransactionConfig): Promise<T> {
+  async transaction<T>(work: () => Promise<T>, mode = ''): Promise<T> {
     if (this.scope.getStore()?.tx) return work();
     const { companyId } = this;
-    // Given the pool, Drizzle would never hand back a connection on which BEGIN fails.
     const connection = await this.pool.connect();
-    return queriesOn(connection)
-      .transaction(async (tx) => {
-        await tx.execute(sql`select set_config('app.company_id', ${companyId}, true)`);
-        return this.scope.run({ companyId, tx }, work);
-      }, settings)
-      .finally(() => connection.release());
+    const tx = queriesOn(connection);
+    try {
+      // In one round trip, which Drizzle's own transaction cannot do.
+      await tx.execute(`begin ${mode}; ${enter(companyId)}`);
+      const result = await this.scope.run({ companyId, tx }, work);
+      await tx.execute('commit');
+      return result;
+    } catch (error) {
+      await tx.execute('rollback');
+      throw error;
+    } finally {
+      connection.release();
+    }
   }
 
   /** A transaction whose reads all see one moment, so that a report's parts agree. */
   snapshot<T>(work: () => Promise<T>): Promise<T> {
-    return this.transaction(work, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+    return this.transaction(work, 'isolation level repeatable read, read only');
   }
 
   transactionFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {
     return this.forCompany(companyId, () => this.transaction(work));
+  }
+
+  /** One read in one round trip, where a transaction takes three. It joins one that is open. */
+  async readFor<Row>(companyId: string, query: SQL): Promise<Row[]> {
+    if (this.scope.getStore()?.tx) return (await this.tx.execute(query)).rows as Row[];
+    // Statements sent together share a transaction, but can take no parameters.
+    const both = sql`${sql.raw(enter(companyId))}; ${query}`.inlineParams();
+    const [, { rows }] = (await this.root.execute(both)) as unknown as [unknown, QueryResult];
+    return rows;
   }
 
   onApplicationShutdown() {

@@ -61,6 +61,8 @@ export async function openDatabase(connectionString: string): Promise<Pool> {
       connectionString,
       options: `-c role=${role} -c jit=off -c timezone=UTC`,
       max: 20,
+      // A new connection has to load the catalogue, and each prepared query, again.
+      idleTimeoutMillis: 300_000,
       connectionTimeoutMillis: 10_000,
     });
   } finally {

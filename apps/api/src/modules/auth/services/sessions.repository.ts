@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
@@ -27,19 +27,14 @@ export class SessionsRepository {
     return login;
   }
 
-  async findCaller(sessionId: string): Promise<Caller | undefined> {
-    const [caller] = await this.db.tx
-      .select({
-        companyId: users.companyId,
-        userId: users.id,
-        role: users.role,
-        sessionId: sessions.id,
-      })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .innerJoin(companies, mayWork)
-      .where(eq(sessions.id, sessionId));
-    return caller;
+  async findCaller(companyId: string, sessionId: string): Promise<Caller | undefined> {
+    const [user] = await this.db.readFor<Pick<Caller, 'userId' | 'role'>>(
+      companyId,
+      sql`select users.id as "userId", users.role from sessions
+        join users on users.id = sessions.user_id join companies on ${mayWork}
+        where sessions.id = ${sessionId}`,
+    );
+    return user && { ...user, companyId, sessionId };
   }
 
   async lock(id: string): Promise<SessionRow | undefined> {

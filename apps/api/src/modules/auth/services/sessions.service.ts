@@ -29,9 +29,7 @@ export class SessionsService {
   /** Asks the database each time, so that a deactivation or a new role applies at once. */
   async identify(accessToken: string): Promise<Caller> {
     const { companyId, sessionId } = await this.tokens.verify('access', accessToken);
-    const caller = await this.db.transactionFor(companyId, () =>
-      this.repository.findCaller(sessionId),
-    );
+    const caller = await this.repository.findCaller(companyId, sessionId);
     if (!caller) throw new AppError('UNAUTHENTICATED');
     return caller;
   }
@@ -58,7 +56,7 @@ export class SessionsService {
 
   private async advance(id: string, generation: number): Promise<Session | null> {
     const session = await this.repository.lock(id);
-    if (!session || !(await this.repository.findCaller(id))) return null;
+    if (!session || !(await this.repository.findCaller(session.companyId, id))) return null;
 
     switch (judgeRefresh(generation, session.generation)) {
       case 'rotate':

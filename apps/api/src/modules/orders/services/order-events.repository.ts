@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { insertMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { orderEvents } from '../../../schema/orders.ts';
 import { users } from '../../../schema/users.ts';
 
@@ -12,18 +13,22 @@ export type NewOrderEvent = Pick<OrderEvent, 'orderId' | 'type'> &
 
 const { companyId, arrival, ...eventColumns } = getTableColumns(orderEvents);
 
+const eventsOfOrders = prepared((tx, { orderIds }: Given<{ orderIds: readonly string[] }>) =>
+  tx
+    .select({ ...eventColumns, userName: users.name })
+    .from(orderEvents)
+    .leftJoin(users, eq(users.id, orderEvents.userId))
+    .where(sql`${orderEvents.orderId} = any(${orderIds})`)
+    .orderBy(orderEvents.at, arrival),
+);
+
 @Injectable()
 export class OrderEventsRepository {
   constructor(private readonly db: Database) {}
 
   /** In the order they happened. */
   async ofOrders(orderIds: readonly string[]): Promise<OrderEvent[]> {
-    return this.db.tx
-      .select({ ...eventColumns, userName: users.name })
-      .from(orderEvents)
-      .leftJoin(users, eq(users.id, orderEvents.userId))
-      .where(sql`${orderEvents.orderId} = any(${sql.param(orderIds)})`)
-      .orderBy(orderEvents.at, arrival);
+    return eventsOfOrders(this.db.tx, { orderIds });
   }
 
   /** An event whose id is already stored is left as it is. */

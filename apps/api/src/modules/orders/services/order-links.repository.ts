@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import { orders } from '../../../schema/orders.ts';
 import { payments } from '../../../schema/payments.ts';
@@ -15,6 +16,26 @@ interface Span {
 const recordedIn = ({ start, end }: Span) =>
   and(gte(payments.recordedAt, start), lt(payments.recordedAt, end));
 
+const routesOfOrder = prepared((tx, { orderId }: Given<{ orderId: string }>) =>
+  tx
+    .select({
+      id: routes.id,
+      number: routes.number,
+      name: routes.name,
+      driverId: routes.driverId,
+      driverName: users.name,
+      formerDriverIds: routes.formerDriverIds,
+      pending: sql<boolean>`bool_or(${stops.voidedAt} is null and ${stops.state} in ('pending', 'arrived'))`,
+      dropped: sql<boolean>`every(${stops.voidedAt} is not null)`,
+    })
+    .from(stops)
+    .innerJoin(routes, eq(routes.id, stops.routeId))
+    .leftJoin(users, eq(users.id, routes.driverId))
+    .where(eq(stops.orderId, orderId))
+    .groupBy(routes.companyId, routes.id, users.name)
+    .orderBy(routes.number),
+);
+
 /** What the modules above this one have recorded about orders. */
 @Injectable()
 export class OrderLinksRepository {
@@ -22,23 +43,7 @@ export class OrderLinksRepository {
 
   /** Every route that has had a stop for the order; `dropped` if it has none now. */
   routesOf(orderId: string) {
-    return this.db.tx
-      .select({
-        id: routes.id,
-        number: routes.number,
-        name: routes.name,
-        driverId: routes.driverId,
-        driverName: users.name,
-        formerDriverIds: routes.formerDriverIds,
-        pending: sql<boolean>`bool_or(${stops.voidedAt} is null and ${stops.state} in ('pending', 'arrived'))`,
-        dropped: sql<boolean>`every(${stops.voidedAt} is not null)`,
-      })
-      .from(stops)
-      .innerJoin(routes, eq(routes.id, stops.routeId))
-      .leftJoin(users, eq(users.id, routes.driverId))
-      .where(eq(stops.orderId, orderId))
-      .groupBy(routes.companyId, routes.id, users.name)
-      .orderBy(routes.number);
+    return routesOfOrder(this.db.tx, { orderId });
   }
 
   async countPayments(span: Span): Promise<number> {

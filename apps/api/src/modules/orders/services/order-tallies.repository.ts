@@ -2,17 +2,22 @@ import type { OrderTab } from '@drumbun/shared/contracts/order';
 import { Injectable } from '@nestjs/common';
 import { sql, sum } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared } from '../../../common/database/prepared.ts';
 import { orderTallies } from '../../../schema/orders.ts';
+
+const countsByTab = prepared((tx) =>
+  tx
+    .select({ tab: orderTallies.tab, count: sum(orderTallies.count).mapWith(Number) })
+    .from(orderTallies)
+    .groupBy(orderTallies.tab),
+);
 
 @Injectable()
 export class OrderTalliesRepository {
   constructor(private readonly db: Database) {}
 
   async counts(): Promise<Record<OrderTab, number>> {
-    const rows = await this.db.tx
-      .select({ tab: orderTallies.tab, count: sum(orderTallies.count).mapWith(Number) })
-      .from(orderTallies)
-      .groupBy(orderTallies.tab);
+    const rows = await countsByTab(this.db.tx, {});
     const counts = { pickup: 0, in_transit: 0, delivery: 0, return: 0, cancelled: 0 };
     for (const { tab, count } of rows) counts[tab] = count;
     return counts;

@@ -1,17 +1,28 @@
 import type { Order, OrderTab } from '@drumbun/shared/contracts/order';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type Column } from 'drizzle-orm';
 import { Config } from '../../../common/config.ts';
 import { insertMany, updateMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { orders } from '../../../schema/orders.ts';
 import { fromRow, toRow, type StoredOrder } from './order-rows.ts';
 
 type Row = typeof orders.$inferSelect;
-type Key = 'id' | 'number' | 'awb' | 'trackingToken';
-
-const having = <K extends Key>(key: K, values: readonly Row[K][]) =>
-  sql`${orders[key]} = any(${sql.param(values)})`;
+const ordersBy = (column: Column) =>
+  prepared((tx, { values }: Given<{ values: readonly unknown[] }>) =>
+    tx
+      .select()
+      .from(orders)
+      .where(sql`${column} = any(${values})`),
+  );
+const ORDERS_BY = {
+  id: ordersBy(orders.id),
+  number: ordersBy(orders.number),
+  awb: ordersBy(orders.awb),
+  trackingToken: ordersBy(orders.trackingToken),
+};
+type Key = keyof typeof ORDERS_BY;
 
 @Injectable()
 export class OrdersRepository {
@@ -22,7 +33,7 @@ export class OrdersRepository {
 
   async findBy<K extends Key>(key: K, values: readonly Row[K][]): Promise<Order[]> {
     if (values.length === 0) return [];
-    const rows = await this.select(having(key, values));
+    const rows = await ORDERS_BY[key](this.db.tx, { values });
     return this.present(rows.sort((a, b) => b.number - a.number));
   }
 
@@ -30,7 +41,12 @@ export class OrdersRepository {
   async lock(ids: readonly string[]): Promise<Order[]> {
     if (ids.length === 0) return [];
     return this.present(
-      await this.select(having('id', ids)).orderBy(orders.id).for('no key update'),
+      await this.db.tx
+        .select()
+        .from(orders)
+        .where(sql`${orders.id} = any(${sql.param(ids)})`)
+        .orderBy(orders.id)
+        .for('no key update'),
     );
   }
 
@@ -60,10 +76,6 @@ export class OrdersRepository {
 
   updateEach(changes: ({ id: string } & Partial<Row>)[]) {
     return updateMany(this.db.tx, orders, changes);
-  }
-
-  private select(where: SQL) {
-    return this.db.tx.select().from(orders).where(where);
   }
 
   private present(rows: Row[]): Order[] {

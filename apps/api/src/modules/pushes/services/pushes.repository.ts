@@ -2,20 +2,9 @@ import { OFFICE } from '@drumbun/shared/contracts/endpoint';
 import { PUSHES_PER_POLL, type Push } from '@drumbun/shared/contracts/pushes';
 import { LEFT_OPEN } from '@drumbun/shared/rules/reminder';
 import { Injectable } from '@nestjs/common';
-import {
-  and,
-  arrayContains,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  lt,
-  lte,
-  not,
-  or,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, lt, lte, or, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { pushes } from '../../../schema/pushes.ts';
@@ -30,6 +19,29 @@ const routeColumns = {
   driverId: routes.driverId,
 };
 
+const waitingPushes = prepared(
+  (
+    tx,
+    {
+      readerId,
+      sessionId,
+      sharedSince,
+    }: Given<{ readerId: string; sessionId: string; sharedSince: string }>,
+  ) =>
+    tx
+      .select(pushColumns)
+      .from(pushes)
+      .where(
+        and(
+          eq(userId, readerId),
+          sql`${sessionId} <> all(${shownInSessions})`,
+          or(eq(sql`cardinality(${shownInSessions})`, 0), gt(pushes.createdAt, sharedSince)),
+        ),
+      )
+      .orderBy(pushes.createdAt)
+      .limit(PUSHES_PER_POLL),
+);
+
 @Injectable()
 export class PushesRepository {
   constructor(private readonly db: Database) {}
@@ -41,18 +53,11 @@ export class PushesRepository {
 
   /** What no device has shown, and what another of the person's devices showed since `sharedSince`. */
   waitingFor(caller: Caller, sharedSince: string): Promise<Push[]> {
-    return this.db.tx
-      .select(pushColumns)
-      .from(pushes)
-      .where(
-        and(
-          eq(userId, caller.userId),
-          not(arrayContains(shownInSessions, [caller.sessionId])),
-          or(eq(sql`cardinality(${shownInSessions})`, 0), gt(pushes.createdAt, sharedSince)),
-        ),
-      )
-      .orderBy(pushes.createdAt)
-      .limit(PUSHES_PER_POLL);
+    return waitingPushes(this.db.tx, {
+      readerId: caller.userId,
+      sessionId: caller.sessionId,
+      sharedSince,
+    });
   }
 
   async markShown({ sessionId, ...caller }: Caller, ids: string[]) {

@@ -2,6 +2,7 @@ import type { Fix } from '@drumbun/shared/contracts/fixes';
 import { Injectable } from '@nestjs/common';
 import { and, between, desc, eq, gt, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Period } from '../../../domain/routes/presence.calculator.ts';
 import { fixes, positions } from '../../../schema/fixes.ts';
@@ -11,44 +12,46 @@ const fixColumns = { lat: fixes.lat, lon: fixes.lon, at: fixes.at };
 const during = (routeId: string, { from, to }: Period) =>
   and(eq(fixes.routeId, routeId), between(fixes.at, from, to));
 
+const routeWatch = prepared((tx, { routeId }: Given<{ routeId: string }>) => {
+  const onVan = and(eq(stops.routeId, routeId), isNull(stops.voidedAt), isNull(stops.partnerId));
+  const last = tx
+    .select({ actedAt: stops.actedAt, seenLeaving: stops.seenLeaving })
+    .from(stops)
+    .where(and(onVan, isNotNull(stops.actedAt)))
+    .orderBy(desc(stops.seq))
+    .limit(1)
+    .as('last');
+  const next = tx
+    .select({ state: stops.state, lat: stops.lat, lon: stops.lon })
+    .from(stops)
+    .where(and(onVan, isNull(stops.actedAt)))
+    .orderBy(stops.seq)
+    .limit(1)
+    .as('next');
+
+  const { status, driverId, formerDriverIds, finishedAt } = routes;
+  const { lat, lon, at, checkedAt } = positions;
+  return tx
+    .select({
+      route: { status, driverId, formerDriverIds, finishedAt },
+      position: { lat, lon, at, checkedAt },
+      last: { seenLeaving: last.seenLeaving, actedAt: last.actedAt },
+      next: { state: next.state, lat: next.lat, lon: next.lon },
+    })
+    .from(routes)
+    .leftJoin(positions, eq(positions.routeId, routes.id))
+    .leftJoin(last, sql`true`)
+    .leftJoin(next, sql`true`)
+    .where(eq(routes.id, routeId));
+});
+
 @Injectable()
 export class FixesRepository {
   constructor(private readonly db: Database) {}
 
   /** The little of a route that it takes to tell whether new fixes can change it. */
   async watchOn(routeId: string) {
-    const onVan = and(eq(stops.routeId, routeId), isNull(stops.voidedAt), isNull(stops.partnerId));
-    const last = this.db.tx
-      .select({ actedAt: stops.actedAt, seenLeaving: stops.seenLeaving })
-      .from(stops)
-      .where(and(onVan, isNotNull(stops.actedAt)))
-      .orderBy(desc(stops.seq))
-      .limit(1)
-      .as('last');
-    const next = this.db.tx
-      .select({ state: stops.state, lat: stops.lat, lon: stops.lon })
-      .from(stops)
-      .where(and(onVan, isNull(stops.actedAt)))
-      .orderBy(stops.seq)
-      .limit(1)
-      .as('next');
-
-    const { status, driverId, formerDriverIds, finishedAt } = routes;
-    const { lat, lon, at, checkedAt } = positions;
-    return found(
-      await this.db.tx
-        .select({
-          route: { status, driverId, formerDriverIds, finishedAt },
-          position: { lat, lon, at, checkedAt },
-          last: { seenLeaving: last.seenLeaving, actedAt: last.actedAt },
-          next: { state: next.state, lat: next.lat, lon: next.lon },
-        })
-        .from(routes)
-        .leftJoin(positions, eq(positions.routeId, routes.id))
-        .leftJoin(last, sql`true`)
-        .leftJoin(next, sql`true`)
-        .where(eq(routes.id, routeId)),
-    );
+    return found(await routeWatch(this.db.tx, { routeId }));
   }
 
   async insertOnce(routeId: string, driverId: string, batch: Fix[]) {

@@ -2,6 +2,7 @@ import type { RouteStatus, RouteSummary } from '@drumbun/shared/contracts/route'
 import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, getTableColumns, inArray, isNull, lt, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { companies } from '../../../schema/companies.ts';
 import { positions } from '../../../schema/fixes.ts';
 import { vans } from '../../../schema/fleet.ts';
@@ -12,6 +13,23 @@ type RouteRow = typeof routes.$inferSelect;
 
 const namedColumns = { ...getTableColumns(routes), driverName: users.name, vanPlate: vans.plate };
 const isListed = isNull(routes.discardedAt);
+
+const routeById = prepared((tx, { id }: Given<{ id: string }>) =>
+  tx
+    .select({
+      ...namedColumns,
+      capacityKg: vans.capacityKg,
+      serviceMinutes: companies.serviceMinutes,
+      doorHours: companies.doorHours,
+      position: { lat: positions.lat, lon: positions.lon, at: positions.at },
+    })
+    .from(routes)
+    .innerJoin(companies, eq(companies.id, routes.companyId))
+    .leftJoin(users, eq(users.id, routes.driverId))
+    .leftJoin(vans, eq(vans.id, routes.vanId))
+    .leftJoin(positions, eq(positions.routeId, routes.id))
+    .where(eq(routes.id, id)),
+);
 
 @Injectable()
 export class RoutesRepository {
@@ -30,20 +48,7 @@ export class RoutesRepository {
   }
 
   async find(id: string) {
-    const [route] = await this.db.tx
-      .select({
-        ...namedColumns,
-        capacityKg: vans.capacityKg,
-        serviceMinutes: companies.serviceMinutes,
-        doorHours: companies.doorHours,
-        position: { lat: positions.lat, lon: positions.lon, at: positions.at },
-      })
-      .from(routes)
-      .innerJoin(companies, eq(companies.id, routes.companyId))
-      .leftJoin(users, eq(users.id, routes.driverId))
-      .leftJoin(vans, eq(vans.id, routes.vanId))
-      .leftJoin(positions, eq(positions.routeId, routes.id))
-      .where(eq(routes.id, id));
+    const [route] = await routeById(this.db.tx, { id });
     return route;
   }
 

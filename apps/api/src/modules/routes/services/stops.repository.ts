@@ -14,6 +14,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { differenceBy, isEqual, keyBy, partition } from 'es-toolkit';
 import { insertMany, updateMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { RouteStop } from '../../../domain/routes/route-state.ts';
 import { depots } from '../../../schema/fleet.ts';
@@ -34,25 +35,42 @@ const OR_UPDATE = sql.raw(`on conflict (company_id, id) do update set ${overwrit
 const idOf = ({ id }: RouteStop) => id;
 const turnOf = ({ id, seq, eta }: RouteStop) => ({ id, seq, eta });
 
+const selectStops = (tx: Database['tx']) =>
+  tx
+    .select({
+      ...stopColumns,
+      depotName: depots.name,
+      partnerName: partners.name,
+      order: { id: orders.id, status: orders.status, holder: orders.holder },
+    })
+    .from(stops)
+    .innerJoin(orders, eq(orders.id, stops.orderId))
+    .leftJoin(depots, eq(depots.id, stops.depotId))
+    .leftJoin(partners, eq(partners.id, stops.partnerId));
+
+const stopsOfRoute = prepared((tx, { routeId }: Given<{ routeId: string }>) =>
+  selectStops(tx)
+    .where(and(eq(stops.routeId, routeId), isNull(voidedAt)))
+    .orderBy(stops.seq),
+);
+
 @Injectable()
 export class StopsRepository {
   constructor(private readonly db: Database) {}
 
   ofRoute(routeId: string) {
-    return this.select()
-      .where(and(eq(stops.routeId, routeId), isNull(voidedAt)))
-      .orderBy(stops.seq);
+    return stopsOfRoute(this.db.tx, { routeId });
   }
 
   /** Voided or not. */
   async get(id: string): Promise<RouteStop> {
-    const { order, ...stop } = found(await this.select().where(eq(stops.id, id)));
+    const { order, ...stop } = found(await selectStops(this.db.tx).where(eq(stops.id, id)));
     return stop;
   }
 
   /** Voided or not. */
   among(ids: string[]): Promise<RouteStop[]> {
-    return this.select().where(inArray(stops.id, ids));
+    return selectStops(this.db.tx).where(inArray(stops.id, ids));
   }
 
   async standingOf(id: string) {
@@ -63,7 +81,7 @@ export class StopsRepository {
   /** The drop that went when the order's collection failed. */
   async lastVoidedDrop(routeId: string, orderId: string): Promise<RouteStop[]> {
     const isDrop = inArray(stops.kind, ['delivery', 'unload']);
-    const rows = await this.select()
+    const rows = await selectStops(this.db.tx)
       .where(
         and(eq(stops.orderId, orderId), eq(stops.routeId, routeId), isDrop, isNotNull(voidedAt)),
       )
@@ -123,19 +141,5 @@ export class StopsRepository {
       stops,
       added.map((stop) => ({ ...stop, voidedAt: at })),
     );
-  }
-
-  private select() {
-    return this.db.tx
-      .select({
-        ...stopColumns,
-        depotName: depots.name,
-        partnerName: partners.name,
-        order: { id: orders.id, status: orders.status, holder: orders.holder },
-      })
-      .from(stops)
-      .innerJoin(orders, eq(orders.id, stops.orderId))
-      .leftJoin(depots, eq(depots.id, stops.depotId))
-      .leftJoin(partners, eq(partners.id, stops.partnerId));
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, lt } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import type { NextVisit } from '../../../domain/tracking/tracking-view.ts';
 import { companies } from '../../../schema/companies.ts';
 import { orders } from '../../../schema/orders.ts';
@@ -13,38 +14,58 @@ const openDoorStop = and(
   isNull(stops.partnerId),
 );
 
+const trackedOrder = prepared((tx, { trackingToken }: Given<{ trackingToken: string }>) =>
+  tx
+    .select({ id: orders.id })
+    .from(orders)
+    .innerJoin(companies, isNull(companies.deletionRequestedAt))
+    .where(eq(orders.trackingToken, trackingToken)),
+);
+
+const firstVisit = prepared((tx, { orderId }: Given<{ orderId: string }>) => {
+  const { kind, eta, timeZone, routeId, seq } = stops;
+  const visit = tx
+    .select({ kind, eta, timeZone, routeId, seq, status: routes.status })
+    .from(stops)
+    .innerJoin(routes, eq(routes.id, routeId))
+    .where(
+      and(eq(stops.orderId, orderId), openDoorStop, inArray(routes.status, ['assigned', 'active'])),
+    )
+    .orderBy(seq)
+    .limit(1)
+    .as('visit');
+  const before = tx
+    .select({ count: count().as('stops_before') })
+    .from(stops)
+    .where(and(eq(routeId, visit.routeId), lt(seq, visit.seq), openDoorStop))
+    .as('before');
+  return tx
+    .select({
+      kind: visit.kind,
+      eta: visit.eta,
+      timeZone: visit.timeZone,
+      routeStatus: visit.status,
+      stopsBefore: before.count,
+    })
+    .from(visit)
+    .crossJoinLateral(before);
+});
+
 @Injectable()
 export class TrackingRepository {
   constructor(private readonly db: Database) {}
 
   /** A company's links end the moment it asks to be deleted. */
   async orderIdOf(trackingToken: string): Promise<string | undefined> {
-    const [order] = await this.db.tx
-      .select({ id: orders.id })
-      .from(orders)
-      .innerJoin(companies, isNull(companies.deletionRequestedAt))
-      .where(eq(orders.trackingToken, trackingToken));
+    const [order] = await trackedOrder(this.db.tx, { trackingToken });
     return order?.id;
   }
 
   /** A draft's times promise nothing, so only a route that has a driver counts. */
   async nextVisit(orderId: string): Promise<NextVisit | undefined> {
-    const { kind, eta, timeZone, routeId, seq } = stops;
-    const [visit] = await this.db.tx
-      .select({ kind, eta, timeZone, routeId, seq, routeStatus: routes.status })
-      .from(stops)
-      .innerJoin(routes, eq(routes.id, routeId))
-      .where(
-        and(
-          eq(stops.orderId, orderId),
-          openDoorStop,
-          inArray(routes.status, ['assigned', 'active']),
-        ),
-      )
-      .orderBy(seq)
-      .limit(1);
-    if (visit?.routeStatus !== 'active') return visit && { ...visit, stopsBefore: null };
-    const before = and(eq(routeId, visit.routeId), lt(seq, visit.seq), openDoorStop);
-    return { ...visit, stopsBefore: await this.db.tx.$count(stops, before) };
+    const [visit] = await firstVisit(this.db.tx, { orderId });
+    return (
+      visit && { ...visit, stopsBefore: visit.routeStatus === 'active' ? visit.stopsBefore : null }
+    );
   }
 }
