@@ -18,7 +18,7 @@ export function simulatedLocator(api: ApiClient): Locator {
     const next = route?.stops.find((stop) => isOpen(stop) && isByVan(stop));
     if (!route || !next) return;
 
-    const legs = await api.call(routesApi.line, { params: { id: route.id } });
+    const legs = await api.call(routesApi.line, { params: { id: route.id }, query: {} });
     const road = legs.find(({ stopId }) => stopId === next.id)?.points ?? [];
     const step = Math.min((fixesTowards.get(next.id) ?? 0) + 1, FIXES_PER_LEG);
     fixesTowards.set(next.id, step);

@@ -1,6 +1,14 @@
-import { availableParallelism } from 'node:os';
 import { extname } from 'node:path';
 import { Piscina } from 'piscina';
+
+const IDLE_MS = 5 * 60_000;
+
+export interface Threads {
+  /** Each holds its own heap, and its own copy of whatever the module loads. */
+  maxThreads: number;
+  /** For work that someone always waits on: a thread is quick only once it is warm. */
+  staysWarm?: boolean;
+}
 
 /**
  * Threads running the module `name` (no extension) that lies beside the caller. They inherit
@@ -9,14 +17,14 @@ import { Piscina } from 'piscina';
 export function workerPool<Task, Result>(
   name: string,
   callerUrl: string,
-  maxThreads = Math.min(4, availableParallelism()),
+  { maxThreads, staysWarm }: Threads = { maxThreads: 1 },
 ) {
   return new Piscina<Task, Result>({
     filename: new URL(name + extname(callerUrl), callerUrl).href,
     env: { ...process.env } as Record<string, string>,
     minThreads: 0,
     maxThreads,
-    // A thread is quick only once it is warm.
-    idleTimeout: Infinity,
+    idleTimeout: staysWarm ? Infinity : IDLE_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
 }

@@ -41,6 +41,8 @@ export const route = routeSummary.extend({
   ordering: z.enum(['optimised', 'manual', 'unavailable']),
   /** From the last stop to `end`. */
   endLeg: stop.pick({ legKm: true, legMin: true, leg: true, eta: true }).nullable(),
+  /** Changes whenever the line on the map does. */
+  lineKey: z.string(),
   stops: z.array(stop),
   /** The stops' orders, and any other that is still on this van. */
   orders: z.array(orderWithHistory),

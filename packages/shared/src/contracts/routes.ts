@@ -100,6 +100,8 @@ export const routesApi = {
     path: '/routes/:id/line',
     access: EVERY_ROLE,
     params: byId,
+    /** The answer is large, so screens ask again only when the route's `lineKey` changes. */
+    query: z.object({ key: z.string().max(40).optional() }),
     response: z.array(
       z.object({
         stopId: id.nullable(),
@@ -107,7 +109,6 @@ export const routesApi = {
         points: z.array(z.tuple([z.number(), z.number()])),
       }),
     ),
-    reads: ['routes'],
   },
   optimise: {
     summary: 'Plan a draft route through these orders',

@@ -35,7 +35,9 @@ export interface RouteStop extends Stop, StopDetails {
 
 /** A route with all that its rules need. The fields are explained in `schema/routes.ts`. */
 export interface RouteState
-  extends Omit<Route, 'orders' | 'conflicts'>, Pick<Company, 'serviceMinutes' | 'doorHours'> {
+  extends
+    Omit<Route, 'lineKey' | 'orders' | 'conflicts'>,
+    Pick<Company, 'serviceMinutes' | 'doorHours'> {
   depot: Terminal;
   end: Terminal | null;
   endTravel: Travel | null;

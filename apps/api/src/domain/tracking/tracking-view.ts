@@ -7,9 +7,26 @@ import { accentOf, inkOn } from '@drumbun/shared/rules/brand';
 import { dayIn } from '@drumbun/shared/rules/calendar';
 import { formatsFor } from '@drumbun/shared/rules/formats';
 import { formatPhone } from '@drumbun/shared/rules/phone';
+import { memoize } from 'es-toolkit';
 import { arrivalWindow } from './arrival-window.calculator.ts';
 import { progressOf, stageOf } from './progress.policy.ts';
 import { TRACKING_WORDS } from './tracking-words.ts';
+
+// Making a formatter takes longer than drawing the page.
+const countriesIn = memoize(
+  (language: Language) => new Intl.DisplayNames(language, { type: 'region' }),
+);
+const daysIn = memoize((language: Language) =>
+  memoize(
+    (timeZone: string) =>
+      new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
+        timeZone,
+        weekday: 'long',
+        day: 'numeric',
+        month: 'long',
+      }),
+  ),
+);
 
 const STOPS_COUNTED_DOWN = 9;
 
@@ -77,12 +94,7 @@ function windowView(
   const words = TRACKING_WORDS[language];
   const { time } = formatsFor(language, timeZone);
   const { from, to } = arrivalWindow(eta, now, doorHours && { ...doorHours, timeZone });
-  const days = new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, {
-    timeZone,
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
+  const days = daysIn(language)(timeZone);
   const isNear = stopsBefore !== null && stopsBefore <= STOPS_COUNTED_DOWN;
   return {
     label: kind === 'pickup' ? words.expectedPickup : words.expectedDelivery,
@@ -101,7 +113,7 @@ function endView(order: Order, side: Side, language: Language) {
   return {
     label: TRACKING_WORDS[language][side],
     town: townOf(order[side]),
-    country: new Intl.DisplayNames(language, { type: 'region' }).of(country),
+    country: countriesIn(language).of(country),
     phone: `${dialCode} ••• ••• ${phone.slice(-3)}`,
   };
 }

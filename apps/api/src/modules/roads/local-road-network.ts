@@ -5,9 +5,17 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import type { RoadNetwork } from '../../common/road-network.ts';
 import { workerPool } from '../../common/worker-pool.ts';
 
+const mainRoadsPool = <Result>(maxThreads: number) =>
+  workerPool<Point[], Result>('main-roads.worker', import.meta.url, {
+    maxThreads,
+    staysWarm: true,
+  });
+
 /** The bundled main roads, under whatever streets the operator has imported. */
 export class LocalRoadNetwork implements RoadNetwork, OnApplicationShutdown {
-  private readonly mainRoads = workerPool<Point[], unknown>('main-roads.worker', import.meta.url);
+  private readonly matrixPool = mainRoadsPool<RoadMatrix>(2);
+  // Apart, so that a driver's action never queues behind a day plan's matrix.
+  private readonly legsPool = mainRoadsPool<RoadLeg[]>(1);
   private readonly streets: Streets;
 
   constructor(dataDir: string) {
@@ -16,20 +24,16 @@ export class LocalRoadNetwork implements RoadNetwork, OnApplicationShutdown {
 
   matrix(stops: Point[]) {
     return overDistinctPoints(stops, async (points) =>
-      this.streets.refineMatrix(points, await this.onMainRoads<RoadMatrix>('matrix', points)),
+      this.streets.refineMatrix(points, await this.matrixPool.run(points, { name: 'matrix' })),
     );
   }
 
   async legs(stops: Point[]) {
     const points = stops.map(({ lat, lon }) => ({ lat, lon }));
-    return this.streets.refineLegs(points, await this.onMainRoads<RoadLeg[]>('legs', points));
+    return this.streets.refineLegs(points, await this.legsPool.run(points, { name: 'legs' }));
   }
 
   onApplicationShutdown() {
-    return this.mainRoads.destroy();
-  }
-
-  private onMainRoads<Result>(name: keyof RoadNetwork, points: Point[]) {
-    return this.mainRoads.run(points, { name }) as Promise<Result>;
+    return Promise.all([this.matrixPool.destroy(), this.legsPool.destroy()]);
   }
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
@@ -6,6 +7,7 @@ import { uniq } from 'es-toolkit';
 import { Database } from '../../../common/database/database.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { maySee } from '../../../domain/routes/access.policy.ts';
+import { waypointsOf } from '../../../domain/routes/legs.calculator.ts';
 import type { RouteState } from '../../../domain/routes/route-state.ts';
 import { OrderDetailsService } from '../../order-details/services/order-details.service.ts';
 import { ConflictsRepository } from '../../routes/services/conflicts.repository.ts';
@@ -83,6 +85,7 @@ export class RouteViews {
       ...toSummary(route),
       ordering,
       endLeg,
+      lineKey: hash('sha1', JSON.stringify([route.depot, waypointsOf(route)]), 'base64url'),
       stops: stops.map(toStop),
       orders,
       conflicts: [],

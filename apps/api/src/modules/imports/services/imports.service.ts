@@ -31,7 +31,6 @@ export class ImportsService implements OnApplicationShutdown {
   private readonly reader = workerPool<Uint8Array, FileReading>(
     '../files/read-file.worker',
     import.meta.url,
-    1,
   );
 
   constructor(

@@ -1,25 +1,44 @@
 import type { Payment } from '@drumbun/shared/contracts/payments';
 import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
-import { eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { payments } from '../../../schema/payments.ts';
 import { users } from '../../../schema/users.ts';
 
 const drivers = alias(users, 'drivers');
 const { companyId, takenById, receivedAt, handedOverAt, ...columns } = getTableColumns(payments);
 
+const paymentsBy = (column: Column) =>
+  prepared((tx, { ids }: Given<{ ids: string[] }>) =>
+    tx
+      .select({
+        ...columns,
+        takenByName: users.name,
+        driverName: drivers.name,
+        reversed: sql<boolean>`(select count(*) > 0 from ${payments} reversal where reversal.reverses_id = ${payments.id})`,
+      })
+      .from(payments)
+      .innerJoin(users, eq(users.id, payments.takenById))
+      .leftJoin(drivers, eq(drivers.id, payments.driverId))
+      .where(sql`${column} = any(${ids})`)
+      .orderBy(payments.recordedAt, payments.receivedAt),
+  );
+const paymentsById = paymentsBy(payments.id);
+const paymentsOfOrders = paymentsBy(payments.orderId);
+
 @Injectable()
 export class PaymentsRepository {
   constructor(private readonly db: Database) {}
 
   withIds(ids: string[]) {
-    return this.select(inArray(payments.id, ids));
+    return this.select(paymentsById, ids);
   }
 
   ofOrders(orderIds: string[]) {
-    return this.select(inArray(payments.orderId, orderIds));
+    return this.select(paymentsOfOrders, orderIds);
   }
 
   async row(id: string) {
@@ -41,20 +60,8 @@ export class PaymentsRepository {
     return rowCount;
   }
 
-  private async select(condition: SQL): Promise<Payment[]> {
-    const rows = await this.db.tx
-      .select({
-        ...columns,
-        takenByName: users.name,
-        driverName: drivers.name,
-        reversed: sql<boolean>`(select count(*) > 0 from ${payments} reversal where reversal.reverses_id = ${payments.id})`,
-      })
-      .from(payments)
-      .innerJoin(users, eq(users.id, payments.takenById))
-      .leftJoin(drivers, eq(drivers.id, payments.driverId))
-      .where(condition)
-      .orderBy(payments.recordedAt, payments.receivedAt);
-
+  private async select(query: typeof paymentsById, ids: string[]): Promise<Payment[]> {
+    const rows = await query(this.db.tx, { ids });
     return rows.map(
       ({
         carriageMinor,

@@ -1,7 +1,6 @@
 import type { Tile } from '@drumbun/shared/contracts/places';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import pLimit from 'p-limit';
 import { Config } from '../../../common/config.ts';
 import { workerPool } from '../../../common/worker-pool.ts';
 import type { TileRequest } from './base-map.worker.ts';
@@ -11,14 +10,12 @@ const MAX_WAITING_TILES = 500;
 @Injectable()
 export class BaseMapService implements OnApplicationShutdown {
   private readonly pool = workerPool<TileRequest, string>('base-map.worker', import.meta.url);
-  /** Keeps the pool to one thread, as each would hold its own copy of the map. */
-  private readonly inTurn = pLimit(1);
 
   constructor(private readonly config: Config) {}
 
   draw(tile: Tile): Promise<string> {
-    if (this.inTurn.pendingCount >= MAX_WAITING_TILES) throw new AppError('THROTTLED');
-    return this.inTurn(() => this.pool.run({ tile, dataDir: this.config.env.DATA_DIR }));
+    if (this.pool.queueSize >= MAX_WAITING_TILES) throw new AppError('THROTTLED');
+    return this.pool.run({ tile, dataDir: this.config.env.DATA_DIR });
   }
 
   onApplicationShutdown() {

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 import type { Problem, Solution } from '@drumbun/optimiser/problem';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { workerPool } from '../../../common/worker-pool.ts';
+import { workerPool, type Threads } from '../../../common/worker-pool.ts';
 import type { SolverTask } from './solver.worker.ts';
 
 interface SolveOptions {
@@ -12,14 +12,14 @@ interface SolveOptions {
   onProgress?: (share: number) => void;
 }
 
-const solverPool = (maxThreads?: number) =>
-  workerPool<SolverTask, Solution>('solver.worker', import.meta.url, maxThreads);
+const solverPool = (threads: Threads) =>
+  workerPool<SolverTask, Solution>('solver.worker', import.meta.url, threads);
 
 @Injectable()
 export class SolverService implements OnApplicationShutdown {
-  private readonly routePool = solverPool();
+  private readonly routePool = solverPool({ maxThreads: 2, staysWarm: true });
   // Fleet plans take seconds, so they queue apart and leave most cores to everything else.
-  private readonly fleetPool = solverPool(Math.ceil(availableParallelism() / 3));
+  private readonly fleetPool = solverPool({ maxThreads: Math.ceil(availableParallelism() / 3) });
 
   async solve(problem: Problem, { signal, onProgress }: SolveOptions = {}): Promise<Solution> {
     const pool = problem.vans.length > 1 ? this.fleetPool : this.routePool;

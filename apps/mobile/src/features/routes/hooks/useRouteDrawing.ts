@@ -16,7 +16,13 @@ import { useVisitWords } from './useVisitWords';
 export function useRouteDrawing(route: Route | undefined, color = routeColor(0)) {
   const t = useRoutesText();
   const words = useVisitWords();
-  const legs = useRead(routesApi.line, route ? { params: { id: route.id } } : null).data;
+  const { data, latest } = useRead(
+    routesApi.line,
+    route ? { params: { id: route.id }, query: { key: route.lineKey } } : null,
+  );
+  // The same route's earlier line stays until the new one comes.
+  const legs =
+    data ?? (route?.stops.some(({ id }) => id === latest?.[0]?.stopId) ? latest : undefined);
 
   const pins = useMemo((): Pin[] => {
     if (!route) return [];
