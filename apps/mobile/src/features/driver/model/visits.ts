@@ -1,7 +1,7 @@
 import type { Party } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
-import { fold } from '@drumbun/shared/rules/text';
+import { fold, matcherFor } from '@drumbun/shared/rules/text';
 import { addressOf } from '../../route-stop/model/address';
 import type { WorkedOrder, WorkedRoute } from './worked-route';
 
@@ -106,14 +106,13 @@ export function laneFrom(route: WorkedRoute) {
 }
 
 export function matches({ jobs }: Visit, search: string) {
-  const isNumber = /^[\d\s+().-]+$/.test(search);
-  const words = isNumber ? [search.replace(/\D/g, '').replace(/^0+/, '')] : fold(search).split(' ');
+  const isMatch = matcherFor(search);
   return jobs.some((job) => {
     const party = partyOf(job);
     const text = fold(
       `${labelOf(job)} ${party ? addressOf(party) + party.phone : job.stop.depotName}`,
     );
-    return words.every((word) => text.includes(word));
+    return isMatch(text);
   });
 }
 

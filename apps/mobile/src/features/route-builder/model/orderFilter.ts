@@ -1,5 +1,5 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
-import { fold } from '@drumbun/shared/rules/text';
+import { fold, matcherFor } from '@drumbun/shared/rules/text';
 
 /** A return travels from the recipient back to the sender. */
 export const endsOf = ({ sender, recipient, returning }: Order) =>
@@ -15,23 +15,20 @@ export type Facet = keyof typeof FACETS;
 export type OrderFilter = Partial<Record<Facet, string>>;
 export const FACET_NAMES = Object.keys(FACETS) as Facet[];
 
-const wordsOf = ({ name, phone, address, locality, town, county, postcode }: Party) =>
+const textOf = ({ name, phone, address, locality, town, county, postcode }: Party) =>
   [name, phone, address, locality, town, county, postcode].join(' ');
 
 /** Folds each order's words once, and answers which orders match a search and a filter. */
 export function finderFor(orders: readonly Order[]) {
   const texts = orders.map((order) =>
-    fold([order.awb, wordsOf(order.sender), wordsOf(order.recipient)].join(' ')),
+    fold([order.awb, textOf(order.sender), textOf(order.recipient)].join(' ')),
   );
   return (search: string, filter: OrderFilter) => {
-    // Phone numbers are stored without the 0 that people dial.
-    const words = fold(search)
-      .split(/\s+/)
-      .map((word) => word.replace(/^0(?=7)/, ''));
+    const matches = matcherFor(search);
     return orders.filter(
       (order, index) =>
         FACET_NAMES.every((facet) => !filter[facet] || filter[facet] === FACETS[facet](order)) &&
-        words.every((word) => texts[index]?.includes(word)),
+        matches(texts[index] ?? ''),
     );
   };
 }
