@@ -1,5 +1,5 @@
 import type { Address } from '@drumbun/shared/contracts/places';
-import { nameKey, wordsOf } from './names.ts';
+import { nameKey, nameWordsIn } from './names.ts';
 
 /** Words that may name a place. `numbered` ones stand by a house number, so may be a street. */
 export interface Phrase {
@@ -72,7 +72,7 @@ export function readAddress(typed: Address): ReadAddress {
   const [locality = [], line = []] = texts.map((text) =>
     phrasesOf(written ? text.replace(written, ',') : text),
   );
-  const county = wordsOf(typed.county ?? '').filter((word) => !MARKERS.has(word));
+  const county = nameWordsIn(typed.county ?? '').filter((word) => !MARKERS.has(word));
   return {
     country: typed.country ?? countryOfPostcode(postcode ?? ''),
     postcode,
@@ -98,7 +98,7 @@ const phrasesOf = (text: string) =>
   text
     .replace(/\bsect(?:or|orul|\.)? ?[1-6]\b/i, ',București,')
     .split(/[,;()\n]| - /)
-    .flatMap((part) => phrasesOfPart(wordsOf(part)));
+    .flatMap((part) => phrasesOfPart(nameWordsIn(part)));
 
 function phrasesOfPart(words: string[]): Phrase[] {
   const runs: { role: Phrase['role'] | 'street'; words: string[] }[] = [];

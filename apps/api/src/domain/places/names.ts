@@ -8,7 +8,7 @@ const SPELLED_OUT = new Map([
   ['saint', 'st'],
 ]);
 
-export const wordsOf = (text: string) =>
+export const nameWordsIn = (text: string) =>
   (
     deburr(fold(text))
       .replace(/['’]/g, '')
@@ -16,10 +16,10 @@ export const wordsOf = (text: string) =>
   ).map((word) => SPELLED_OUT.get(word) ?? word);
 
 /** What the spellings of a name have in common: "Tg. Mureș" and "targu-mures" give one key. */
-export const nameKey = (name: string) => wordsOf(name).join(' ');
+export const nameKey = (name: string) => nameWordsIn(name).join(' ');
 
 /** GeoNames mixes cedillas with commas below, and the î of before 1993 with today's â. */
-export const inTodaysRomanian = (name: string) =>
+const inTodaysRomanian = (name: string) =>
   name
     .normalize('NFD')
     .replaceAll('\u0327', '\u0326')

@@ -4,7 +4,7 @@ import type { Address } from '@drumbun/shared/contracts/places';
 import { distanceKm } from '@drumbun/shared/rules/geo';
 import { isFullUkPostcode, postcodeKey } from './address-reader.ts';
 import { romanianCounty } from './counties.ts';
-import { nameKey, wordsOf } from './names.ts';
+import { nameKey, nameWordsIn } from './names.ts';
 import { COMMUNE_KM } from './town.ts';
 
 /** Names a door without holding its address. */
@@ -31,7 +31,7 @@ const SHORT_FORMS = new Map([
 ]);
 
 const essence = (text?: string | null) =>
-  wordsOf(text ?? '')
+  nameWordsIn(text ?? '')
     .filter((word) => !FILLERS.has(word))
     .map((word) => SHORT_FORMS.get(word) ?? word)
     .join(' ');
