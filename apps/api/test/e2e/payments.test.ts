@@ -9,24 +9,13 @@ import { statsApi } from '@drumbun/shared/contracts/stats';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { hire, signUpCompany } from '../../../../test/support/company.ts';
 import { pay, reverse, spend } from '../../../../test/support/money.ts';
+import { orderOnRoute } from '../../../../test/support/order-on-route.ts';
 import { createOrder } from '../../../../test/support/orders.ts';
-import {
-  assignedRoute,
-  completeStop,
-  completeStops,
-  stopOf,
-} from '../../../../test/support/routes.ts';
+import { completeStop, completeStops, stopOf } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 
 const server = serverForFile();
 const refusal = (call, code) => expect(call).rejects.toMatchObject({ code });
-
-async function orderOnRoute(fields) {
-  const company = await signUpCompany(server);
-  const order = await createOrder(company.dispatcher, fields);
-  const route = await assignedRoute(company, [order]);
-  return { ...company, order, route, params: { id: route.id } };
-}
 
 test('a tariff prices an order one way, unless a price is typed', async () => {
   const { admin } = await signUpCompany(server);
@@ -44,7 +33,10 @@ test('a tariff prices an order one way, unless a price is typed', async () => {
 });
 
 test('a payment is split, stored once, and questioned when it is more than is owed', async () => {
-  const { driver, order, route } = await orderOnRoute({ price: 50, payer: 'recipient' });
+  const { driver, order, route } = await orderOnRoute(await signUpCompany(server), {
+    price: 50,
+    payer: 'recipient',
+  });
   const first = { id: randomUUID(), amount: 120.5, recordedAt: '2024-05-01T10:00:00.000Z' };
 
   const [payment, again] = await Promise.all([
@@ -69,7 +61,9 @@ test('a payment is split, stored once, and questioned when it is more than is ow
 });
 
 test('a debt falls due at the door, ages, and follows payments and reversals', async () => {
-  const { dispatcher, driver, order, route } = await orderOnRoute({ price: 50 });
+  const { dispatcher, driver, order, route } = await orderOnRoute(await signUpCompany(server), {
+    price: 50,
+  });
   const debts = (query) => dispatcher.call(ledgerApi.debts, { query });
   const owed = async () =>
     (await debts()).items.flatMap(({ debtors }) =>
@@ -106,7 +100,7 @@ test('a debt falls due at the door, ages, and follows payments and reversals', a
 });
 
 test('a transfer is ticked off at the bank, and its cash on delivery paid over to the sender', async () => {
-  const { dispatcher, order } = await orderOnRoute();
+  const { dispatcher, order } = await orderOnRoute(await signUpCompany(server));
   const payouts = async () => (await dispatcher.call(ledgerApi.payouts)).items;
   const awaiting = async () =>
     (await dispatcher.call(ledgerApi.payments, { query: { only: 'awaiting_bank' } })).items;
@@ -128,7 +122,10 @@ test('a transfer is ticked off at the bank, and its cash on delivery paid over t
 });
 
 test('closing a route counts each currency, and what syncs later stays with the driver', async () => {
-  const { dispatcher, driver, order, route, params } = await orderOnRoute({ codAmount: 500 });
+  const { dispatcher, driver, order, route, params } = await orderOnRoute(
+    await signUpCompany(server),
+    { codAmount: 500 },
+  );
   const close = (counted) => dispatcher.call(routesApi.close, { params, body: { counted } });
   await completeStops(driver, route.stops);
   await pay(driver, order);
@@ -164,7 +161,7 @@ test('closing a route counts each currency, and what syncs later stays with the 
 });
 
 test('money taken offline is kept after the order is cancelled and the route handed on', async () => {
-  const { admin, driver, order, route, params } = await orderOnRoute();
+  const { admin, driver, order, route, params } = await orderOnRoute(await signUpCompany(server));
   const relief = await hire(admin, 'driver', 'Ilie Sava');
   await admin.call(routesApi.assign, { params, body: { driverId: relief.user.id } });
   await admin.call(ordersApi.cancel, { params: order, body: {} });
@@ -178,7 +175,7 @@ test('money taken offline is kept after the order is cancelled and the route han
 });
 
 test("neither another driver nor another company can reach a driver's money", async () => {
-  const { admin, driver, order, route, params } = await orderOnRoute();
+  const { admin, driver, order, route, params } = await orderOnRoute(await signUpCompany(server));
   const colleague = await hire(admin, 'driver', 'Ilie Sava');
   const rival = (await signUpCompany(server)).admin;
   const [payment, expense] = [await pay(driver, order), await spend(driver, route)];

@@ -3,19 +3,13 @@ import { messagesApi } from '@drumbun/shared/contracts/messages';
 import { pushesApi } from '@drumbun/shared/contracts/pushes';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { hire, signUpCompany } from '../../../../test/support/company.ts';
+import { orderOnRoute } from '../../../../test/support/order-on-route.ts';
 import { createOrder } from '../../../../test/support/orders.ts';
-import { act, assignedRoute } from '../../../../test/support/routes.ts';
+import { act } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 
 const server = serverForFile();
 afterEach(() => server.clock.set(Date.now()));
-
-async function onARoute(language) {
-  const company = await signUpCompany(server, language);
-  const order = await createOrder(company.dispatcher);
-  const route = await assignedRoute(company, [order]);
-  return { ...company, order, route, params: { id: route.id } };
-}
 
 /** Polls and acknowledges, as a device does. */
 async function receive(person) {
@@ -26,7 +20,7 @@ async function receive(person) {
 }
 
 test('a message sent twice is stored and pushed once, and is unread until each has read it', async () => {
-  const { admin, dispatcher, driver, params } = await onARoute();
+  const { admin, dispatcher, driver, params } = await orderOnRoute(await signUpCompany(server));
   const unread = () =>
     Promise.all(
       [admin, dispatcher, driver].map(
@@ -52,7 +46,7 @@ test('a message sent twice is stored and pushed once, and is unread until each h
 });
 
 test("a thread is its driver's alone, but a former driver's queued message is kept", async () => {
-  const { admin, driver, params } = await onARoute();
+  const { admin, driver, params } = await orderOnRoute(await signUpCompany(server));
   const relief = await hire(admin, 'driver', 'Radu Ene');
   const write = { params, body: { text: 'Keys are in the office' } };
 
@@ -66,7 +60,9 @@ test("a thread is its driver's alone, but a former driver's queued message is ke
 });
 
 test('pushes tell of an assignment, a change and a failure, once, and old ones are swept', async () => {
-  const { admin, dispatcher, driver, order, route, params } = await onARoute('ro');
+  const { admin, dispatcher, driver, order, route, params } = await orderOnRoute(
+    await signUpCompany(server, 'ro'),
+  );
   const added = await createOrder(dispatcher, {}, 1);
   await dispatcher.call(routesApi.addOrders, { params, body: { orderIds: [added.id] } });
   await act(driver, route.stops[0], 'failed');
@@ -86,7 +82,7 @@ test('pushes tell of an assignment, a change and a failure, once, and old ones a
 
 test('acceptance 9: a route still active at 20:00 reminds its driver and dispatch, daily', async () => {
   server.clock.set('2030-03-30T08:00:00Z');
-  const { dispatcher, driver, params } = await onARoute();
+  const { dispatcher, driver, params } = await orderOnRoute(await signUpCompany(server));
   await driver.call(routesApi.start, { params, body: {} });
   async function remindersAt(moment) {
     server.clock.set(moment);
