@@ -1,5 +1,6 @@
 import type { LiveVan } from '@drumbun/shared/contracts/live';
 import { reminderEvening } from '@drumbun/shared/rules/reminder';
+import { subMinutes } from 'date-fns/subMinutes';
 
 export const MOST_OF_A_KIND = 100;
 
@@ -7,11 +8,8 @@ export const MOST_OF_A_KIND = 100;
 const SILENT_AFTER_MIN = 15;
 const FAILED_MESSAGE_MATTERS_MIN = 3 * 24 * 60;
 
-const minutesBefore = (now: Date, minutes: number) =>
-  new Date(now.getTime() - minutes * 60_000).toISOString();
-
 export const thresholdsAt = (now: Date, timeZone: string) => ({
-  messagesSince: minutesBefore(now, FAILED_MESSAGE_MATTERS_MIN),
+  messagesSince: subMinutes(now, FAILED_MESSAGE_MATTERS_MIN).toISOString(),
   lastEvening: reminderEvening(timeZone, now).at,
 });
 
@@ -25,6 +23,6 @@ export const silentOnes = (vans: LiveVan[], now: Date) =>
 /** When a van that still has stops to make was last heard from, if that is too long ago. */
 function silentSince({ fix, startedAt, openStopCount }: LiveVan, now: Date) {
   const heardAt = fix?.at ?? startedAt;
-  const isSilent = heardAt !== null && heardAt < minutesBefore(now, SILENT_AFTER_MIN);
+  const isSilent = heardAt !== null && heardAt < subMinutes(now, SILENT_AFTER_MIN).toISOString();
   return isSilent && openStopCount > 0 ? heardAt : null;
 }
