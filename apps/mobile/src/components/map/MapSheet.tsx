@@ -2,7 +2,7 @@ import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { colors, radius, shadows } from '../../theme/theme';
+import { SheetGrip, SheetGround } from '../ui/BottomSheetParts';
 import { Touchable } from '../ui/Touchable';
 import { useMapText } from './text';
 
@@ -39,7 +39,7 @@ export function MapSheet({ screenHeight, header, opensTall, children }: Props) {
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         handleComponent={Handle}
-        backgroundComponent={Background}
+        backgroundComponent={SheetGround}
         accessible={false}
         accessibilityRole="summary"
         accessibilityLabel={t('panel')}
@@ -50,8 +50,6 @@ export function MapSheet({ screenHeight, header, opensTall, children }: Props) {
   );
 }
 
-const Background = () => <View style={styles.background} />;
-
 function Handle() {
   const t = useMapText();
   const { header, onHeight } = use(HeaderContext);
@@ -60,7 +58,7 @@ function Handle() {
   return (
     <View onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}>
       <Touchable aria-label={t('resize')} hitSlop={12} onPress={snapToNext} style={styles.grip}>
-        <View style={styles.bar} />
+        <SheetGrip />
       </Touchable>
       {header}
     </View>
@@ -68,14 +66,5 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
-  background: {
-    ...shadows.floating,
-    position: 'absolute',
-    inset: 0,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colors.surface,
-  },
   grip: { height: 24, marginBottom: -4, alignItems: 'center', justifyContent: 'center' },
-  bar: { width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
 });

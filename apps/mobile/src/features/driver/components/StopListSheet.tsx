@@ -4,12 +4,13 @@ import { useCallback, type ComponentProps } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetGrip, SheetGround } from '../../../components/ui/BottomSheetParts';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
-import { colors, radius, space } from '../../../theme/theme';
+import { colors, space } from '../../../theme/theme';
 import { useRouteText } from '../text/route';
 import { StopList } from './StopList';
 
@@ -28,7 +29,7 @@ export function StopListSheet({
   const Header = useCallback(
     () => (
       <View style={styles.header}>
-        <View style={styles.grip} />
+        <SheetGrip />
         <Row>
           <Text role="heading" aria-level={2} variant="heading" grow>
             {title}
@@ -57,7 +58,7 @@ export function StopListSheet({
             enableDynamicSizing={false}
             enableContentPanningGesture={false}
             handleComponent={Header}
-            backgroundComponent={Background}
+            backgroundComponent={SheetGround}
             accessible={false}
             accessibilityRole="summary"
             accessibilityLabel={title}
@@ -73,24 +74,8 @@ export function StopListSheet({
   );
 }
 
-const Background = () => <View style={styles.background} />;
-
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   header: { padding: space.sm, paddingLeft: space.lg },
-  background: {
-    position: 'absolute',
-    inset: 0,
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colors.surface,
-  },
-  grip: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    borderRadius: radius.pill,
-    backgroundColor: colors.borderStrong,
-  },
   content: { flex: 1, paddingHorizontal: space.lg },
 });
