@@ -1,3 +1,4 @@
+import { addressOf } from '@drumbun/shared/rules/address';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -8,7 +9,6 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
 import { colors, radius, space, tones } from '../../../theme/theme';
-import { addressOf } from '../../route-stop/model/address';
 import { LegLine } from '../../routes/components/LegLine';
 import { useVisitWords } from '../hooks/useVisitWords';
 import { matches, type Visit } from '../model/visits';

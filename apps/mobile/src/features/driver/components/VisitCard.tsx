@@ -1,3 +1,4 @@
+import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,7 +11,6 @@ import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../services/Services';
 import { useCopy } from '../../../store/offline';
-import { addressOf } from '../../route-stop/model/address';
 import { LegLine } from '../../routes/components/LegLine';
 import type { ChosenJobs } from '../hooks/useChosenJobs';
 import { useVisitWords } from '../hooks/useVisitWords';

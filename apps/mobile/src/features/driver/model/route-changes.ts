@@ -1,6 +1,6 @@
+import { addressOf } from '@drumbun/shared/rules/address';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import type { SeenStop } from '../../../services/offline/copy';
-import { addressOf } from '../../route-stop/model/address';
 import { nameOf, partyOf, type Job } from './visits';
 
 export const asSeen = (jobs: Job[]) =>

@@ -1,8 +1,8 @@
 import type { Party } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { fold, matcherFor } from '@drumbun/shared/rules/text';
-import { addressOf } from '../../route-stop/model/address';
 import type { WorkedOrder, WorkedRoute } from './worked-route';
 
 /** One order's part in a visit. */

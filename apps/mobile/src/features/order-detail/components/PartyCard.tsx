@@ -1,5 +1,6 @@
 import type { Side } from '@drumbun/shared/contracts/common';
 import type { OrderDetail } from '@drumbun/shared/contracts/orders';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
 import { canCancel } from '@drumbun/shared/rules/order-state';
 import { formatPhone } from '@drumbun/shared/rules/phone';
@@ -16,7 +17,6 @@ import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
-import { addressOf } from '../../route-stop/model/address';
 import { useOrderText } from '../text';
 
 export function PartyCard({ order, side }: { order: OrderDetail; side: Side }) {

@@ -1,10 +1,10 @@
 import { orderEntryApi, type Customer } from '@drumbun/shared/contracts/order-entry';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { SuggestField, useTyping } from '../../../components/ui/SuggestField';
 import type { TextFieldProps } from '../../../components/ui/TextField';
 import { useRead } from '../../../store/queries';
 import { useUser } from '../../../store/session';
-import { addressOf } from '../../route-stop/model/address';
 
 const LEAST_TYPED = 3;
 

@@ -1,6 +1,7 @@
 import { partnersApi } from '@drumbun/shared/contracts/partners';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { openURL } from 'expo-linking';
@@ -19,7 +20,6 @@ import { StopPills } from '../../routes/components/StopPills';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
 import { visitsOf } from '../../routes/model/visits';
 import { usePartnerList } from '../hooks/usePartnerList';
-import { addressOf } from '../model/address';
 import { useStopText } from '../text';
 import { PartnerOutcome } from './PartnerOutcome';
 

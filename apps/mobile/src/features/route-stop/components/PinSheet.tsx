@@ -1,5 +1,6 @@
 import type { Point, Side } from '@drumbun/shared/contracts/common';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { pointOf } from '@drumbun/shared/rules/geo';
 import { useState } from 'react';
 import { PointField } from '../../../components/map/PointField';
@@ -10,7 +11,6 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
 import { useRead, useSend } from '../../../store/queries';
-import { addressOf } from '../model/address';
 import { useStopText } from '../text';
 
 interface Props {

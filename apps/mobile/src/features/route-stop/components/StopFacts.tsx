@@ -1,3 +1,4 @@
+import { addressOf } from '@drumbun/shared/rules/address';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { openURL } from 'expo-linking';
@@ -11,7 +12,6 @@ import { useFormat } from '../../../i18n/useFormat';
 import { StopPills } from '../../routes/components/StopPills';
 import { StopTime } from '../../routes/components/StopTime';
 import type { Visit } from '../../routes/model/visits';
-import { addressOf } from '../model/address';
 import { useStopText } from '../text';
 
 /** `onLeave` is called before another screen opens. */

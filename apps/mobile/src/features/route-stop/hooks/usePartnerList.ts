@@ -1,4 +1,5 @@
 import type { Route } from '@drumbun/shared/contracts/route';
+import { addressOf } from '@drumbun/shared/rules/address';
 import { owedBy } from '@drumbun/shared/rules/owed';
 import { piecesOf } from '@drumbun/shared/rules/parcels';
 import { formatPhone } from '@drumbun/shared/rules/phone';
@@ -9,7 +10,6 @@ import { useCompany } from '../../../store/session';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
 import { kilogramsOf } from '../../routes/model/cargo';
 import { visitsOf, type Visit } from '../../routes/model/visits';
-import { addressOf } from '../model/address';
 import { useStopText } from '../text';
 
 /** A partner's open stops as plain text, to paste into a chat or an email. */
