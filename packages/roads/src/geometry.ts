@@ -5,7 +5,7 @@ const KM_PER_DEGREE = 111.2;
 /** About 10 m, far finer than the bundled data is. */
 export const STORED_DECIMALS = 4;
 
-export const toShape = (points: Point[]): Shape => points.map(({ lat, lon }) => [lat, lon]);
+const toShape = (points: Point[]): Shape => points.map(({ lat, lon }) => [lat, lon]);
 
 export const encodeLine = (points: Point[]) => polyline.encode(toShape(points), STORED_DECIMALS);
 export const decodeLine = (line: string): Point[] =>

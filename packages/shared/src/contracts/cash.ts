@@ -49,7 +49,6 @@ const cashBag = z.object({
 
 export type CountedCash = z.infer<typeof countedCash>;
 export type HeldCash = z.infer<typeof heldCash>;
-export type Handover = z.infer<typeof handover>;
 export type RouteCash = z.infer<typeof routeCash>;
 export type CashBag = z.infer<typeof cashBag>;
 

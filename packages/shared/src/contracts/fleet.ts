@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { byId, id, name, nothing, point, text } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 
-export const depotFields = point.extend({ name, address: text(300).default('') });
+const depotFields = point.extend({ name, address: text(300).default('') });
 const newDepot = depotFields.extend({ id: id.optional() });
 const depot = depotFields.extend({ id, companyId: id });
 
-export const vanFields = z.object({
+const vanFields = z.object({
   plate: text(20).min(1).toUpperCase(),
   capacityKg: z.int().min(1).max(40_000),
 });

@@ -55,7 +55,6 @@ export type LedgerEntry = z.infer<typeof ledgerEntry>;
 export type ExpenseFilter = z.infer<typeof expenseFilter>;
 export type DebtFilter = z.infer<typeof debtFilter>;
 export type DebtAge = z.infer<typeof debtAge>;
-export type Debt = z.infer<typeof debt>;
 export type Payout = z.infer<typeof payout>;
 
 /** The id of the last entry or order of the page before. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { byId, id, name, nothing, phone } from './common.ts';
 import { ADMIN, OFFICE, type Contracts } from './endpoint.ts';
 
-export const partnerFields = z.object({ name, contactPhone: phone });
+const partnerFields = z.object({ name, contactPhone: phone });
 const newPartner = partnerFields.extend({ id: id.optional() });
 const partner = partnerFields.extend({ id, companyId: id });
 

@@ -12,7 +12,7 @@ import {
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Leaves room for an empty row after each order. */
-export const MAX_FILE_ROWS = 3 * MAX_IMPORT_ROWS;
+const MAX_FILE_ROWS = 3 * MAX_IMPORT_ROWS;
 
 const LENIENT = {
   relax_quotes: true,
