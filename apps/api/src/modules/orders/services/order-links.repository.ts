@@ -1,3 +1,4 @@
+import type { Span } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
@@ -7,11 +8,6 @@ import { orders } from '../../../schema/orders.ts';
 import { payments } from '../../../schema/payments.ts';
 import { routes, stops } from '../../../schema/routes.ts';
 import { users } from '../../../schema/users.ts';
-
-interface Span {
-  start: string;
-  end: string;
-}
 
 const recordedIn = ({ start, end }: Span) =>
   and(gte(payments.recordedAt, start), lt(payments.recordedAt, end));

@@ -1,8 +1,6 @@
 import type { OrderPage, OrderQuery } from '@drumbun/shared/contracts/orders';
-import { tz } from '@date-fns/tz';
+import { dayIn, spanOf } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { Clock } from '../../../common/clock.ts';
 import { searchFor, type Search } from '../../../domain/orders/search-terms.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
@@ -53,7 +51,7 @@ export class OrderListService {
 
   private async today() {
     const { timeZone } = await this.company.get();
-    const start = startOfDay(this.clock.now(), { in: tz(timeZone) });
-    return { start: start.toISOString(), end: addDays(start, 1).toISOString() };
+    const today = dayIn(timeZone, this.clock.now());
+    return spanOf(timeZone, { from: today, to: today });
   }
 }
