@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccountMailsModule } from '../account-mails/account-mails.module.ts';
 import { AuditModule } from '../audit/audit.module.ts';
+import { AuthModule } from '../auth/auth.module.ts';
 import { CompanyModule } from '../company/company.module.ts';
 import { OrdersModule } from '../orders/orders.module.ts';
 import { PlacesModule } from '../places/places.module.ts';
@@ -16,6 +17,7 @@ import { CustomerTracesRepository } from './services/customer-traces.repository.
   imports: [
     AccountMailsModule,
     AuditModule,
+    AuthModule,
     CompanyModule,
     OrdersModule,
     PlacesModule,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
@@ -60,6 +60,13 @@ export class SessionsRepository {
     await this.db.tx
       .delete(sessions)
       .where(and(eq(sessions.userId, userId), keptId ? ne(sessions.id, keptId) : undefined));
+  }
+
+  /** All of the company's, or those last used before a moment. */
+  async removeAll(unusedSince?: string) {
+    await this.db.tx
+      .delete(sessions)
+      .where(unusedSince ? lt(sessions.refreshedAt, unusedSince) : undefined);
   }
 
   async remove(id: string) {

@@ -1,9 +1,11 @@
 import type { Session } from '@drumbun/shared/contracts/auth';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
+import { sub } from 'date-fns/sub';
 import { Clock } from '../../../common/clock.ts';
 import { Database } from '../../../common/database/database.ts';
 import type { Caller } from '../../../common/http/caller.ts';
+import { Jobs } from '../../../common/jobs.ts';
 import { Tokens } from '../../../common/tokens.ts';
 import { judgeRefresh } from '../../../domain/accounts/refresh.policy.ts';
 import { UsersService } from '../../users/services/users.service.ts';
@@ -20,7 +22,12 @@ export class SessionsService {
     private readonly users: UsersService,
     private readonly db: Database,
     private readonly clock: Clock,
-  ) {}
+    jobs: Jobs,
+  ) {
+    jobs.defineSweep('purge-sessions', '23 2 * * *', () =>
+      db.transaction(() => repository.removeAll(sub(clock.now(), REFRESH_LIFETIME).toISOString())),
+    );
+  }
 
   async open(userId: string): Promise<Session> {
     return this.issue(await this.repository.insert({ userId, refreshedAt: this.clock.nowIso() }));
@@ -52,6 +59,10 @@ export class SessionsService {
   /** Signs a user out everywhere, except in the session that asked. */
   async closeAllOf(userId: string, keptSessionId?: string) {
     await this.repository.removeAllOf(userId, keptSessionId);
+  }
+
+  async closeAll() {
+    await this.repository.removeAll();
   }
 
   private async advance(id: string, generation: number): Promise<Session | null> {

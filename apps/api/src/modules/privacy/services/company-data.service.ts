@@ -1,7 +1,6 @@
 import { DELETION_GRACE_DAYS } from '@drumbun/shared/contracts/privacy';
 import { Injectable } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
-import { sub } from 'date-fns/sub';
 import { Clock } from '../../../common/clock.ts';
 import { Database } from '../../../common/database/database.ts';
 import { companyFolder, FileStore } from '../../../common/file-store.ts';
@@ -9,7 +8,7 @@ import type { Caller } from '../../../common/http/caller.ts';
 import { Jobs } from '../../../common/jobs.ts';
 import { AccountMailsService } from '../../account-mails/services/account-mails.service.ts';
 import { AuditRepository } from '../../audit/services/audit.repository.ts';
-import { REFRESH_LIFETIME } from '../../auth/services/sessions.service.ts';
+import { SessionsService } from '../../auth/services/sessions.service.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { PasswordsService } from '../../users/services/passwords.service.ts';
 import { ArchiveService } from './archive.service.ts';
@@ -27,13 +26,11 @@ export class CompanyDataService {
     private readonly files: FileStore,
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly sessions: SessionsService,
     jobs: Jobs,
   ) {
     jobs.defineSweep('erase-deleted-companies', '17 * * * *', () =>
       db.transaction(() => this.eraseIfDue()),
-    );
-    jobs.defineSweep('purge-sessions', '23 2 * * *', () =>
-      db.transaction(() => tables.removeSessions(sub(clock.now(), REFRESH_LIFETIME).toISOString())),
     );
   }
 
@@ -51,7 +48,7 @@ export class CompanyDataService {
   async requestDeletion(caller: Caller, password: string) {
     await this.passwords.assertKnows(caller.userId, password);
     await this.company.update({ deletionRequestedAt: this.clock.nowIso() });
-    await this.tables.removeSessions();
+    await this.sessions.closeAll();
     await this.audit.record(caller, 'deletion_requested');
     await this.mails.send('deletion', caller.userId);
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { lt, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { streamRows } from '../../../common/database/stream-rows.ts';
 import { companies } from '../../../schema/companies.ts';
@@ -45,13 +45,6 @@ export class CompanyTablesRepository {
   async eraseCompany() {
     await this.db.tx.delete(companies);
     await this.db.tx.execute(sql`select drop_jobs_of(${this.db.companyId})`);
-  }
-
-  /** All of them, or those last used before a moment. */
-  async removeSessions(unusedSince?: string) {
-    await this.db.tx
-      .delete(sessions)
-      .where(unusedSince ? lt(sessions.refreshedAt, unusedSince) : undefined);
   }
 
   private async tablesWith(column: string): Promise<string[]> {
