@@ -2,7 +2,7 @@ import type { Currency, PaymentMethod } from '@drumbun/shared/contracts/common';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { toE164 } from '@drumbun/shared/rules/phone';
 import { fold } from '@drumbun/shared/rules/text';
-import { COUNTRY_WORDS } from '../order-reader/vocabulary.ts';
+import { countryNamed } from '../places/countries.ts';
 
 export type Cell = string | number | boolean | null | undefined;
 
@@ -58,11 +58,5 @@ export function phoneIn(text: string): string {
   return toE164(typed) ?? (/^[1-9]\d{10,}$/.test(typed) ? `+${typed}` : typed);
 }
 
-export function countryIn(text: string): string {
-  const name = fold(text).replaceAll('.', '');
-  return (
-    Object.entries(COUNTRY_WORDS).find(([, words]) =>
-      new RegExp(`^(${words.source})$`).test(name),
-    )?.[0] ?? text.toUpperCase()
-  );
-}
+export const countryIn = (text: string) =>
+  countryNamed(fold(text).replaceAll('.', '')) ?? text.toUpperCase();

@@ -1,6 +1,6 @@
+import { COUNTRY_WORDS } from '../places/countries.ts';
 import type { Mention } from './mention.ts';
 import { pattern, type Message, type Span } from './message.ts';
-import { COUNTRY_WORDS } from './vocabulary.ts';
 
 /** A space within a line. */
 const GAP = String.raw`[^\S\n]`;

@@ -1,22 +1,5 @@
 const wordsIn = (list: string) => list.trim().split(/\s+/);
 
-export const COUNTRY_WORDS = {
-  RO: /romania|ro/,
-  GB: /uk|gb|anglia|england|scotia|scotland|wales|marea\sbritanie|regatul\sunit|united\skingdom/,
-  IE: /irlanda|ireland/,
-  DE: /germania|germany|deutschland/,
-  IT: /italia|italy/,
-  ES: /spania|spain|espana/,
-  FR: /franta|france/,
-  BE: /belgia|belgium/,
-  NL: /olanda|netherlands|holland/,
-  AT: /austria/,
-  HU: /ungaria|hungary/,
-  PT: /portugalia|portugal/,
-  DK: /danemarca|denmark/,
-  MD: /(?:republica|rep\.?)\smoldova/,
-};
-
 export const GOODS = wordsIn(`
   haine hainute imbracaminte incaltaminte pantofi mancare alimente dulciuri conserve borcane zacusca
   dulceata muraturi branza carne carnati mezeluri slanina cozonac cozonaci miere tuica palinca cafea

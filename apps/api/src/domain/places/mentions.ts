@@ -1,5 +1,6 @@
 import { afterStreet, type Phrase } from './address-reader.ts';
 import { romanianCounty } from './counties.ts';
+import { countryNamed } from './countries.ts';
 import type { Town } from './town.ts';
 
 /** The names of one country, or of several. */
@@ -15,8 +16,6 @@ export interface Mention {
   towns: Town[];
 }
 
-const COUNTRY_NAME =
-  /^(romania|ro|uk|gb|united kingdom|marea britanie|anglia|england|scotland|scotia|wales|germania|germany|italia|italy|spania|spain|franta|france|belgia|belgium|olanda|netherlands|austria|irlanda|ireland)$/;
 const LONGEST_NAME_WORDS = 7;
 
 export function mentionsIn({ role, words }: Phrase, names: Names): Mention[] {
@@ -29,7 +28,7 @@ export function mentionsIn({ role, words }: Phrase, names: Names): Mention[] {
   if (isStreet) return mentionsIn({ role: 'plain', words: rest }, names);
 
   return (splitIntoNames(words, names) ?? [whole])
-    .filter((key) => !COUNTRY_NAME.test(key))
+    .filter((key) => !countryNamed(key))
     .map((key, index) => {
       const towns = names.townsNamed(key);
       if (towns.length === 0 && names.isCounty(key)) return { role: 'county', key, towns };
@@ -42,7 +41,7 @@ function splitIntoNames(words: string[], names: Names): string[] | null {
   if (words.length === 0) return [];
   for (let length = Math.min(words.length, LONGEST_NAME_WORDS); length > 0; length--) {
     const key = words.slice(0, length).join(' ');
-    if (names.townsNamed(key).length > 0 || names.isCounty(key) || COUNTRY_NAME.test(key)) {
+    if (names.townsNamed(key).length > 0 || names.isCounty(key) || countryNamed(key)) {
       const rest = splitIntoNames(words.slice(length), names);
       return rest && [key, ...rest];
     }
