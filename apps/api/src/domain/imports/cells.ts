@@ -1,7 +1,8 @@
-import type { Currency, PaymentMethod } from '@drumbun/shared/contracts/common';
+import { paymentMethod, type PaymentMethod } from '@drumbun/shared/contracts/common';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { toE164 } from '@drumbun/shared/rules/phone';
 import { fold } from '@drumbun/shared/rules/text';
+import { CURRENCY_WORDS, currencyIn } from '../money/currency-words.ts';
 import { countryNamed } from '../places/countries.ts';
 
 export type Cell = string | number | boolean | null | undefined;
@@ -16,11 +17,6 @@ export function textOf(cell: Cell): string {
     .normalize();
 }
 
-const CURRENCIES: Record<Currency, RegExp> = {
-  RON: /(?<![a-z])(ron|lei|leu)(?![a-z])/,
-  GBP: /£|(?<![a-z])(gbp|lir[ea]( sterline)?|pounds?)(?![a-z])/,
-  EUR: /€|(?<![a-z])eur(os?)?(?![a-z])/,
-};
 const METHODS: Record<PaymentMethod, RegExp> = {
   cash: /^(cash|numerar|ramburs)$/,
   transfer: /\b(transfer|virament|banca|bank|op|ordin de plata|cont|iban|revolut)\b/,
@@ -28,17 +24,14 @@ const METHODS: Record<PaymentMethod, RegExp> = {
 };
 const UNITS = /(?<![a-z])(kgs?|buc(ati)?|colete?|pcs|pieces?)\.?$/;
 
-const keyMatching = <Key extends string>(patterns: Record<Key, RegExp>, text: string) =>
-  (Object.keys(patterns) as Key[]).find((key) => patterns[key].test(fold(text)));
-
-export const currencyIn = (text: string) => keyMatching(CURRENCIES, text);
-export const methodIn = (text: string) => keyMatching(METHODS, text);
+export const methodIn = (text: string) =>
+  paymentMethod.options.find((method) => METHODS[method].test(fold(text)));
 
 /** `largest` settles "12.500" where twelve thousand is out of the question. */
 export function numberIn(text: string, largest = Infinity): number {
   const unit = currencyIn(text);
   const digits = fold(text)
-    .replace(unit ? CURRENCIES[unit] : UNITS, '')
+    .replace(unit ? CURRENCY_WORDS[unit] : UNITS, '')
     .trim()
     .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '');
 

@@ -1,16 +1,14 @@
-import type { Currency, PaymentMethod, Side } from '@drumbun/shared/contracts/common';
+import type { PaymentMethod, Side } from '@drumbun/shared/contracts/common';
 import type { ReadOrder } from '@drumbun/shared/contracts/order-entry';
+import { CURRENCY_WORDS, currencyIn } from '../money/currency-words.ts';
 import { pattern, type Match, type Message } from './message.ts';
 
 type Purpose = 'codAmount' | 'price' | 'value';
 type Charges = Omit<ReadOrder, Side | 'parcels'> & { value?: number };
 
-const CURRENCIES: [Currency, RegExp][] = [
-  ['RON', /lei|ron/],
-  ['GBP', /£|gbp|lir[ea](?:\ssterline)?|pounds?|quid/],
-  ['EUR', /€|eur(?:o[is]?)?/],
-];
-const CURRENCY = CURRENCIES.map(([, words]) => words.source).join('|');
+const CURRENCY = Object.values(CURRENCY_WORDS)
+  .map(({ source }) => source)
+  .join('|');
 const FIGURE = /\d{1,3}(?:[.,]\d{3})+(?:[.,]\d{2})?|\d\s\d{3}|\d{1,6}(?:[.,]\d{1,2})?/;
 
 const COD = pattern`ramburs\w* | ra?mb | c\.?o\.?d | (?:on|at|upon)\sdelivery | incas\w+ | recuper\w+
@@ -46,7 +44,7 @@ const PAYERS: [Side, RegExp][] = [
   ],
 ];
 
-const firstNamed = <Value>(choices: [Value, RegExp][], text = '') =>
+const firstNamed = <Value>(choices: [Value, RegExp][], text: string) =>
   choices.find(([, words]) => words.test(text))?.[0];
 
 export function takeCharges(message: Message): Charges {
@@ -61,7 +59,7 @@ export function takeCharges(message: Message): Charges {
 
   const amounts = AMOUNTS.flatMap((form) => message.take(form)).map((match) => ({
     amount: figureOf(match.groups.figure ?? ''),
-    currency: firstNamed(CURRENCIES, match.groups.unit),
+    currency: currencyIn(match.groups.unit ?? ''),
     purpose: purposeOf(message, match),
   }));
   const unexplained = amounts.filter(({ purpose }) => !purpose);
