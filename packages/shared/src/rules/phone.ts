@@ -1,13 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
 import metadata from 'libphonenumber-js/min/metadata';
-
-// Romanians in England keep their numbers, so the address says nothing about the number's country.
-// A national number has ten digits in Romania and eleven in Britain, which tells them apart.
-const HOME_COUNTRIES = ['RO', 'GB'] as const;
+import { HOME_COUNTRIES } from './countries.ts';
 
 /** Romania also has six-digit service numbers, which would let a postcode pass for a phone. */
 const MIN_DIGITS = 7;
 
+// Romanians in England keep their numbers, so the address says nothing about the number's country.
+// A national number has ten digits in Romania and eleven in Britain, which tells them apart.
 export function toE164(typed: string): string | null {
   for (const defaultCountry of HOME_COUNTRIES) {
     const parsed = parsePhoneNumberFromString(typed, { defaultCountry }, metadata);

@@ -1,9 +1,10 @@
+import { isHomeCountry } from '@drumbun/shared/rules/countries';
 import { uniq } from 'es-toolkit';
 import { romanianCounty } from '../places/counties.ts';
 import { nameKey } from '../places/names.ts';
 import type { Mention } from './mention.ts';
 import { PLACE_LABEL, PLACE_PREPOSITION, PREPOSITION, type Spot } from './spot.ts';
-import { HOME_COUNTRIES, phraseFrom, startsTown, type Word } from './words.ts';
+import { phraseFrom, startsTown, type Word } from './words.ts';
 
 const COUNTY_LABEL = /\b(?:jud|judet|judetul|county)[.:]? ?$/;
 const ADDRESS_PARTS: (Mention['kind'] | undefined)[] = ['address', 'postcode', 'county', 'country'];
@@ -51,7 +52,7 @@ export function knownLocalityAt({
     ADDRESS_PARTS.includes(following(end)?.kind);
   const signs = [
     word.isCapitalised,
-    countries.some((country) => HOME_COUNTRIES.includes(country)),
+    countries.some(isHomeCountry),
     PLACE_PREPOSITION.test(before) || PREPOSITION.test(before),
     !!previous || !!following(end) || (/(?:^|[\n,:] ?)$/.test(before) && !word.next),
   ];

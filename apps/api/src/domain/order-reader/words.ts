@@ -1,9 +1,9 @@
+import { isHomeCountry } from '@drumbun/shared/rules/countries';
 import type { Town } from '../places/town.ts';
 import type { LocalitiesNamed } from './mention.ts';
 import type { Message, Span } from './message.ts';
 import { COMMON_WORDS, GIVEN_NAMES } from './vocabulary.ts';
 
-export const HOME_COUNTRIES = ['RO', 'GB'];
 const LONGEST_LOCALITY = 4;
 
 export interface Word extends Span {
@@ -69,5 +69,5 @@ export const startsTown = ({ locality, end, plain }: Word) =>
   (locality.end > end || locality.namesakes.some((town) => isCityCalled(town, plain)));
 
 const isCityCalled = ({ country, population, keys }: Town, plain: string) =>
-  HOME_COUNTRIES.includes(country) &&
+  isHomeCountry(country) &&
   population > (keys[0] === plain || country === 'RO' ? 75_000 : 1_000_000);
