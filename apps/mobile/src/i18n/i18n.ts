@@ -31,4 +31,10 @@ export function defineText<English extends Words>(
   };
 }
 
+/** Gives a table of words the keys `prefix.key`. */
+export const under = <Prefix extends string, Table extends Words>(prefix: Prefix, table: Table) =>
+  Object.fromEntries(
+    Object.entries(table).map(([key, word]) => [`${prefix}.${key}`, word]),
+  ) as Record<`${Prefix}.${keyof Table & string}`, string>;
+
 export const useLanguage = () => useTranslation().i18n.language as Language;

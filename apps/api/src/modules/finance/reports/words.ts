@@ -1,4 +1,5 @@
 import type { Language } from '@drumbun/shared/contracts/common';
+import { TERMS } from '@drumbun/shared/rules/terms';
 
 const en = {
   report: 'Financial report',
@@ -58,20 +59,8 @@ const en = {
   reversed: 'This payment has since been reversed.',
   receiptNote: 'This confirms a payment. It is not a tax invoice.',
   signatures: ["Courier's signature", "Customer's signature"],
-  methodNames: { cash: 'Cash', transfer: 'Transfer', free: 'Free' },
-  sides: { sender: 'Sender', recipient: 'Recipient' },
   expenseKinds: { fuel: 'Fuel', ferry: 'Ferry', tolls: 'Tolls', other: 'Other' },
-  statuses: {
-    new: 'New',
-    assigned: 'Assigned',
-    picked_up: 'Picked up',
-    in_transit: 'In transit',
-    at_depot: 'At depot',
-    delivered: 'Delivered',
-    failed: 'Failed',
-    returned: 'Returned',
-    cancelled: 'Cancelled',
-  },
+  ...TERMS.en,
 };
 
 export type Words = typeof en;
@@ -134,20 +123,8 @@ const ro: Words = {
   reversed: 'Această plată a fost stornată ulterior.',
   receiptNote: 'Documentul confirmă o plată. Nu ține loc de factură sau de bon fiscal.',
   signatures: ['Semnătura curierului', 'Semnătura clientului'],
-  methodNames: { cash: 'Numerar', transfer: 'Transfer', free: 'Gratuit' },
-  sides: { sender: 'Expeditor', recipient: 'Destinatar' },
   expenseKinds: { fuel: 'Combustibil', ferry: 'Feribot', tolls: 'Taxe de drum', other: 'Altele' },
-  statuses: {
-    new: 'Nouă',
-    assigned: 'Alocată',
-    picked_up: 'Ridicată',
-    in_transit: 'În tranzit',
-    at_depot: 'În depozit',
-    delivered: 'Livrată',
-    failed: 'Nereușită',
-    returned: 'Returnată',
-    cancelled: 'Anulată',
-  },
+  ...TERMS.ro,
 };
 
 export const WORDS: Record<Language, Words> = { en, ro };
