@@ -93,6 +93,13 @@ export class Database implements OnApplicationShutdown {
     return rows;
   }
 
+  /** Waits for, and then holds back, the company's other transactions that take this turn. */
+  async takeTurn(name: string) {
+    await this.tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext(${`${name} ${this.companyId}`}))`,
+    );
+  }
+
   onApplicationShutdown() {
     return this.pool.end();
   }

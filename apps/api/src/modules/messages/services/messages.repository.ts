@@ -1,6 +1,6 @@
 import type { Message } from '@drumbun/shared/contracts/messages';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { found } from '../../../common/database/rows.ts';
 import { messages } from '../../../schema/messages.ts';
@@ -13,9 +13,7 @@ export class MessagesRepository {
   /** False if a message with this id is already stored. */
   async insert(message: typeof messages.$inferInsert): Promise<boolean> {
     // A thread's messages commit in turn, or a reader's mark could pass one not yet visible.
-    await this.db.tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${`thread ${message.routeId}`}))`,
-    );
+    await this.db.takeTurn(`thread ${message.routeId}`);
     const { rowCount } = await this.db.tx.insert(messages).values(message).onConflictDoNothing();
     return rowCount === 1;
   }

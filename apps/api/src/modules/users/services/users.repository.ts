@@ -31,9 +31,7 @@ export class UsersRepository {
 
   /** Makes changes to a company's people take turns, since their rules span several rows. */
   async takeTurn() {
-    await this.db.tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${`people ${this.db.companyId}`}))`,
-    );
+    await this.db.takeTurn('people');
   }
 
   async passwordHashOf(id: string): Promise<string | null> {
