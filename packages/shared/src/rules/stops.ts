@@ -1,3 +1,4 @@
+import type { Order } from '../contracts/order.ts';
 import type { Stop } from '../contracts/stops.ts';
 
 export const isOpen = ({ state }: Pick<Stop, 'state'>) =>
@@ -7,6 +8,15 @@ export const isOpen = ({ state }: Pick<Stop, 'state'>) =>
 export const isCollection = ({ kind }: Pick<Stop, 'kind'>) => kind === 'pickup' || kind === 'load';
 
 export const isByVan = ({ partnerId }: Pick<Stop, 'partnerId'>) => partnerId === null;
+
+/** The time that the customer asked for. Those are of the way out; a return has none. */
+export function requestedAt(
+  { kind, side }: Pick<Stop, 'kind' | 'side'>,
+  order: Pick<Order, 'requestedPickup' | 'requestedDelivery'>,
+) {
+  if (kind === 'pickup') return side === 'sender' ? order.requestedPickup : null;
+  return side === 'recipient' ? order.requestedDelivery : null;
+}
 
 /** The action that completes each kind of stop. */
 export const SUCCESS_AT = {

@@ -4,6 +4,7 @@ import type { Order } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { weightOf } from '@drumbun/shared/rules/parcels';
+import { requestedAt } from '@drumbun/shared/rules/stops';
 import type { RouteStop, StopDetails, Terminal } from './route-state.ts';
 import { bareLeg } from './schedule.calculator.ts';
 import { NO_TRAVEL } from './travel.ts';
@@ -86,12 +87,9 @@ export function canTravel({ status, holder }: Order, toDepotId?: string | null) 
 
 function doorDetails(order: Order, kind: Stop['kind'], side: Side): StopDetails {
   const { lat, lon, town, country, timeZone } = order[side];
-  // The requested times are those of the way out; a return has none.
-  const windows =
-    kind === 'pickup' ? { sender: order.requestedPickup } : { recipient: order.requestedDelivery };
   return {
     ...{ lat, lon, town, country, timeZone: timeZone ?? 'UTC' },
-    requested: windows[side] ?? null,
+    requested: requestedAt({ kind, side }, order),
     weightKg: weightOf(order.parcels),
   };
 }

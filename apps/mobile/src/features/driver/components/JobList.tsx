@@ -1,5 +1,5 @@
 import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
-import { isCollection } from '@drumbun/shared/rules/stops';
+import { requestedAt } from '@drumbun/shared/rules/stops';
 import { useState } from 'react';
 import { PhotoThumb } from '../../../components/PhotoThumb';
 import { Banner } from '../../../components/ui/Banner';
@@ -43,7 +43,7 @@ function JobRow({ job, chosen }: { job: Job; chosen?: ChosenJobs }) {
   const { stop, order } = job;
   const { parcels } = order;
   const photo = order.photos.filter(({ kind }) => kind === 'parcel').at(-1);
-  const asked = stop.side && (isCollection(stop) ? order.requestedPickup : order.requestedDelivery);
+  const asked = requestedAt(stop, order);
   const notes = [
     order.notes,
     asked?.from && t('askedFrom', { time: format.dateTime(asked.from, stop.timeZone) }),

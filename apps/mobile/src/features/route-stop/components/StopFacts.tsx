@@ -1,6 +1,6 @@
 import { addressOf } from '@drumbun/shared/rules/address';
 import { formatPhone } from '@drumbun/shared/rules/phone';
-import { isOpen } from '@drumbun/shared/rules/stops';
+import { isOpen, requestedAt } from '@drumbun/shared/rules/stops';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
@@ -19,8 +19,7 @@ export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void })
   const t = useStopText();
   const format = useFormat();
   const { stop, party, orders } = visit;
-  const requested =
-    party && orders[0]?.[stop.kind === 'pickup' ? 'requestedPickup' : 'requestedDelivery'];
+  const requested = orders[0] && requestedAt(stop, orders[0]);
   const edge = (at: string | null) => (at ? format.dateTime(at, stop.timeZone) : '…');
 
   function openOrder(id: string) {
