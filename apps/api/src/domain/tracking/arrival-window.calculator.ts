@@ -1,8 +1,8 @@
-import { dayIn, momentAt } from '@drumbun/shared/rules/calendar';
+import { doorDay } from '../routes/door-hours.policy.ts';
+import { MINUTE_MS } from '../routes/time.ts';
 
-const MINUTE = 60_000;
-const NARROWEST_MARGIN = 10 * MINUTE;
-const WIDEST_MARGIN = 180 * MINUTE;
+const NARROWEST_MARGIN = 10 * MINUTE_MS;
+const WIDEST_MARGIN = 180 * MINUTE_MS;
 /** An estimate may be out by about this share of the time still to go. */
 const DRIFT = 0.12;
 
@@ -13,7 +13,7 @@ export function arrivalWindow(eta: string, now: Date, doorHours: DoorHours = nul
   // A van that is overdue is still to come.
   const due = Math.max(Date.parse(eta), +now);
   const margin = Math.min(NARROWEST_MARGIN + (due - +now) * DRIFT, WIDEST_MARGIN);
-  const step = (margin > 60 * MINUTE ? 30 : 5) * MINUTE;
+  const step = (margin > 60 * MINUTE_MS ? 30 : 5) * MINUTE_MS;
   const { opens, closes } = hoursAround(due, doorHours) ?? { opens: -Infinity, closes: Infinity };
   return {
     from: new Date(Math.max(Math.floor(Math.max(due - margin, +now) / step) * step, opens)),
@@ -24,8 +24,9 @@ export function arrivalWindow(eta: string, now: Date, doorHours: DoorHours = nul
 /** Null for a call planned outside the hours, as a customer may ask. */
 function hoursAround(due: number, hours: DoorHours) {
   if (!hours) return null;
-  const day = dayIn(hours.timeZone, new Date(due));
-  const opens = Date.parse(momentAt(hours.timeZone, day, hours.from));
-  const closes = Date.parse(momentAt(hours.timeZone, day, hours.to));
-  return opens <= due && due < closes ? { opens, closes } : null;
+  const { opens, closes } = doorDay(hours, hours.timeZone, new Date(due).toISOString());
+  const minute = Math.floor(due / MINUTE_MS);
+  return closes > 0
+    ? { opens: (minute + opens) * MINUTE_MS, closes: (minute + closes) * MINUTE_MS }
+    : null;
 }
