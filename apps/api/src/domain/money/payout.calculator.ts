@@ -1,12 +1,11 @@
 import type { Payout } from '@drumbun/shared/contracts/ledger';
 import type { Payment } from '@drumbun/shared/contracts/payments';
-import { awaitsBank, sumsOf } from '@drumbun/shared/rules/ledger';
-import { toMinor } from '@drumbun/shared/rules/money';
+import { addUp, awaitsBank } from '@drumbun/shared/rules/ledger';
 
 /** What one order's sender is still due, per currency. `payments` come oldest first. */
 export function payoutsOf(payments: Payment[]): Omit<Payout, 'orderId' | 'awb' | 'sender'>[] {
   const open = payments.filter(({ cod, paidOverAt }) => cod !== 0 && !paidOverAt);
-  const sums = sumsOf(open.map(({ currency, cod }) => ({ currency, amountMinor: toMinor(cod) })));
+  const sums = addUp(open.map(({ currency, cod }) => ({ currency, amount: cod })));
   return sums.flatMap((sum) => {
     const own = open.filter(({ currency }) => currency === sum.currency);
     const latest = own.at(-1);

@@ -1,5 +1,5 @@
 import type { Work } from '@drumbun/shared/contracts/stats';
-import { sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 
 /** How long after its planned time a stop still counts as on time, if the customer named none. */
 export const ON_TIME_GRACE_MINUTES = 30;
@@ -18,7 +18,7 @@ export function workOf(routes: WorkCounts[]): Work {
   const all = (count: keyof WorkCounts) => sumBy(routes, (route) => route[count]);
   return {
     stops: all('stops'),
-    km: Math.round(all('km') * 10) / 10,
+    km: round(all('km'), 1),
     successRate: rate(all('done'), all('done') + all('failed')),
     onTimeRate: rate(all('onTime'), all('timed')),
   };
