@@ -2,13 +2,13 @@ import type { Problem } from '@drumbun/optimiser/problem';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { sum } from 'es-toolkit';
 import type { Errands, Work } from './errands.calculator.ts';
-import { cargoOf, crossesBorder, vanPoint, type RouteState } from './route-state.ts';
+import { cargoOf, regulatedCrew, vanPoint, type RouteState } from './route-state.ts';
 
 export const errandsOf = (route: RouteState, now: string): Errands => ({
   ...route,
   from: vanPoint(route),
   startAt: route.status === 'active' ? now : route.startAt,
-  crew: crossesBorder(route) ? route.crew : null,
+  crew: regulatedCrew(route),
   stops: route.stops.filter(isOpen),
 });
 

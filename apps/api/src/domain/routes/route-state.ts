@@ -75,6 +75,10 @@ export const withStop = (route: RouteState, stopId: string, changes: Partial<Rou
 export const crossesBorder = ({ depot, end, stops }: Pick<RouteState, 'depot' | 'end' | 'stops'>) =>
   uniq(compact([depot, end, ...stops.filter(isByVan)].map((place) => place?.country))).length > 1;
 
+/** The crew that the driving-time rules bind; null within one country, where they do not apply. */
+export const regulatedCrew = (trip: Pick<RouteState, 'depot' | 'end' | 'stops' | 'crew'>) =>
+  crossesBorder(trip) ? trip.crew : null;
+
 /** When the van left its last stop, or leaves the depot: the moment that ETAs are summed from. */
 export const lastDeparture = (route: RouteState) =>
   stopsBehind(route).at(-1)?.departedAt ?? route.startedAt ?? route.startAt;

@@ -7,8 +7,8 @@ import { dutyAfter, RESTED } from './duty.calculator.ts';
 import { withSpent } from './legs.calculator.ts';
 import {
   cargoOf,
-  crossesBorder,
   lastDeparture,
+  regulatedCrew,
   stopsAhead,
   stopsBehind,
   withStops,
@@ -71,7 +71,7 @@ export function withTimes(route: RouteState, now: string, progress: Progress): R
 function legsOf(route: RouteState, visits: Visit[], now: string, { remaining, trace }: Progress) {
   const leftAt = lastDeparture(route);
   const spentMin = remaining ? Math.max(0, Math.round(minutesBetween(leftAt, remaining.at))) : 0;
-  const crew = crossesBorder(route) ? route.crew : null;
+  const crew = regulatedCrew(route);
   const timings = scheduleOf(
     {
       ...route,

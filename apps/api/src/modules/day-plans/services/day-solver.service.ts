@@ -8,7 +8,7 @@ import { RoadNetwork } from '../../../common/road-network.ts';
 import { inEntryOrder } from '../../../domain/day-plans/entry-order.calculator.ts';
 import { fleetProblemOf, sharesOf } from '../../../domain/day-plans/sharing.policy.ts';
 import { placesOf, workOf, type Errands } from '../../../domain/routes/errands.calculator.ts';
-import { crossesBorder } from '../../../domain/routes/route-state.ts';
+import { regulatedCrew } from '../../../domain/routes/route-state.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { RouteSetup } from '../../dispatch/services/route-setup.service.ts';
 import { VansRepository } from '../../fleet/services/vans.repository.ts';
@@ -56,7 +56,7 @@ export class DaySolver {
     const depot = await this.terminals.at(request.depot);
     const end = request.end ? await this.terminals.at(request.end) : null;
     const stops = await this.setup.newStops({ id: randomUUID(), depot }, request);
-    const crew = crossesBorder({ depot, end, stops }) ? request.crew : null;
+    const crew = regulatedCrew({ depot, end, stops, crew: request.crew });
     const { startAt } = request;
     return { errands: { from: depot, end, stops, startAt, crew, serviceMinutes, doorHours }, vans };
   }
