@@ -620,6 +620,7 @@ CREATE INDEX "messages_company_id_route_id_arrival_index" ON "messages" USING bt
 CREATE INDEX "messages_company_id_received_at_index" ON "messages" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE INDEX "notifications_company_id_status_created_at_index" ON "notifications" USING btree ("company_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "order_events_missing_pieces" ON "order_events" USING btree ("company_id","received_at") WHERE type = 'pieces_missing';--> statement-breakpoint
 CREATE INDEX "orders_company_id_tab_number_index" ON "orders" USING btree ("company_id","tab","number");--> statement-breakpoint
 CREATE INDEX "orders_company_id_status_ended_at_first_paid_at_id_index" ON "orders" USING btree ("company_id","status","ended_at","first_paid_at","id");--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("company_id","created_at") WHERE "orders"."ended_at" is null;--> statement-breakpoint

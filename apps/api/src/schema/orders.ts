@@ -8,7 +8,7 @@ import type {
   RequestedWindow,
 } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
-import { isNull } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -72,6 +72,8 @@ export const orders = pgTable(
   ],
 );
 
+export const reportsMissingPieces = sql`type = 'pieces_missing'`;
+
 export const orderEvents = pgTable(
   'order_events',
   {
@@ -92,6 +94,7 @@ export const orderEvents = pgTable(
     pointsTo('order', t, t.orderId, orders),
     pointsTo('user', t, t.userId, users),
     index().on(t.companyId, t.orderId),
+    index('order_events_missing_pieces').on(t.companyId, t.receivedAt).where(reportsMissingPieces),
   ],
 );
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { labelsApi } from '@drumbun/shared/contracts/labels';
+import { liveApi } from '@drumbun/shared/contracts/live';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { pieceChecksApi } from '@drumbun/shared/contracts/piece-checks';
 import { signUpCompany } from '../../../../test/support/company.ts';
@@ -142,4 +143,31 @@ test('a check is stored once, even if its order left the route while the phone w
     { type: 'pieces_missing', userName: 'Vasile Țurcanu', data: { pieces: [2] } },
   ]);
   expect(await checksOf(whole)).toMatchObject([{ type: 'pieces_checked' }]);
+});
+
+test('missing pieces need attention until a failed parcel is unloaded whole', async () => {
+  const order = await createOrder(office);
+  const route = await assignedRoute(company, [order]);
+  const delivery = stopOf(route, order, 'delivery');
+  const check = (missing) => ({
+    at: new Date().toISOString(),
+    orders: [{ id: randomUUID(), orderId: order.id, missing }],
+  });
+  const concerns = async () =>
+    (await office.call(liveApi.attention)).filter(({ orderId }) => orderId === order.id);
+  await completeStop(company.driver, stopOf(route, order, 'pickup'));
+  await office.call(pieceChecksApi.record, {
+    params: route,
+    body: { ...check([1, 2]), checkpoint: 'load' },
+  });
+  expect(await concerns()).toMatchObject([{ kind: 'missing_pieces', count: 2 }]);
+  await act(company.driver, delivery, 'failed');
+
+  await office.call(pieceChecksApi.unload, {
+    params: route,
+    body: { ...check([]), stopIds: [delivery.id] },
+  });
+
+  expect(await concerns()).toEqual([]);
+  expect(await office.call(ordersApi.get, { params: order })).toMatchObject({ status: 'at_depot' });
 });

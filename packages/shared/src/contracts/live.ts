@@ -31,6 +31,7 @@ const concernOf = <Kind extends string>(kind: Kind) =>
 const concern = z.discriminatedUnion('kind', [
   concernOf('conflict').extend({ ...onRoute.shape, ...onOrder.shape, cause: conflict.shape.kind }),
   concernOf('failure').extend({ ...onOrder.shape, reason: failReason.nullable() }),
+  concernOf('missing_pieces').extend({ ...onOrder.shape, count: z.int() }),
   concernOf('late').extend({ ...onRoute.shape, stopId: id, count: z.int() }),
   concernOf('silent_van').extend(onRoute.shape),
   concernOf('unlocated').extend({ ...onOrder.shape, side, address: z.string() }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { byId, id, instant, nothing } from './common.ts';
-import { EVERY_ROLE, type Contracts } from './endpoint.ts';
+import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { checkpoint } from './order-events.ts';
 import { MAX_PARCEL_LINES } from './order.ts';
 import { MAX_ROUTE_STOPS } from './route.ts';
@@ -22,7 +22,14 @@ const pieceCheck = z.object({
     .min(1)
     .max(MAX_ROUTE_STOPS),
 });
+const unloading = pieceCheck.omit({ checkpoint: true }).extend({
+  /** The stops of the orders that came off. */
+  stopIds: z.array(id).max(MAX_ROUTE_STOPS),
+  depotId: id.optional(),
+});
+
 export type PieceCheck = z.infer<typeof pieceCheck>;
+export type Unloading = z.infer<typeof unloading>;
 
 export const pieceChecksApi = {
   record: {
@@ -34,5 +41,15 @@ export const pieceChecksApi = {
     body: pieceCheck,
     response: nothing,
     changes: ['orders'],
+  },
+  unload: {
+    summary: 'Record a check, and leave the orders that it found at the depot',
+    method: 'POST',
+    path: '/routes/:id/unloadings',
+    access: OFFICE,
+    params: byId,
+    body: unloading,
+    response: nothing,
+    changes: ['orders', 'routes'],
   },
 } as const satisfies Contracts;

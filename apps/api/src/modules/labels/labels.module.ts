@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { DispatchModule } from '../dispatch/dispatch.module.ts';
 import { DocumentsModule } from '../documents/documents.module.ts';
 import { OrdersModule } from '../orders/orders.module.ts';
 import { RoutesModule } from '../routes/routes.module.ts';
@@ -9,7 +10,7 @@ import { PieceChecksService } from './services/piece-checks.service.ts';
 import { RouteOrdersRepository } from './services/route-orders.repository.ts';
 
 @Module({
-  imports: [DocumentsModule, OrdersModule, RoutesModule],
+  imports: [DispatchModule, DocumentsModule, OrdersModule, RoutesModule],
   controllers: [LabelsController, PieceChecksController],
   providers: [LabelsService, PieceChecksService, RouteOrdersRepository],
 })

@@ -12,4 +12,9 @@ export class PieceChecksController {
   record(@SignedIn() caller: Caller, @Input() { params, body }: In<typeof pieceChecksApi.record>) {
     return this.checks.record(caller, params.id, body);
   }
+
+  @Endpoint(pieceChecksApi.unload)
+  unload(@SignedIn() caller: Caller, @Input() { params, body }: In<typeof pieceChecksApi.unload>) {
+    return this.checks.unload(caller, params.id, body);
+  }
 }

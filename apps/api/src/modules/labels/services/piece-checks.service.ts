@@ -1,9 +1,12 @@
-import type { PieceCheck } from '@drumbun/shared/contracts/piece-checks';
+import { randomUUID } from 'node:crypto';
+import type { PieceCheck, Unloading } from '@drumbun/shared/contracts/piece-checks';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { isOpen } from '@drumbun/shared/rules/stops';
 import { Injectable } from '@nestjs/common';
 import { uniq } from 'es-toolkit';
 import type { Caller } from '../../../common/http/caller.ts';
 import { mayReportOn } from '../../../domain/routes/access.policy.ts';
+import { ActOnStop } from '../../dispatch/use-cases/act-on-stop.ts';
 import { OrdersService } from '../../orders/services/orders.service.ts';
 import { RoutesService } from '../../routes/services/routes.service.ts';
 import { RouteOrdersRepository } from './route-orders.repository.ts';
@@ -14,6 +17,7 @@ export class PieceChecksService {
     private readonly routes: RoutesService,
     private readonly routeOrders: RouteOrdersRepository,
     private readonly orders: OrdersService,
+    private readonly actOnStop: ActOnStop,
   ) {}
 
   /** A check made offline is kept, whatever the office has done with the route in the meantime. */
@@ -30,5 +34,15 @@ export class PieceChecksService {
         data: { checkpoint, pieces: uniq(missing).sort((a, b) => a - b) },
       })),
     );
+  }
+
+  async unload(caller: Caller, routeId: string, { stopIds, depotId, ...check }: Unloading) {
+    const stops = await this.routes.stopsNamed(await this.routes.get(routeId), stopIds);
+    // Acting on a settled stop takes this lock, which has to come before the route's own.
+    if (!stops.every(isOpen)) await this.routes.lockAll();
+    await this.record(caller, routeId, { ...check, checkpoint: 'unload' });
+    const action = { action: 'depot', at: check.at, depotId } as const;
+    for (const stop of stops)
+      await this.actOnStop.run(caller, stop.id, { ...action, id: randomUUID() });
   }
 }

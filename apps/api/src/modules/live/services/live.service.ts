@@ -28,6 +28,7 @@ export class LiveService {
     return [
       ...as('conflict', await this.routes.conflicts()),
       ...as('failure', await this.orders.failures()),
+      ...as('missing_pieces', await this.orders.missingPieces(messagesSince)),
       ...as('late', await this.routes.late(now.toISOString())),
       ...as('silent_van', silentOnes(await this.routes.vans(), now)),
       ...as('unlocated', await this.orders.unlocated('sender')),

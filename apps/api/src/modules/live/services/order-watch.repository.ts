@@ -1,11 +1,12 @@
 import type { Side } from '@drumbun/shared/contracts/common';
 import type { FailReason } from '@drumbun/shared/contracts/order-events';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../../common/database/database.ts';
 import { MOST_OF_A_KIND } from '../../../domain/live/attention.policy.ts';
 import { notifications } from '../../../schema/notifications.ts';
-import { orders } from '../../../schema/orders.ts';
+import { orderEvents, orders, reportsMissingPieces } from '../../../schema/orders.ts';
 import { stops } from '../../../schema/routes.ts';
 
 const onOrder = { orderId: orders.id, awb: orders.awb };
@@ -60,6 +61,29 @@ export class OrderWatchRepository {
       side,
       address: [party.address, party.locality].filter(Boolean).join(', '),
     }));
+  }
+
+  /** Orders whose latest check came up short. */
+  missingPieces(since: string) {
+    const { id, at, arrival, data, orderId, receivedAt } = orderEvents;
+    const later = alias(orderEvents, 'later');
+    const laterChecks = this.db.tx
+      .select({ id: later.id })
+      .from(later)
+      .where(
+        and(
+          eq(later.orderId, orderId),
+          sql`${later.data} ? 'checkpoint'`,
+          sql`(${later.at}, ${later.arrival}) > (${at}, ${arrival})`,
+        ),
+      );
+    return this.db.tx
+      .select({ ...onOrder, id, at, count: sql<number>`jsonb_array_length(${data} -> 'pieces')` })
+      .from(orderEvents)
+      .innerJoin(orders, eq(orders.id, orderId))
+      .where(and(reportsMissingPieces, gte(receivedAt, since), notExists(laterChecks)))
+      .orderBy(desc(receivedAt))
+      .limit(MOST_OF_A_KIND);
   }
 
   failedMessages(since: string) {

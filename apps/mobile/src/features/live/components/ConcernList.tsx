@@ -27,6 +27,8 @@ export function ConcernList({ concerns }: { concerns: Concern[] }) {
         return router.push(`/routes/${concern.routeId}/history`);
       case 'failure':
         return router.push(`/routes/new?orderIds=${concern.orderId}`);
+      case 'missing_pieces':
+        return open(concern);
       case 'late':
         return router.push(`/routes/${concern.routeId}?stopId=${concern.stopId}`);
       case 'silent_van':

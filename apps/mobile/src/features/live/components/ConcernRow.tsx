@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MessageCircleX from 'lucide-react-native/icons/message-circle-x';
+import PackageSearch from 'lucide-react-native/icons/package-search';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -15,6 +16,7 @@ import { useLiveText } from '../text';
 const LOOKS: Record<Concern['kind'], { icon: LucideIcon; tone: Tone }> = {
   conflict: { icon: GitCompareArrows, tone: 'urgent' },
   failure: { icon: PackageX, tone: 'urgent' },
+  missing_pieces: { icon: PackageSearch, tone: 'urgent' },
   late: { icon: Clock, tone: 'warning' },
   silent_van: { icon: WifiOff, tone: 'warning' },
   unlocated: { icon: MapPinOff, tone: 'warning' },

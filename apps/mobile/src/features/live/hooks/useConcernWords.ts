@@ -19,6 +19,8 @@ export function useConcernWords(concern: Concern): Words {
       return [t('conflict'), concern.awb, ...route];
     case 'failure':
       return [t('failure'), concern.awb, concern.reason && common(`reason.${concern.reason}`)];
+    case 'missing_pieces':
+      return [t('missing_pieces'), concern.awb, common('pieces', { count: concern.count })];
     case 'late':
       return [t('late', { count: concern.count }), ...route];
     case 'unlocated':

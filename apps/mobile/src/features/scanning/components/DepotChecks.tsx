@@ -1,14 +1,12 @@
 import { pieceChecksApi, type PieceCheck } from '@drumbun/shared/contracts/piece-checks';
 import type { Route } from '@drumbun/shared/contracts/route';
-import { stopsApi } from '@drumbun/shared/contracts/stops';
 import { toLoad, toUnload } from '@drumbun/shared/rules/cargo';
 import type { LucideIcon } from 'lucide-react-native';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { List, ListRow } from '../../../components/ui/List';
-import { newId } from '../../../services/newId';
-import { useServices } from '../../../services/Services';
+import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
 import { useScanText } from '../text';
 import { PieceCheckSheet } from './PieceCheckSheet';
@@ -16,7 +14,7 @@ import { PieceCheckSheet } from './PieceCheckSheet';
 /** The office's rows for scanning a van in and out, each shown only when it has parcels to check. */
 export function DepotChecks({ route, onDone }: { route: Route; onDone(): void }) {
   const t = useScanText();
-  const { api } = useServices();
+  const send = useSend();
   const toast = useToast();
   const [checkpoint, setCheckpoint] = useState<'load' | 'unload'>();
   const { depot, parcels } = toUnload(route);
@@ -24,19 +22,15 @@ export function DepotChecks({ route, onDone }: { route: Route; onDone(): void })
 
   // Loading completes no stop: that would start the route, and tell customers that it is on its way.
   async function finish(body: PieceCheck, foundIds: string[]) {
-    await api.call(pieceChecksApi.record, { params: { id: route.id }, body });
+    const params = { id: route.id };
     if (checkpoint === 'unload') {
-      const unloading = {
-        action: 'depot',
-        at: body.at,
+      const found = parcels.filter(({ order }) => foundIds.includes(order.id));
+      const left = {
+        stopIds: found.map(({ stop }) => stop.id),
         depotId: depot?.depotId ?? undefined,
-      } as const;
-      for (const { stop } of parcels.filter(({ order }) => foundIds.includes(order.id)))
-        await api.call(stopsApi.act, {
-          params: { id: stop.id },
-          body: { ...unloading, id: newId() },
-        });
-    }
+      };
+      await send(pieceChecksApi.unload, { params, body: { ...body, ...left } });
+    } else await send(pieceChecksApi.record, { params, body });
     toast(t(checkpoint === 'unload' ? 'unloaded' : 'checkSaved'));
     onDone();
   }
