@@ -14,6 +14,8 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
+const babel = ['babel-jest', { presets: ['babel-preset-expo'], plugins: ['dynamic-import-node'] }];
+
 module.exports = {
   displayName: 'phone',
   preset: 'jest-expo',
@@ -23,8 +25,8 @@ module.exports = {
   // Its source, as Metro takes it: worklets cannot be made from its CommonJS build.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
-    '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
-    '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+    '\\.[jt]sx?$': babel,
+    '\\.mjs$': babel,
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 };

@@ -1,1 +1,3 @@
-export { MyCashScreen as default } from '../../src/features/money/screen/MyCashScreen';
+import { later } from '../../src/navigation/later';
+
+export default later('MyCashScreen');

@@ -1,1 +1,3 @@
-export { LiveScreen as default } from '../../../src/features/live/screen/LiveScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('LiveScreen');

@@ -1,1 +1,3 @@
-export { CashBagsScreen as default } from '../../../src/features/money/screen/CashBagsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('CashBagsScreen');

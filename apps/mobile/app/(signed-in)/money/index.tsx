@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '../../../src/features/money/screen/StatsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('StatsScreen');

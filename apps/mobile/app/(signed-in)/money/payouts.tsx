@@ -1,1 +1,3 @@
-export { PayoutsScreen as default } from '../../../src/features/money/screen/PayoutsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('PayoutsScreen');

@@ -1,1 +1,3 @@
-export { TransfersScreen as default } from '../../../src/features/money/screen/TransfersScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('TransfersScreen');

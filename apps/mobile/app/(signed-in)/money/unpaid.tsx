@@ -1,1 +1,3 @@
-export { UnpaidScreen as default } from '../../../src/features/money/screen/UnpaidScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('UnpaidScreen');

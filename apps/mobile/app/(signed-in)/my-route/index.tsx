@@ -1,1 +1,3 @@
-export { MyRouteScreen as default } from '../../../src/features/driver/screen/MyRouteScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('MyRouteScreen');

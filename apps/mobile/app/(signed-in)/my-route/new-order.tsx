@@ -1,1 +1,3 @@
-export { DoorOrderScreen as default } from '../../../src/features/driver/screen/DoorOrderScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('DoorOrderScreen');

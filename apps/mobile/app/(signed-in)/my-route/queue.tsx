@@ -1,1 +1,3 @@
-export { QueueScreen as default } from '../../../src/features/driver/screen/QueueScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('QueueScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../../src/features/order-import/screen/ImportScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('ImportScreen');

@@ -1,1 +1,3 @@
-export { NewOrderScreen as default } from '../../../src/features/order-form/screen/NewOrderScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('NewOrderScreen');

@@ -1,1 +1,3 @@
-export { RoutesScreen as default } from '../../../src/features/routes/screen/RoutesScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('RoutesScreen');

@@ -1,1 +1,3 @@
-export { NewRouteScreen as default } from '../../../src/features/route-builder/screen/NewRouteScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('NewRouteScreen');

@@ -1,1 +1,3 @@
-export { DayPlanScreen as default } from '../../../src/features/day-plan/screen/DayPlanScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('DayPlanScreen');

@@ -1,1 +1,3 @@
-export { CommissionScreen as default } from '../../../src/features/commission/screen/CommissionScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('CommissionScreen');

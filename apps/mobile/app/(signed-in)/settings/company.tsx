@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '../../../src/features/company/screen/CompanyScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('CompanyScreen');

@@ -1,1 +1,3 @@
-export { DepotsScreen as default } from '../../../src/features/fleet/screen/DepotsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('DepotsScreen');

@@ -1,1 +1,3 @@
-export { HelpScreen as default } from '../../../src/features/help/screen/HelpScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('HelpScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../../src/features/settings/screen/SettingsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('SettingsScreen');

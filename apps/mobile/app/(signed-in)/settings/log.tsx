@@ -1,1 +1,3 @@
-export { ActivityLogScreen as default } from '../../../src/features/privacy/screen/ActivityLogScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('ActivityLogScreen');

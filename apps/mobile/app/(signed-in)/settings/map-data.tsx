@@ -1,1 +1,3 @@
-export { MapDataScreen as default } from '../../../src/features/map-data/screen/MapDataScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('MapDataScreen');

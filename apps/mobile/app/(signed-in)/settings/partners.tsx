@@ -1,1 +1,3 @@
-export { PartnersScreen as default } from '../../../src/features/partners/screen/PartnersScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('PartnersScreen');

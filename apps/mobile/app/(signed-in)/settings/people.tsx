@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '../../../src/features/people/screen/PeopleScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('PeopleScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../../../src/features/privacy/screen/PrivacyScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('PrivacyScreen');

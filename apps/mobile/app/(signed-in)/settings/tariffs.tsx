@@ -1,1 +1,3 @@
-export { TariffsScreen as default } from '../../../src/features/tariffs/screen/TariffsScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('TariffsScreen');

@@ -1,1 +1,3 @@
-export { VansScreen as default } from '../../../src/features/fleet/screen/VansScreen';
+import { later } from '../../../src/navigation/later';
+
+export default later('VansScreen');

@@ -1,1 +1,3 @@
-export { EditOrderScreen as default } from '../../../../src/features/order-form/screen/EditOrderScreen';
+import { later } from '../../../../src/navigation/later';
+
+export default later('EditOrderScreen');

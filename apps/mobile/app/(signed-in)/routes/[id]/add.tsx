@@ -1,1 +1,3 @@
-export { AddOrdersScreen as default } from '../../../../src/features/route-builder/screen/AddOrdersScreen';
+import { later } from '../../../../src/navigation/later';
+
+export default later('AddOrdersScreen');

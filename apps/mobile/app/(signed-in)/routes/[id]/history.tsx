@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '../../../../src/features/route-history/screen/HistoryScreen';
+import { later } from '../../../../src/navigation/later';
+
+export default later('HistoryScreen');

@@ -1,1 +1,3 @@
-export { RouteScreen as default } from '../../../../src/features/route-builder/screen/RouteScreen';
+import { later } from '../../../../src/navigation/later';
+
+export default later('RouteScreen');
