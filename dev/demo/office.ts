@@ -3,6 +3,7 @@ import { cashApi } from '@drumbun/shared/contracts/cash';
 import type { RequestOf } from '@drumbun/shared/contracts/endpoint';
 import { expensesApi, type NewExpense } from '@drumbun/shared/contracts/expenses';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
+import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
@@ -12,6 +13,8 @@ import { MovableClock } from '../stand-ins/movable-clock.ts';
 import { customers, type Lane } from './customers.ts';
 import { workStop } from './driving.ts';
 import type { DemoCompany } from './found-company.ts';
+
+const SETTLED_AFTER_MS = 10 * 86_400_000;
 
 type Crew = DemoCompany['vasile'];
 type Plan = Omit<RequestOf<typeof routesApi.optimise>['body'], 'orderIds'>;
@@ -96,6 +99,19 @@ export class Office {
     });
   }
 
+  /** Ticks off the route's transfers, and pays its cash on delivery over to the senders. */
+  async settle(route: Route) {
+    const { orders } = await this.dispatcher.call(routesApi.get, { params: route });
+    for (const payment of orders.flatMap(({ payments }) => payments)) {
+      if (payment.method === 'transfer')
+        await this.dispatcher.call(paymentsApi.clear, { params: payment, body: { cleared: true } });
+      if (payment.cod > 0)
+        await this.dispatcher.call(paymentsApi.payOver, {
+          body: { paymentIds: [payment.id], paidOver: true },
+        });
+    }
+  }
+
   async runRoute(
     crew: Crew,
     orderIds: string[],
@@ -106,5 +122,6 @@ export class Office {
     await this.drive(crew, route);
     if (expense) await this.spend(crew, route, expense);
     await this.close(route);
+    if (Date.now() - +this.clock.now() > SETTLED_AFTER_MS) await this.settle(route);
   }
 }

@@ -13,3 +13,6 @@ jest.mock('@shopify/flash-list', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
+
+// jest-expo has no stand-in for its native half, which it needs as soon as it is imported.
+jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: () => null }));
