@@ -1,6 +1,6 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Locality } from '@drumbun/shared/contracts/places';
-import { groupBy, once, uniq } from 'es-toolkit';
+import { groupBy, minBy, once, uniq } from 'es-toolkit';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { romanianCounty } from './counties.ts';
@@ -53,10 +53,12 @@ export class Gazetteer implements Names {
     return this.counties().has(key) || /^\w+shire$/.test(key);
   }
 
-  /** The city that a point lies in, rather than its borough; or else the closest town. */
+  /** The city that a point lies in, rather than its borough; or else the place whose edge is closest. */
   townAt(point: Point): Town | undefined {
     const city = this.cities.find((each) => kmOutside(each, point) < 0);
-    return city ?? this.towns[around(this.positions(), point.lon, point.lat, 1)[0] ?? -1];
+    if (city) return city;
+    const closest = this.towns[around(this.positions(), point.lon, point.lat, 1)[0] ?? -1];
+    return closest && minBy([closest, ...this.cities], (each) => kmOutside(each, point));
   }
 
   /** Namesakes within a county each get a neighbour's name, which also finds them: "Frasin (Holda)". */

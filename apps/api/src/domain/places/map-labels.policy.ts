@@ -1,5 +1,6 @@
 import type { Point } from '@drumbun/shared/contracts/common';
 import type { Tile } from '@drumbun/shared/contracts/places';
+import { takeWhile } from 'es-toolkit';
 import type { Town } from './town.ts';
 
 export const TILE_PIXELS = 256;
@@ -39,10 +40,13 @@ const hides = (a: Label, b: Label) =>
   Math.abs(a.x - b.x) < halfWidth(a) + halfWidth(b) &&
   (a.population - b.population || a.x - b.x || a.y - b.y || a.name.localeCompare(b.name)) > 0;
 
+export const namedAt = ({ z }: Tile, largestFirst: Town[]) =>
+  takeWhile(largestFirst, ({ population }) => population >= (NAMED_FROM[z] ?? 0));
+
 /** A name gives way to any larger neighbour's, shown or not, so that adjoining tiles agree. */
 export function labelsFor(tile: Tile, towns: Town[]): Label[] {
   const labels = towns
-    .filter((town) => town.population >= (NAMED_FROM[tile.z] ?? 0) && isNearTile(tile, town))
+    .filter((town) => isNearTile(tile, town))
     .map(({ name, population, ...point }) => ({
       name,
       population,

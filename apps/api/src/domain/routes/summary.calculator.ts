@@ -24,5 +24,5 @@ export function summarised(route: RouteState): RouteState {
 
 function nameOf({ depot, stops }: RouteState) {
   const furthest = maxBy(stops, (stop) => distanceKm(depot, pointOf(stop) ?? depot));
-  return uniq(compact([depot.town, furthest?.town])).join(' → ');
+  return uniq(compact([depot.name ?? depot.town, furthest?.town])).join(' → ');
 }

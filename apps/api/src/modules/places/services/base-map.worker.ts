@@ -3,7 +3,12 @@ import { Streets } from '@drumbun/roads/streets/streets';
 import type { Tile } from '@drumbun/shared/contracts/places';
 import { memoize } from 'es-toolkit';
 import { render } from '../../../common/templates.ts';
-import { isNearTile, labelsFor, TILE_PIXELS } from '../../../domain/places/map-labels.policy.ts';
+import {
+  isNearTile,
+  labelsFor,
+  namedAt,
+  TILE_PIXELS,
+} from '../../../domain/places/map-labels.policy.ts';
 import { bundledCountries, bundledPlaces } from './bundled-places.ts';
 
 export interface TileRequest {
@@ -19,7 +24,7 @@ export default async function drawTile({ tile, dataDir }: TileRequest): Promise<
     .filter(({ north, west, south, east }) =>
       isNearTile(tile, { lat: north, lon: west }, { lat: south, lon: east }),
     )
-    .flatMap(({ country }) => bundledPlaces(country).gazetteer.towns);
+    .flatMap(({ country }) => namedAt(tile, bundledPlaces(country).gazetteer.towns));
   return render('base-map-tile', {
     zoom: tile.z,
     unitsPerPixel: TILE_EXTENT / TILE_PIXELS,
