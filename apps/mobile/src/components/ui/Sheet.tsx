@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,52 +18,67 @@ interface Props {
   children?: ReactNode;
 }
 
+const CoverOuterSheet = createContext<((covered: boolean) => void) | null>(null);
+
 /** A dialog, open while it is rendered: under the thumb on a phone, centred on a desk. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const common = useCommonText();
   const isDesk = useIsDesk();
   const { bottom } = useSafeAreaInsets();
+  // Only the topmost sheet is a dialog; one beneath it is hidden from screen readers.
+  const [covered, setCovered] = useState(false);
+  const coverOuter = use(CoverOuterSheet);
+  useEffect(() => {
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [coverOuter]);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isDesk && styles.centred]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <View style={[styles.sheet, isDesk && styles.dialog, { paddingBottom: bottom + space.lg }]}>
-          <Row style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" grow>
-              {title}
-            </Text>
-            <Button
-              plain
-              iconOnly
-              tone="quiet"
-              icon={X}
-              label={common('close')}
-              onPress={() => void onClose()}
-            />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-        <ToastHost failuresOnly />
-      </KeyboardAvoidingView>
-    </Modal>
+    <CoverOuterSheet value={setCovered}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        aria-hidden={covered}
+        animationType={useReducedMotion() ? 'none' : 'fade'}
+        onRequestClose={onClose}
+      >
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isDesk && styles.centred]}>
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <View
+            style={[styles.sheet, isDesk && styles.dialog, { paddingBottom: bottom + space.lg }]}
+          >
+            <Row style={styles.header}>
+              <Text role="heading" aria-level={2} variant="heading" grow>
+                {title}
+              </Text>
+              <Button
+                plain
+                iconOnly
+                tone="quiet"
+                icon={X}
+                label={common('close')}
+                onPress={() => void onClose()}
+              />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+          <ToastHost failuresOnly />
+        </KeyboardAvoidingView>
+      </Modal>
+    </CoverOuterSheet>
   );
 }
 
