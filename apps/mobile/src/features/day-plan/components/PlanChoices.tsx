@@ -30,7 +30,7 @@ export function PlanChoices({ setup, onResume }: Props) {
           />
         </View>
       )}
-      <OrderPicker choice={{ ...setup.choice, tooMany: false }}>
+      <OrderPicker choice={setup.choice}>
         <SetupRows setup={setup} />
         <DestinationChips value={setup.toDepotId} onChange={setup.setToDepotId} />
         {setup.choice.chosen.length > MAX_PLAN_ORDERS && (

@@ -1,31 +1,22 @@
-import { depotsApi, vansApi } from '@drumbun/shared/contracts/fleet';
+import { vansApi } from '@drumbun/shared/contracts/fleet';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { useState } from 'react';
 import { useRead } from '../../../store/queries';
 import { useOrderChoice } from '../../route-builder/hooks/useOrderChoice';
-import type { Trip } from '../../route-builder/model/trip';
+import { useTrip } from '../../route-builder/hooks/useTrip';
 import { usualCrews, type Fleet } from '../model/fleet';
 import { useDrivers } from './useDrivers';
 
 /** What is to be planned. Until the dispatcher says otherwise, every van goes with its usual driver. */
 export function usePlanSetup() {
   const choice = useOrderChoice();
-  const firstDepot = useRead(depotsApi.list, {}).data?.[0];
+  const { trip, changeTrip } = useTrip(choice);
   const vans = useRead(vansApi.list, {}).data ?? [];
   const newestRoutes = useRead(routesApi.list, { query: {} }).data?.items ?? [];
   const drivers = useDrivers();
-  const [tripChanges, setTripChanges] = useState<Partial<Trip>>({});
   const [fleetChanges, setFleetChanges] = useState<Partial<Fleet>>({});
   const [toDepotId, setToDepotId] = useState<string | null>(null);
 
-  const depot = tripChanges.depot ?? firstDepot;
-  const trip: Trip | undefined = depot && {
-    end: null,
-    vanId: null,
-    crew: 1,
-    ...tripChanges,
-    depot,
-  };
   const fleet: Fleet = {
     vans: usualCrews(vans, drivers, newestRoutes),
     goal: 'share-work',
@@ -35,7 +26,7 @@ export function usePlanSetup() {
   return {
     choice,
     trip,
-    changeTrip: (more: Partial<Trip>) => setTripChanges({ ...tripChanges, ...more }),
+    changeTrip,
     fleet,
     changeFleet: (more: Partial<Fleet>) => setFleetChanges({ ...fleetChanges, ...more }),
     toDepotId,

@@ -1,13 +1,16 @@
 import type { Order } from '@drumbun/shared/contracts/order';
-import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { useRead } from '../../../store/queries';
 
 /** The orders waiting for a route, and those ticked. One that a colleague routes drops out. */
-export function useOrderChoice(initialIds: string[] = []) {
+export function useOrderChoice() {
+  // Hundreds of ids come in the fragment, since a server refuses so long a query.
+  const params = useLocalSearchParams<{ orderIds?: string; '#'?: string }>();
+  const orderIds = params.orderIds ?? params['#'];
   const waiting = useRead(routesApi.unrouted, {});
-  const [ids, setIds] = useState<ReadonlySet<string>>(() => new Set(initialIds));
+  const [ids, setIds] = useState<ReadonlySet<string>>(() => new Set(orderIds?.split(',')));
   const chosen = useMemo(
     () => waiting.data?.filter((order) => ids.has(order.id)) ?? [],
     [waiting.data, ids],
@@ -21,8 +24,7 @@ export function useOrderChoice(initialIds: string[] = []) {
     });
   }, []);
 
-  const tooMany = chosen.length > MAX_ROUTE_STOPS;
-  return { waiting, ids, chosen, tick, tooMany, ready: chosen.length > 0 && !tooMany };
+  return { waiting, ids, chosen, tick };
 }
 
 export type OrderChoice = ReturnType<typeof useOrderChoice>;

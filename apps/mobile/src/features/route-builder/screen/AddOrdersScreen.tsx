@@ -1,4 +1,4 @@
-import type { Route } from '@drumbun/shared/contracts/route';
+import { MAX_ROUTE_STOPS, type Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { useState } from 'react';
 import { MapScreen } from '../../../components/map/MapScreen';
@@ -11,8 +11,10 @@ import { WithRoute } from '../../routes/components/WithRoute';
 import { useRouteDrawing } from '../../routes/hooks/useRouteDrawing';
 import { DestinationChips } from '../components/picker/DestinationChips';
 import { OrderPicker } from '../components/picker/OrderPicker';
+import { TooManyStops } from '../components/picker/TooManyStops';
 import { useOrderChoice } from '../hooks/useOrderChoice';
 import { doorPinsOf } from '../model/orderPins';
+import { stopsNeededBy } from '../model/stopCount';
 import { useBuilderText } from '../text';
 
 const NEWCOMER_COLOR = routeColor(2);
@@ -33,6 +35,9 @@ function AddOrders({ route }: { route: Route }) {
     return last?.kind === 'unload' ? last.depotId : null;
   });
   const newcomers = doorPinsOf(choice.chosen, toDepotId, NEWCOMER_COLOR);
+  const stopCount = route.stops.length + stopsNeededBy(choice.chosen, route.id);
+  const tooMany = stopCount > MAX_ROUTE_STOPS;
+  const ready = choice.chosen.length > 0 && !tooMany;
   const back = `/routes/${route.id}`;
 
   async function add() {
@@ -48,8 +53,9 @@ function AddOrders({ route }: { route: Route }) {
       subtitle={`${common('routeNumber', { number: route.number })} · ${route.name}`}
       back={back}
       map={{ pins: [...pins, ...newcomers], lines, focus: { key: String(newcomers.length) } }}
-      footer={<Button main grow label={t('addToRoute')} disabled={!choice.ready} onPress={add} />}
+      footer={<Button main grow label={t('addToRoute')} disabled={!ready} onPress={add} />}
     >
+      {tooMany && <TooManyStops count={stopCount} />}
       <OrderPicker choice={choice}>
         <DestinationChips value={toDepotId} onChange={setToDepotId} />
       </OrderPicker>

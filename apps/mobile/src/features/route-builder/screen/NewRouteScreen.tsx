@@ -1,6 +1,7 @@
-import { depotsApi, vansApi } from '@drumbun/shared/contracts/fleet';
+import { vansApi } from '@drumbun/shared/contracts/fleet';
+import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
@@ -15,9 +16,12 @@ import { DepotSheet } from '../../fleet/components/DepotSheet';
 import { useRoutesText } from '../../routes/text';
 import { DestinationChips } from '../components/picker/DestinationChips';
 import { OrderPicker } from '../components/picker/OrderPicker';
+import { TooManyStops } from '../components/picker/TooManyStops';
 import { TripSheet } from '../components/TripSheet';
 import { useOrderChoice } from '../hooks/useOrderChoice';
+import { useTrip } from '../hooks/useTrip';
 import { doorPinsOf } from '../model/orderPins';
+import { stopsNeededBy } from '../model/stopCount';
 import type { Trip } from '../model/trip';
 import { useBuilderText } from '../text';
 
@@ -26,17 +30,18 @@ export function NewRouteScreen() {
   const routes = useRoutesText();
   const format = useFormat();
   const send = useSend();
-  const choice = useOrderChoice(useLocalSearchParams<{ orderIds?: string }>().orderIds?.split(','));
-  const firstDepot = useRead(depotsApi.list, {}).data?.[0];
+  const choice = useOrderChoice();
+  const { trip, changeTrip } = useTrip(choice);
   const vans = useRead(vansApi.list, {}).data;
   // Fixed, so that optimising again after a lost reply plans the same draft.
   const [routeId] = useState(newId);
-  const [changes, setChanges] = useState<Partial<Trip>>({});
   const [toDepotId, setToDepotId] = useState<string | null>(null);
   const [editing, setEditing] = useState(false);
 
-  const depot = changes.depot ?? firstDepot;
-  const trip: Trip | undefined = depot && { end: null, vanId: null, crew: 1, ...changes, depot };
+  const depot = trip?.depot;
+  const stopCount = stopsNeededBy(choice.chosen);
+  const tooMany = stopCount > MAX_ROUTE_STOPS;
+  const orderIds = choice.chosen.map(({ id }) => id);
   const pins = doorPinsOf(choice.chosen, toDepotId, routeColor(0));
   const start = depot ? [depotPin('start', depot, depot.name ?? routes('start'))] : [];
   const summaryOf = ({ startAt, vanId, crew }: Trip) => [
@@ -45,9 +50,10 @@ export function NewRouteScreen() {
     t(`crew.${crew}`),
   ];
 
+  const planDay = () => router.replace(`/routes/plan#${orderIds.join()}`);
+
   async function optimise() {
     if (!trip) return setEditing(true);
-    const orderIds = choice.chosen.map(({ id }) => id);
     await send(routesApi.optimise, { body: { ...trip, routeId, orderIds, toDepotId } });
     router.replace(`/routes/${routeId}`);
   }
@@ -60,16 +66,21 @@ export function NewRouteScreen() {
         back="/routes"
         map={{ pins: [...start, ...pins], focus: { key: `${depot?.id} ${pins.length}` } }}
         footer={
-          <Button
-            main
-            grow
-            icon={Sparkles}
-            label={t('optimise')}
-            disabled={!choice.ready}
-            onPress={optimise}
-          />
+          tooMany ? (
+            <Button main grow icon={Sparkles} label={routes('planDay')} onPress={planDay} />
+          ) : (
+            <Button
+              main
+              grow
+              icon={Sparkles}
+              label={t('optimise')}
+              disabled={stopCount === 0}
+              onPress={optimise}
+            />
+          )
         }
       >
+        {tooMany && <TooManyStops count={stopCount} />}
         <OrderPicker choice={choice}>
           <ListRow
             icon={Warehouse}
@@ -83,11 +94,7 @@ export function NewRouteScreen() {
       </MapScreen>
       {editing && !trip && <DepotSheet onClose={() => setEditing(false)} />}
       {editing && trip && (
-        <TripSheet
-          trip={trip}
-          onSave={(more) => setChanges({ ...changes, ...more })}
-          onClose={() => setEditing(false)}
-        />
+        <TripSheet trip={trip} onSave={changeTrip} onClose={() => setEditing(false)} />
       )}
     </>
   );

@@ -1,10 +1,8 @@
 import type { Order } from '@drumbun/shared/contracts/order';
-import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { panelStyles } from '../../../../components/map/MapScreen';
-import { Banner } from '../../../../components/ui/Banner';
 import { Button } from '../../../../components/ui/Button';
 import { Checkbox } from '../../../../components/ui/Checkbox';
 import { EmptyState } from '../../../../components/ui/EmptyState';
@@ -68,7 +66,6 @@ function Options({ orders, choice, children }: Props & { orders: Order[] }) {
         </Column>
         <FilterButton orders={orders} filter={filter} onChange={setFilter} />
       </Row>
-      {choice.tooMany && <Banner tone="warning" text={t('tooMany', { max: MAX_ROUTE_STOPS })} />}
       <Checkbox
         label={t('selectAll')}
         value={shown.length > 0 && shown.every(({ id }) => ids.has(id))}
