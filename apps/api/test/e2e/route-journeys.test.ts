@@ -4,6 +4,7 @@ import { partnersApi } from '@drumbun/shared/contracts/partners';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
 import { signUpCompany } from '../../../../test/support/company.ts';
+import { pay } from '../../../../test/support/money.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { uploadPhoto } from '../../../../test/support/photos.ts';
 import {
@@ -225,4 +226,53 @@ test('a dispatcher corrects a wrong tap with a new event, latest stop first', as
     orders: [{ status: 'assigned', attempts: 0 }],
   });
   expect(restored.orders[0].events.map(({ type }) => type)).toContain('delivered');
+});
+
+test("a stop's time is corrected, within the order's steps before and after it", async () => {
+  const order = await createOrder(office);
+  const [pickup, delivery] = (await assignedRoute(company, [order])).stops;
+  const [dawn, morning, noon, evening, tomorrow] = [-9, -7, -5, -3, 9].map((hours) =>
+    new Date(Date.now() + hours * 3_600_000).toISOString(),
+  );
+  await completeStop(driver, pickup, { at: morning });
+  await completeStop(driver, delivery, { at: evening, receiverName: 'A neighbour' });
+  const retime = (stop, at) =>
+    office.call(
+      stopsApi.correct,
+      on(stop, { id: randomUUID(), action: 'retime', at, note: 'Late' }),
+    );
+
+  expect(await retime(delivery, noon)).toMatchObject({ state: 'done', arrivedAt: noon });
+  await expect(retime(delivery, dawn)).rejects.toMatchObject({ code: 'STOP_TIME_OUT_OF_TURN' });
+  await expect(retime(pickup, evening)).rejects.toMatchObject({ code: 'STOP_TIME_OUT_OF_TURN' });
+  await expect(retime(delivery, tomorrow)).rejects.toMatchObject({ code: 'STOP_TIME_IN_FUTURE' });
+  expect(await retime(pickup, dawn)).toMatchObject({ departedAt: dawn });
+
+  const { status, events } = await orderNow(office, order);
+  expect(status).toBe('delivered');
+  expect(events.find(({ at }) => at === noon).data.receiverName).toBe('A neighbour');
+});
+
+test('dropped stops stay in the history with their money, unless no driver had them', async () => {
+  const [kept, paid, neverSent] = await createOrders(office, 3);
+  const route = await draftRoute(office, [kept, paid, neverSent]);
+  await office.call(routesApi.removeOrders, on(route, { orderIds: [neverSent.id] }));
+  await office.call(routesApi.assign, on(route, { driverId: driver.user.id }));
+  const stopId = stopOf(route, paid, 'delivery').id;
+  await office.call(routesApi.removeOrders, on(route, { orderIds: [paid.id] }));
+  await pay(driver, paid, { stopId });
+
+  expect(await office.call(stopsApi.dropped, { params: { id: route.id } })).toMatchObject({
+    stops: [{ kind: 'pickup' }, { id: stopId }],
+    orders: [{ id: paid.id, payments: [{ stopId, amount: 150 }] }],
+  });
+});
+
+test('a route is named after its depot, or else the city on whose edge it starts', async () => {
+  const outskirts = { lat: 47.6635, lon: 26.2732 };
+  const nameFrom = async (depot) =>
+    (await draftRoute(office, [await createOrder(office)], { depot })).name;
+
+  expect(await nameFrom(outskirts)).toBe('Suceava → Luton');
+  expect(await nameFrom(await addDepot(office, 'The yard', outskirts))).toBe('The yard → Luton');
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { byId, id, instant, nothing, side, text } from './common.ts';
 import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { failReason } from './order-events.ts';
+import { orderWithHistory } from './orders.ts';
 
 /** What the minutes on the way to a stop are spent on; they add up to `legMin`. */
 const leg = z.object({
@@ -56,8 +57,8 @@ export const stopAction = z.object({
 });
 
 const stopCorrection = stopAction.extend({
-  /** What really happened; `reopen` says that nothing has yet. */
-  action: z.enum([...stopAction.shape.action.options, 'reopen']),
+  /** What really happened; `reopen` says that nothing has yet, `retime` that only the time was wrong. */
+  action: z.enum([...stopAction.shape.action.options, 'reopen', 'retime']),
   /** By default the time of the tap that it replaces. */
   at: instant.optional(),
   /** Why the stop is corrected. */
@@ -84,6 +85,15 @@ export type Stop = z.infer<typeof stop>;
 export type StopAction = z.infer<typeof stopAction>;
 
 export const stopsApi = {
+  dropped: {
+    summary: 'Stops that left a route after a driver had them, or that money was taken at',
+    method: 'GET',
+    path: '/routes/:id/dropped-stops',
+    access: OFFICE,
+    params: byId,
+    response: z.object({ stops: z.array(stop), orders: z.array(orderWithHistory) }),
+    reads: ['routes'],
+  },
   act: {
     summary: 'Say what happened at a stop',
     method: 'POST',

@@ -26,6 +26,16 @@ export const routeErrors = {
     en: 'Nothing has been recorded at this stop yet.',
     ro: 'La această oprire nu s-a înregistrat încă nimic.',
   },
+  STOP_TIME_IN_FUTURE: {
+    status: 422,
+    en: 'That time has not come yet.',
+    ro: 'Ora aleasă este în viitor.',
+  },
+  STOP_TIME_OUT_OF_TURN: {
+    status: 409,
+    en: 'The time must come after the order’s previous step, and before its next.',
+    ro: 'Ora trebuie să fie după pasul anterior al comenzii și înaintea celui următor.',
+  },
   CORRECT_LATER_FIRST: {
     status: 409,
     en: 'This order has a later stop. Correct or remove that one first.',

@@ -1,7 +1,7 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import { AppError } from '@drumbun/shared/errors/app-error';
-import { isWithCustomer } from '@drumbun/shared/rules/order-state';
+import { eventsThatCount, isWithCustomer } from '@drumbun/shared/rules/order-state';
 import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { dropWhile } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { withoutVanWork } from './lifecycle.policy.ts';
 import { areObsolete } from './order-stops.policy.ts';
 import { openStopsOf, type RouteState, type RouteStop } from './route-state.ts';
 import { withoutOrders } from './sequence.policy.ts';
-import { byTime } from './time.ts';
+import { byTime, isBefore } from './time.ts';
 
 const DONE_AT_STOPS: OrderEvent['type'][] = [
   'picked_up',
@@ -21,16 +21,35 @@ const DONE_AT_STOPS: OrderEvent['type'][] = [
   'delivery_failed',
 ];
 
+const STEPS: OrderEvent['type'][] = [...DONE_AT_STOPS, 'handed_to_partner', 'return_requested'];
+
+const standing = (events: OrderEvent[], types: OrderEvent['type'][]) =>
+  eventsThatCount(events)
+    .filter(({ type }) => types.includes(type))
+    .sort(byTime);
+
+/** The event that settled this stop. */
+export const recordOf = (stop: RouteStop, events: OrderEvent[]) =>
+  standing(events, DONE_AT_STOPS).find(({ stopId }) => stopId === stop.id);
+
+/** Events count in the order they happened, so a new time must not change that order. */
+export function checkNewTime(stop: RouteStop, events: OrderEvent[], at: string, now: string) {
+  if (isBefore(now, at)) throw new AppError('STOP_TIME_IN_FUTURE');
+  const steps = standing(events, STEPS);
+  const own = recordOf(stop, events);
+  const turn = own ? steps.indexOf(own) : steps.length;
+  const [previous, next] = [steps[turn - 1], steps[turn + 1]];
+  if ((previous && !isBefore(previous.at, at)) || (next && !isBefore(at, next.at)))
+    throw new AppError('STOP_TIME_OUT_OF_TURN');
+}
+
 /**
  * The ids of the events that correcting this stop strikes out. An order's journey is undone from
  * its end, so nothing may have been done or planned on the strength of them, but their own drop.
  */
 export function eventsToVoid(stop: RouteStop, events: OrderEvent[], openStops: RouteStop[]) {
   if (isOpen(stop)) return [];
-  const voided = new Set(events.flatMap(({ data }) => data.voids ?? []));
-  const actions = events
-    .filter(({ id, type }) => DONE_AT_STOPS.includes(type) && !voided.has(id))
-    .sort(byTime);
+  const actions = standing(events, DONE_AT_STOPS);
   const since = dropWhile(actions, ({ stopId }) => stopId !== stop.id);
   const isOwnDrop = (open: RouteStop) =>
     open.routeId === stop.routeId && isCollection(stop) && !isCollection(open);

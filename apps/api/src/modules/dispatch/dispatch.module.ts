@@ -13,6 +13,7 @@ import { OrderChangesController } from './order-changes.controller.ts';
 import { PlanningController } from './planning.controller.ts';
 import { RouteProgressController } from './route-progress.controller.ts';
 import { DriverNews } from './services/driver-news.service.ts';
+import { DroppedStops } from './services/dropped-stops.service.ts';
 import { Planner } from './services/planner.service.ts';
 import { Presence } from './services/presence.service.ts';
 import { RouteSaver } from './services/route-saver.service.ts';
@@ -40,7 +41,16 @@ import { ReshuffleRoute } from './use-cases/reshuffle-route.ts';
 import { SetPartner } from './use-cases/set-partner.ts';
 import { TakeDoorOrder } from './use-cases/take-door-order.ts';
 
-const services = [DriverNews, Planner, Presence, RouteSaver, RouteSetup, RouteViews, StopRecorder];
+const services = [
+  DriverNews,
+  Planner,
+  Presence,
+  RouteSaver,
+  RouteSetup,
+  RouteViews,
+  DroppedStops,
+  StopRecorder,
+];
 const useCases = [
   ActOnStop,
   AddOrders,

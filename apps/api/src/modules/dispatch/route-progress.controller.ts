@@ -1,7 +1,9 @@
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { stopsApi } from '@drumbun/shared/contracts/stops';
 import { Controller } from '@nestjs/common';
 import { SignedIn, type Caller } from '../../common/http/caller.ts';
 import { Endpoint, Input, OwnTransactions, type In } from '../../common/http/endpoint.ts';
+import { DroppedStops } from './services/dropped-stops.service.ts';
 import { RouteViews } from './services/route-views.service.ts';
 import { CloseRoute } from './use-cases/close-route.ts';
 import { DiscardRoute } from './use-cases/discard-route.ts';
@@ -12,6 +14,7 @@ import { HandToPartner } from './use-cases/hand-to-partner.ts';
 export class RouteProgressController {
   constructor(
     private readonly views: RouteViews,
+    private readonly droppedStops: DroppedStops,
     private readonly driveRoute: DriveRoute,
     private readonly handToPartner: HandToPartner,
     private readonly closeRoute: CloseRoute,
@@ -26,6 +29,11 @@ export class RouteProgressController {
   @Endpoint(routesApi.get)
   get(@SignedIn() caller: Caller, @Input() { params }: In<typeof routesApi.get>) {
     return this.views.get(caller, params.id);
+  }
+
+  @Endpoint(stopsApi.dropped)
+  dropped(@Input() { params }: In<typeof stopsApi.dropped>) {
+    return this.droppedStops.of(params.id);
   }
 
   @Endpoint(routesApi.line)

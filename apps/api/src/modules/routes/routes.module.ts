@@ -5,6 +5,7 @@ import { PlacesModule } from '../places/places.module.ts';
 import { SolverModule } from '../solver/solver.module.ts';
 import { RoutesController } from './routes.controller.ts';
 import { ConflictsRepository } from './services/conflicts.repository.ts';
+import { DroppedStopsRepository } from './services/dropped-stops.repository.ts';
 import { FixRetentionService } from './services/fix-retention.service.ts';
 import { FixesRepository } from './services/fixes.repository.ts';
 import { OrderingService } from './services/ordering.service.ts';
@@ -23,6 +24,7 @@ const exported = [
   RoutesRepository,
   RoutesService,
   StopsRepository,
+  DroppedStopsRepository,
   TerminalsService,
   TimingService,
   TravelsService,

@@ -6,7 +6,12 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
-import { eventsToVoid, withoutLapsedWork } from '../../../domain/routes/correction.policy.ts';
+import {
+  checkNewTime,
+  eventsToVoid,
+  recordOf,
+  withoutLapsedWork,
+} from '../../../domain/routes/correction.policy.ts';
 import { reopened } from '../../../domain/routes/order-stops.policy.ts';
 import { openStopsOf, withStop, type RouteStop } from '../../../domain/routes/route-state.ts';
 import { replannedIfStopsDiffer } from '../../../domain/routes/sequence.policy.ts';
@@ -33,8 +38,22 @@ export class CorrectStop {
     const stop = found(await this.routes.stopsNamed(route, [stopId]));
     const { action, at = stop.actedAt ?? this.clock.nowIso() } = correction;
     if (action === 'reopen' && isOpen(stop)) throw new AppError('NOTHING_TO_CORRECT');
+    const claimant = await this.routes.lockClaimant(stop.orderId);
+    const events = await this.orders.eventsOf([stop.orderId]);
+    if (action === 'retime' || (action !== 'reopen' && correction.at))
+      checkNewTime(stop, events, at, this.clock.nowIso());
 
-    const order = await this.strikeOut(caller, stop, correction);
+    if (action === 'retime') {
+      const wrong = recordOf(stop, events);
+      if (!wrong) throw new AppError('NOTHING_TO_CORRECT');
+      await this.strikeOut(caller, stop, correction, [wrong.id]);
+      await this.orders.record([{ ...wrong, id: randomUUID(), at }]);
+      const times = { actedAt: at, arrivedAt: at, departedAt: at };
+      return this.saver.save(caller, route, withStop(route, stopId, times));
+    }
+
+    const voids = eventsToVoid(stop, events, claimant ? openStopsOf(claimant, stop.orderId) : []);
+    const order = await this.strikeOut(caller, stop, correction, voids);
     const blank = reopened(stop, order);
     let changed = await this.recorder.withDropRestored(withStop(route, stopId, blank), stop, order);
     if (action !== 'reopen') {
@@ -48,11 +67,13 @@ export class CorrectStop {
     return this.saver.save(caller, route, replannedIfStopsDiffer(route, standing));
   }
 
-  private async strikeOut({ userId }: Caller, stop: RouteStop, { id, note }: StopCorrection) {
+  private async strikeOut(
+    { userId }: Caller,
+    stop: RouteStop,
+    { id, note }: StopCorrection,
+    voids: string[],
+  ) {
     const { orderId, routeId } = stop;
-    const claimant = await this.routes.lockClaimant(orderId);
-    const events = await this.orders.eventsOf([orderId]);
-    const voids = eventsToVoid(stop, events, claimant ? openStopsOf(claimant, orderId) : []);
     const data = { voids, note };
     return found(
       await this.orders.record([

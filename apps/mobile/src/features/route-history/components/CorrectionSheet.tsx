@@ -7,6 +7,7 @@ import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { ChipsField } from '../../../components/ui/ChipsField';
+import { MomentField } from '../../../components/ui/DateField';
 import { Divider } from '../../../components/ui/Layout';
 import { SelectField } from '../../../components/ui/SelectField';
 import { TextField } from '../../../components/ui/TextField';
@@ -29,11 +30,11 @@ export function CorrectionSheet({ visit, onClose }: { visit: Visit; onClose(): v
   const toast = useToast();
   const [id] = useState(newId);
   const [stopId, setStopId] = useState(visit.id);
-  const { kind, state } = visit.stop;
+  const { kind, state, arrivedAt, timeZone } = visit.stop;
 
   const actions: StopCorrection['action'][] = [state === 'failed' ? SUCCESS_AT[kind] : 'failed'];
   if (kind === 'delivery') actions.push(state === 'depot' ? 'delivered' : 'depot');
-  actions.push('reopen');
+  actions.push('retime', 'reopen');
 
   const blank = { id, action: actions[0], reason: 'other', note: '' };
   const form = useSchemaForm(stopsApi.correct.body, blank, async (body) => {
@@ -41,7 +42,7 @@ export function CorrectionSheet({ visit, onClose }: { visit: Visit; onClose(): v
     toast(t('corrected'));
     onClose();
   });
-  const failed = useWatch({ control: form.control, name: 'action' }) === 'failed';
+  const chosen = useWatch({ control: form.control, name: 'action' });
 
   return (
     <FormSheet title={words.title(visit)} form={form} submitLabel={t('correct')} onClose={onClose}>
@@ -65,14 +66,15 @@ export function CorrectionSheet({ visit, onClose }: { visit: Visit; onClose(): v
             label={t('whatHappened')}
             options={actions.map((action) => ({
               value: action,
-              label: action === 'reopen' ? t('reopen') : routes(`action.${action}`),
+              label:
+                action === 'reopen' || action === 'retime' ? t(action) : routes(`action.${action}`),
             }))}
             value={value}
             onChange={onChange}
           />
         )}
       </Bound>
-      {failed && (
+      {chosen === 'failed' && (
         <Bound form={form} name="reason">
           {({ value, onChange }) => (
             <SelectField
@@ -83,6 +85,18 @@ export function CorrectionSheet({ visit, onClose }: { visit: Visit; onClose(): v
               }))}
               value={value}
               onChange={onChange}
+            />
+          )}
+        </Bound>
+      )}
+      {chosen !== 'reopen' && (
+        <Bound form={form} name="at">
+          {({ value, onChange }) => (
+            <MomentField
+              label={t('when')}
+              timeZone={timeZone}
+              value={value ?? arrivedAt}
+              onChange={(at) => at && onChange(at)}
             />
           )}
         </Bound>

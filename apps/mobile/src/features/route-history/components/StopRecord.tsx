@@ -1,5 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Mark } from '../../../components/map/Mark';
+import { OrderStatusPill } from '../../../components/StatusPill';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Cell, TableHead, TableRow } from '../../../components/ui/Table';
 import { Text } from '../../../components/ui/Text';
@@ -9,6 +11,7 @@ import { useIsDesk } from '../../../theme/useIsDesk';
 import { StopPills } from '../../routes/components/StopPills';
 import { VisitMark } from '../../routes/components/VisitMark';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
+import { lookOf } from '../../routes/model/stopLook';
 import type { Visit } from '../../routes/model/visits';
 import { useStopRecord } from '../hooks/useStopRecord';
 import { useHistoryText } from '../text';
@@ -24,10 +27,12 @@ export function StopRecordHead() {
 
 interface Props {
   visit: Visit;
+  /** It has no place on the route any more, and shows how its order stands now. */
+  dropped?: boolean;
   onPress(visit: Visit): void;
 }
 
-export const StopRecord = memo(function StopRecord({ visit, onPress }: Props) {
+export const StopRecord = memo(function StopRecord({ visit, dropped, onPress }: Props) {
   const t = useHistoryText();
   const words = useVisitWords();
   const isDesk = useIsDesk();
@@ -38,9 +43,22 @@ export const StopRecord = memo(function StopRecord({ visit, onPress }: Props) {
     departed: null,
     collected: record.methods,
   };
+  const outcome = dropped ? (
+    <Row>
+      {visit.orders.map(({ id, status }) => (
+        <OrderStatusPill key={id} status={status} />
+      ))}
+    </Row>
+  ) : (
+    <StopPills visit={visit} />
+  );
   const who = (
     <Row gap="md">
-      <VisitMark visit={visit} />
+      {dropped ? (
+        <Mark {...lookOf(visit.stop)} color={colors.textMuted} label="–" />
+      ) : (
+        <VisitMark visit={visit} />
+      )}
       <Column grow gap="none">
         <Cell text={words.name(visit)} detail={words.subtitle(visit)} />
       </Column>
@@ -54,7 +72,7 @@ export const StopRecord = memo(function StopRecord({ visit, onPress }: Props) {
         {FACTS.map((fact) => (
           <Cell key={fact} text={record[fact]} detail={details[fact]} />
         ))}
-        <StopPills visit={visit} />
+        {outcome}
       </TableRow>
     );
   }
@@ -72,7 +90,7 @@ export const StopRecord = memo(function StopRecord({ visit, onPress }: Props) {
             </Text>
           </Row>
         ))}
-        <StopPills visit={visit} />
+        {outcome}
       </Column>
     </Touchable>
   );

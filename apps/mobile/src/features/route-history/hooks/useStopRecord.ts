@@ -2,14 +2,15 @@ import { dayIn } from '@drumbun/shared/rules/calendar';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import type { Visit } from '../../routes/model/visits';
+import { paymentsAt } from '../model/takings';
 import { useHistoryText } from '../text';
 
 /** A stop's planned and actual times and its money, in words. */
-export function useStopRecord({ stop, orders }: Visit) {
+export function useStopRecord(visit: Visit) {
   const t = useHistoryText();
   const common = useCommonText();
   const format = useFormat();
-  const { plannedEta, arrivedAt, departedAt, timeZone } = stop;
+  const { plannedEta, arrivedAt, departedAt, timeZone } = visit.stop;
   const full = (at: string | null) => at && format.dateTime(at, timeZone);
   /** The day is left out where the column before already names it. */
   const after = (earlier: string | null, at: string | null) =>
@@ -24,9 +25,7 @@ export function useStopRecord({ stop, orders }: Visit) {
     return t(minutes > 0 ? 'behind' : 'ahead', { time: format.duration(Math.abs(minutes)) });
   }
 
-  const payments = orders
-    .flatMap((order) => order.payments)
-    .filter(({ stopId, reversed, reversesId }) => stopId === stop.id && !reversed && !reversesId);
+  const payments = paymentsAt(visit);
 
   return {
     planned: full(plannedEta),
