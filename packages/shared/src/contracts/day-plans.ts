@@ -6,7 +6,7 @@ import { MAX_ROUTE_STOPS, route } from './route.ts';
 import { routeRequest } from './routes.ts';
 
 /** On a new route each order is taken on at one stop and left at another. */
-const STOPS_PER_ORDER = 2;
+export const STOPS_PER_ORDER = 2;
 export const MAX_PLAN_ORDERS = 1000 / STOPS_PER_ORDER;
 export const MAX_VAN_ORDERS = MAX_ROUTE_STOPS / STOPS_PER_ORDER;
 const MAX_VANS = 50;
