@@ -8,6 +8,7 @@ import { MOST_OF_A_KIND } from '../../../domain/live/attention.policy.ts';
 import { notifications } from '../../../schema/notifications.ts';
 import { orderEvents, orders, reportsMissingPieces } from '../../../schema/orders.ts';
 import { stops } from '../../../schema/routes.ts';
+import { isClaim } from '../../../schema/stop-claims.ts';
 
 const onOrder = { orderId: orders.id, awb: orders.awb };
 
@@ -19,10 +20,7 @@ export class OrderWatchRepository {
   failures() {
     const itsStops = this.db.tx
       .select({
-        claimed:
-          sql`bool_or(${stops.state} in ('pending', 'arrived') and ${stops.voidedAt} is null)`.as(
-            'claimed',
-          ),
+        claimed: sql`bool_or(${isClaim})`.as('claimed'),
         reason:
           sql<FailReason | null>`(array_agg(${stops.failReason} order by ${stops.actedAt} desc nulls last))[1]`.as(
             'reason',

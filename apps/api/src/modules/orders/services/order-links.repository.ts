@@ -7,6 +7,7 @@ import { found } from '../../../common/database/rows.ts';
 import { orders } from '../../../schema/orders.ts';
 import { payments } from '../../../schema/payments.ts';
 import { routes, stops } from '../../../schema/routes.ts';
+import { isClaim } from '../../../schema/stop-claims.ts';
 import { users } from '../../../schema/users.ts';
 
 const recordedIn = ({ start, end }: Span) =>
@@ -21,7 +22,7 @@ const routesOfOrder = prepared((tx, { orderId }: Given<{ orderId: string }>) =>
       driverId: routes.driverId,
       driverName: users.name,
       formerDriverIds: routes.formerDriverIds,
-      pending: sql<boolean>`bool_or(${stops.voidedAt} is null and ${stops.state} in ('pending', 'arrived'))`,
+      pending: sql<boolean>`bool_or(${isClaim})`,
       dropped: sql<boolean>`every(${stops.voidedAt} is not null)`,
     })
     .from(stops)

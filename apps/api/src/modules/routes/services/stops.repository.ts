@@ -21,11 +21,10 @@ import { depots } from '../../../schema/fleet.ts';
 import { orderEvents, orders } from '../../../schema/orders.ts';
 import { partners } from '../../../schema/partners.ts';
 import { routes, stops } from '../../../schema/routes.ts';
+import { isClaim } from '../../../schema/stop-claims.ts';
 
 const { companyId, ...storedColumns } = getTableColumns(stops);
 const { voidedAt, ...stopColumns } = storedColumns;
-
-const isClaim = and(isNull(voidedAt), inArray(stops.state, ['pending', 'arrived']));
 
 const overwrite = Object.keys(storedColumns)
   .map(toSnakeCase)

@@ -6,11 +6,11 @@ import type { NextVisit } from '../../../domain/tracking/tracking-view.ts';
 import { companies } from '../../../schema/companies.ts';
 import { orders } from '../../../schema/orders.ts';
 import { routes, stops } from '../../../schema/routes.ts';
+import { isClaim } from '../../../schema/stop-claims.ts';
 
 const openDoorStop = and(
   inArray(stops.kind, ['pickup', 'delivery']),
-  inArray(stops.state, ['pending', 'arrived']),
-  isNull(stops.voidedAt),
+  isClaim,
   isNull(stops.partnerId),
 );
 
