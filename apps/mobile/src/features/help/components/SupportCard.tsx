@@ -1,5 +1,4 @@
 import { onboardingRequest, supportApi } from '@drumbun/shared/contracts/account';
-import { openURL } from 'expo-linking';
 import Mail from 'lucide-react-native/icons/mail';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { List, ListRow } from '../../../components/ui/List';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
+import { useServices } from '../../../services/Services';
 import { useRead, useSend } from '../../../store/queries';
 import { useUser } from '../../../store/session';
 import { useToast } from '../../../store/toast';
@@ -18,6 +18,7 @@ import { useHelpText } from '../text';
 
 export function SupportCard() {
   const t = useHelpText();
+  const { openLink } = useServices();
   const { role } = useUser();
   const support = useRead(supportApi.get, {});
   const [asking, setAsking] = useState(false);
@@ -31,7 +32,7 @@ export function SupportCard() {
                 icon={Mail}
                 title={t('write')}
                 subtitle={t('writeHint', { email })}
-                onPress={() => openURL(`mailto:${email}`)}
+                onPress={() => openLink(`mailto:${email}`)}
               />
               {sendsEmail && role !== 'driver' && (
                 <ListRow

@@ -2,12 +2,12 @@ import type { Side } from '@drumbun/shared/contracts/common';
 import type { Concern } from '@drumbun/shared/contracts/live';
 import { notificationsApi } from '@drumbun/shared/contracts/notifications';
 import { FlashList } from '@shopify/flash-list';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { panelStyles } from '../../../components/map/MapScreen';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Divider } from '../../../components/ui/Layout';
+import { useServices } from '../../../services/Services';
 import { useSend } from '../../../store/queries';
 import { PinSheet } from '../../route-stop/components/PinSheet';
 import { useLiveText } from '../text';
@@ -18,6 +18,7 @@ const open = (concern: Concern) =>
 
 export function ConcernList({ concerns }: { concerns: Concern[] }) {
   const t = useLiveText();
+  const { openLink } = useServices();
   const send = useSend();
   const [placing, setPlacing] = useState<{ orderId: string; side: Side }>();
 
@@ -33,7 +34,7 @@ export function ConcernList({ concerns }: { concerns: Concern[] }) {
         return router.push(`/routes/${concern.routeId}?stopId=${concern.stopId}`);
       case 'silent_van':
         return concern.driverPhone
-          ? openURL(`tel:${concern.driverPhone}`)
+          ? openLink(`tel:${concern.driverPhone}`)
           : router.push(`/messages/${concern.routeId}`);
       case 'unlocated':
         return setPlacing(concern);

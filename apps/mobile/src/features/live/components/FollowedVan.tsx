@@ -2,7 +2,6 @@ import type { LiveVan } from '@drumbun/shared/contracts/live';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { isByVan, isOpen } from '@drumbun/shared/rules/stops';
 import { FlashList } from '@shopify/flash-list';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -10,6 +9,7 @@ import { useMemo } from 'react';
 import { panelStyles } from '../../../components/map/MapScreen';
 import { Button } from '../../../components/ui/Button';
 import { Column, Divider, Row } from '../../../components/ui/Layout';
+import { useServices } from '../../../services/Services';
 import { VisitRow } from '../../routes/components/VisitRow';
 import { visitsOf } from '../../routes/model/visits';
 import { useRoutesText } from '../../routes/text';
@@ -20,6 +20,7 @@ import { VanSummary } from './VanSummary';
 export function FollowedVan({ van, route, now }: { van: LiveVan; route: Route; now: number }) {
   const t = useLiveText();
   const routes = useRoutesText();
+  const { openLink } = useServices();
   const ahead = useMemo(
     () => visitsOf(route).filter(({ stop }) => isOpen(stop) && isByVan(stop)),
     [route],
@@ -41,7 +42,7 @@ export function FollowedVan({ van, route, now }: { van: LiveVan; route: Route; n
             iconOnly
             icon={Phone}
             label={t('call')}
-            onPress={() => openURL(`tel:${van.driverPhone}`)}
+            onPress={() => openLink(`tel:${van.driverPhone}`)}
           />
         )}
       </Row>

@@ -4,7 +4,6 @@ import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
 import { canCancel } from '@drumbun/shared/rules/order-state';
 import { formatPhone } from '@drumbun/shared/rules/phone';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -17,12 +16,14 @@ import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
+import { useServices } from '../../../services/Services';
 import { useOrderText } from '../text';
 
 export function PartyCard({ order, side }: { order: OrderDetail; side: Side }) {
   const t = useOrderText();
   const common = useCommonText();
   const format = useFormat();
+  const { openLink } = useServices();
   const party = order[side];
   const { name, phone } = party;
   const requested = side === 'sender' ? order.requestedPickup : order.requestedDelivery;
@@ -42,13 +43,13 @@ export function PartyCard({ order, side }: { order: OrderDetail; side: Side }) {
         iconOnly
         icon={Phone}
         label={t('call', { name })}
-        onPress={() => openURL(`tel:${phone}`)}
+        onPress={() => openLink(`tel:${phone}`)}
       />
       <Button
         iconOnly
         icon={MessageCircle}
         label={t('chat', { name })}
-        onPress={() => openURL(whatsAppLink(phone))}
+        onPress={() => openLink(whatsAppLink(phone))}
       />
     </>
   );

@@ -4,7 +4,6 @@ import { routesApi } from '@drumbun/shared/contracts/routes';
 import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
 import { isOpen } from '@drumbun/shared/rules/stops';
-import { openURL } from 'expo-linking';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -36,7 +35,7 @@ export function PartnerLegSheet({ leg, partner, onClose }: Props) {
   const words = useVisitWords();
   const send = useSend();
   const toast = useToast();
-  const { documents } = useServices();
+  const { documents, openLink } = useServices();
   const list = usePartnerList(leg);
   const partners = useRead(partnersApi.list, {}).data;
   const phone = partners?.find(({ id }) => id === partner.id)?.contactPhone;
@@ -60,7 +59,7 @@ export function PartnerLegSheet({ leg, partner, onClose }: Props) {
             grow
             icon={MessageCircle}
             label="WhatsApp"
-            onPress={() => openURL(whatsAppLink(phone, list))}
+            onPress={() => openLink(whatsAppLink(phone, list))}
           />
         )}
       </Row>

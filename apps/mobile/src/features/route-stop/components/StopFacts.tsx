@@ -1,7 +1,6 @@
 import { addressOf } from '@drumbun/shared/rules/address';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen, requestedAt } from '@drumbun/shared/rules/stops';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import Phone from 'lucide-react-native/icons/phone';
@@ -9,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
+import { useServices } from '../../../services/Services';
 import { StopPills } from '../../routes/components/StopPills';
 import { StopTime } from '../../routes/components/StopTime';
 import type { Visit } from '../../routes/model/visits';
@@ -18,6 +18,7 @@ import { useStopText } from '../text';
 export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void }) {
   const t = useStopText();
   const format = useFormat();
+  const { openLink } = useServices();
   const { stop, party, orders } = visit;
   const requested = orders[0] && requestedAt(stop, orders[0]);
   const edge = (at: string | null) => (at ? format.dateTime(at, stop.timeZone) : '…');
@@ -46,7 +47,7 @@ export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void })
           <Button
             icon={Phone}
             label={formatPhone(party.phone)}
-            onPress={() => openURL(`tel:${party.phone}`)}
+            onPress={() => openLink(`tel:${party.phone}`)}
           />
         )}
         {orders.map(({ id, awb }) => (
