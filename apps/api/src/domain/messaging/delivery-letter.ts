@@ -1,6 +1,7 @@
 import type { Language, Side } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { localityOf } from '@drumbun/shared/rules/address';
 import { formatsFor } from '@drumbun/shared/rules/formats';
 import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
 import { compact } from 'es-toolkit';
@@ -49,8 +50,7 @@ interface Delivery {
   language: Language;
 }
 
-const nameAndTown = (party: Party) =>
-  compact([party.name, party.locality ?? party.town]).join(', ');
+const nameAndTown = (party: Party) => compact([party.name, localityOf(party)]).join(', ');
 
 export function deliveryLetter({ order, side, deliveredAt, company, language }: Delivery): Letter {
   const words = WORDS[language];

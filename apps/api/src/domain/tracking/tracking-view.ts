@@ -1,8 +1,9 @@
 import type { Language, Side } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
-import type { Order, Party } from '@drumbun/shared/contracts/order';
+import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { localityOf } from '@drumbun/shared/rules/address';
 import { accentOf, inkOn } from '@drumbun/shared/rules/brand';
 import { dayIn } from '@drumbun/shared/rules/calendar';
 import { formatsFor } from '@drumbun/shared/rules/formats';
@@ -64,7 +65,7 @@ export function trackingView(
 
   // One zone for the whole line, or its times could seem to run backwards.
   const waiting = order[order.tab === 'pickup' || order.returning ? 'sender' : 'recipient'];
-  const town = waiting.timeZone && townOf(waiting);
+  const town = waiting.timeZone && localityOf(waiting);
   const format = formatsFor(language, waiting.timeZone ?? company.timeZone);
   return {
     ...outline,
@@ -105,14 +106,12 @@ function windowView(
   };
 }
 
-const townOf = ({ locality, town }: Party) => locality ?? town;
-
 function endView(order: Order, side: Side, language: Language) {
   const { country, phone } = order[side];
   const [dialCode] = formatPhone(phone).match(/^\+\d{1,3}/) ?? [''];
   return {
     label: TRACKING_WORDS[language][side],
-    town: townOf(order[side]),
+    town: localityOf(order[side]),
     country: countriesIn(language).of(country),
     phone: `${dialCode} ••• ••• ${phone.slice(-3)}`,
   };

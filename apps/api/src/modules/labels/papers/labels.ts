@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { LABELS_PER_SHEET, PAPER_MM, type LabelLayout } from '@drumbun/shared/contracts/labels';
 import type { Order } from '@drumbun/shared/contracts/order';
 import { AppError } from '@drumbun/shared/errors/app-error';
-import { addressOf } from '@drumbun/shared/rules/address';
+import { addressOf, endsOf, localityOf } from '@drumbun/shared/rules/address';
 import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { pieceCodeOf, pieceNumbersOf } from '@drumbun/shared/rules/piece-code';
@@ -44,10 +44,10 @@ export async function printLabels(letterhead: Letterhead, orders: Order[], layou
 
 /** What all the labels of an order have in common. */
 function faceOf({ company, format }: Letterhead, order: Order) {
-  const { sender, recipient, returning, parcels, codAmount } = order;
-  const [from, to] = returning ? [recipient, sender] : [sender, recipient];
+  const { returning, parcels, codAmount } = order;
+  const { from, to } = endsOf(order);
   const collects = codAmount > 0 && !returning;
-  const town = to.locality ?? to.town;
+  const town = localityOf(to);
   // Britain sorts by postcode; elsewhere people go by the name of the place.
   const [headline, ...rest] = compact(
     to.country === 'GB' ? [to.postcode, town] : [town, to.county, to.postcode],
@@ -55,7 +55,7 @@ function faceOf({ company, format }: Letterhead, order: Order) {
   return {
     carrier: { name: company.name, phone: company.phone ? formatPhone(company.phone) : '' },
     returning,
-    from: compact([from.name, from.locality ?? from.town, from.country]).join(', '),
+    from: compact([from.name, localityOf(from), from.country]).join(', '),
     to: {
       ...to,
       phone: formatPhone(to.phone),

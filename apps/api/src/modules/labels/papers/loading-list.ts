@@ -1,5 +1,6 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
+import { endsOf } from '@drumbun/shared/rules/address';
 import { inLoadingOrder } from '@drumbun/shared/rules/cargo';
 import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
 import { compact } from 'es-toolkit';
@@ -21,11 +22,7 @@ export function loadingList(letterhead: Letterhead, route: LadenRoute): RouteLis
   const list = table(words.loadingList, rows, [
     column('number', words.position, ({ position }) => position),
     column('text', words.waybill, ({ order }) => order.awb, 14),
-    column(
-      'text',
-      words.recipient,
-      ({ order }) => order[order.returning ? 'sender' : 'recipient'].name,
-    ),
+    column('text', words.recipient, ({ order }) => endsOf(order).to.name),
     column('text', words.comesOff, ({ order, drop }) =>
       drop ? placeOf(order, drop) : words.staysOn,
     ),

@@ -1,9 +1,6 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { endsOf } from '@drumbun/shared/rules/address';
 import { fold, matcherFor } from '@drumbun/shared/rules/text';
-
-/** A return travels from the recipient back to the sender. */
-export const endsOf = ({ sender, recipient, returning }: Order) =>
-  returning ? { from: recipient, to: sender } : { from: sender, to: recipient };
 
 /** What orders can be narrowed by, each as the value that an order has for it. */
 export const FACETS = {

@@ -1,8 +1,8 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { endsOf } from '@drumbun/shared/rules/address';
 import { pointOf } from '@drumbun/shared/rules/geo';
 import { isWithCustomer } from '@drumbun/shared/rules/order-state';
 import type { Pin } from '../../../components/map/pins';
-import { endsOf } from './orderFilter';
 
 /** The doors that a route through these orders would call at. */
 export function doorPinsOf(orders: readonly Order[], toDepotId: string | null, color: string) {

@@ -1,4 +1,5 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
+import { endsOf } from '@drumbun/shared/rules/address';
 import { isWithCustomer } from '@drumbun/shared/rules/order-state';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { useFormat } from '../../../../i18n/useFormat';
 import { colors, space } from '../../../../theme/theme';
 import { kilogramsOf } from '../../../routes/model/cargo';
 import { useRoutesText } from '../../../routes/text';
-import { endsOf } from '../../model/orderFilter';
 
 interface Props {
   order: Order;
