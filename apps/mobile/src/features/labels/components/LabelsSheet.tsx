@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { ChipsField } from '../../../components/ui/ChipsField';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useServices } from '../../../services/Services';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { useLabelPaper } from '../hooks/useLabelPaper';
 import { useLabelsText } from '../text';
 
@@ -21,7 +21,7 @@ interface Props {
 
 export function LabelsSheet({ of, id, name, onClose }: Props) {
   const t = useLabelsText();
-  const { api, documents } = useServices();
+  const { download } = useDocuments();
   const [paper, setPaper] = useLabelPaper();
   const [used, setUsed] = useState(0);
   const papers = (['a4', '100x150'] as const).map((value) => ({
@@ -32,11 +32,18 @@ export function LabelsSheet({ of, id, name, onClose }: Props) {
 
   async function print() {
     const { width, height } = PAPER_MM[paper];
-    await documents.print({
-      name: `${t('labels').toLowerCase()}-${name}`,
-      bytes: await api.download(labelsApi[of], { params: { id }, query: { paper, used } }),
-      paper: { width: Math.ceil(width * POINTS_PER_MM), height: Math.ceil(height * POINTS_PER_MM) },
-    });
+    await download(
+      labelsApi[of],
+      { params: { id }, query: { paper, used } },
+      {
+        name: `${t('labels').toLowerCase()}-${name}`,
+        format: 'pdf',
+        paper: {
+          width: Math.ceil(width * POINTS_PER_MM),
+          height: Math.ceil(height * POINTS_PER_MM),
+        },
+      },
+    );
     onClose();
   }
 

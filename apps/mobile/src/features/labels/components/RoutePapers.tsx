@@ -1,6 +1,5 @@
 import { labelsApi, type ListFormat } from '@drumbun/shared/contracts/labels';
 import type { Route } from '@drumbun/shared/contracts/route';
-import { XLSX_TYPE } from '@drumbun/shared/contracts/stats';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -9,7 +8,7 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import { useState } from 'react';
 import { List, ListRow } from '../../../components/ui/List';
 import { Sheet } from '../../../components/ui/Sheet';
-import { useServices } from '../../../services/Services';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { useLabelsText } from '../text';
 import { LabelsSheet } from './LabelsSheet';
 
@@ -21,15 +20,17 @@ const PAPERS = { loadingList: undefined, manifest: { width: 842, height: 595 } }
 /** The rows that print a route's labels and lists. */
 export function RoutePapers({ route: { id, number } }: { route: Pick<Route, 'id' | 'number'> }) {
   const t = useLabelsText();
-  const { api, documents } = useServices();
+  const { download } = useDocuments();
   const [open, setOpen] = useState<ListName | 'labels'>();
   const close = () => setOpen(undefined);
 
   async function save(list: ListName, format: ListFormat) {
     const name = `${t(`${list}File`)}-${number}`;
-    const bytes = await api.download(labelsApi[list], { params: { id }, query: { format } });
-    if (format === 'pdf') await documents.print({ name, bytes, paper: PAPERS[list] });
-    else await documents.save({ name: `${name}.xlsx`, mimeType: XLSX_TYPE, bytes });
+    await download(
+      labelsApi[list],
+      { params: { id }, query: { format } },
+      { name, format, paper: PAPERS[list] },
+    );
     close();
   }
 

@@ -12,9 +12,9 @@ import { Column, Row } from '../../../components/ui/Layout';
 import { List, ListRow } from '../../../components/ui/List';
 import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { useCommonText } from '../../../i18n/common';
 import { useServices } from '../../../services/Services';
-import { useToast } from '../../../store/toast';
 import { OrderOutlook } from '../../orders/components/OrderOutlook';
 import { holderNameOf } from '../model/history';
 import { useOrderText } from '../text';
@@ -22,13 +22,9 @@ import { useOrderText } from '../text';
 export function WhereaboutsCard({ order }: { order: OrderDetail }) {
   const t = useOrderText();
   const common = useCommonText();
-  const { documents, openLink } = useServices();
-  const toast = useToast();
+  const { openLink } = useServices();
+  const { share } = useDocuments();
   const unplanned = canCancel(order) && !order.routes.some(({ pending }) => pending);
-
-  async function share() {
-    if ((await documents.shareText(order.trackingUrl)) === 'copied') toast(common('copied'));
-  }
 
   return (
     <Card gap="sm">
@@ -64,7 +60,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
         )}
       </List>
       <Row>
-        <Button grow icon={Share2} label={t('share')} onPress={share} />
+        <Button grow icon={Share2} label={t('share')} onPress={() => share(order.trackingUrl)} />
         <Button
           iconOnly
           icon={ExternalLink}

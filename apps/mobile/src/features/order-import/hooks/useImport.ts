@@ -6,6 +6,7 @@ import {
 } from '@drumbun/shared/contracts/imports';
 import { XLSX_TYPE } from '@drumbun/shared/contracts/stats';
 import { useRef, useState } from 'react';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { errorText } from '../../../i18n/errors';
 import { useLanguage } from '../../../i18n/i18n';
 import { goBack } from '../../../navigation/goBack';
@@ -36,6 +37,7 @@ export function useImport() {
   const send = useSend();
   const toast = useToast();
   const { api, documents } = useServices();
+  const { download } = useDocuments();
   const [options, setOptions] = useState<ImportOptions>({});
   const [checked, setChecked] = useState<{
     file: PickedFile;
@@ -58,10 +60,12 @@ export function useImport() {
     setOptions(fresh);
   }
 
-  async function saveTemplate() {
-    const bytes = await api.download(importsApi.template, { query: { language } });
-    await documents.save({ name: 'drumbun-import.xlsx', mimeType: XLSX_TYPE, bytes });
-  }
+  const saveTemplate = () =>
+    download(
+      importsApi.template,
+      { query: { language } },
+      { name: 'drumbun-import', format: 'xlsx' },
+    );
 
   const review = checked && {
     ...checked,

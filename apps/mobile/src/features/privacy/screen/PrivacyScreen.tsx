@@ -1,6 +1,6 @@
 import { privacyApi } from '@drumbun/shared/contracts/privacy';
 import { useState } from 'react';
-import { useServices } from '../../../services/Services';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
 import { CustomerSheet } from '../components/CustomerSheet';
@@ -12,18 +12,18 @@ export function PrivacyScreen() {
   const t = usePrivacyText();
   const send = useSend();
   const toast = useToast();
-  const { api, documents } = useServices();
+  const { download } = useDocuments();
   const [sheet, setSheet] = useState<PrivacyTask>();
   const close = () => setSheet(undefined);
 
-  const saveAs = (name: string) => (bytes: Uint8Array<ArrayBuffer>) =>
-    documents.save({ name, mimeType: 'application/zip', bytes });
   const exportAll = () =>
-    api.download(privacyApi.exportCompany, {}).then(saveAs('drumbun-export.zip'));
+    download(privacyApi.exportCompany, {}, { name: 'drumbun-export', format: 'zip' });
   const exportCustomer = (phone: string) =>
-    api
-      .download(privacyApi.exportCustomer, { body: { phone } })
-      .then(saveAs(`${phone.slice(1)}.zip`));
+    download(
+      privacyApi.exportCustomer,
+      { body: { phone } },
+      { name: phone.slice(1), format: 'zip' },
+    );
   const erase = (phone: string) =>
     send(privacyApi.eraseCustomer, { body: { phone } }).then(({ orders }) =>
       toast(t('erased', { count: orders })),

@@ -11,10 +11,10 @@ import { Button } from '../../../components/ui/Button';
 import { Column, Divider, Row } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { useDocuments } from '../../../hooks/useDocuments';
 import { useCommonText } from '../../../i18n/common';
 import { useServices } from '../../../services/Services';
 import { useRead, useSend } from '../../../store/queries';
-import { useToast } from '../../../store/toast';
 import { StopPills } from '../../routes/components/StopPills';
 import { useVisitWords } from '../../routes/hooks/useVisitWords';
 import { visitsOf } from '../../routes/model/visits';
@@ -34,8 +34,8 @@ export function PartnerLegSheet({ leg, partner, onClose }: Props) {
   const common = useCommonText();
   const words = useVisitWords();
   const send = useSend();
-  const toast = useToast();
-  const { documents, openLink } = useServices();
+  const { share } = useDocuments();
+  const { openLink } = useServices();
   const list = usePartnerList(leg);
   const partners = useRead(partnersApi.list, {}).data;
   const phone = partners?.find(({ id }) => id === partner.id)?.contactPhone;
@@ -43,9 +43,6 @@ export function PartnerLegSheet({ leg, partner, onClose }: Props) {
   const open = visits.filter(({ stop }) => isOpen(stop));
   const stillOnVan = open.some(({ orders }) => orders.some(({ holder }) => holder.id === leg.id));
 
-  async function share() {
-    if ((await documents.shareText(list)) === 'copied') toast(common('copied'));
-  }
   const handOver = () =>
     send(routesApi.handToPartner, { params: { id: leg.id }, body: { partnerId: partner.id } });
 
@@ -53,7 +50,7 @@ export function PartnerLegSheet({ leg, partner, onClose }: Props) {
     <>
       {stillOnVan && <Button icon={PackageCheck} label={t('handedOver')} onPress={handOver} />}
       <Row>
-        <Button grow icon={Share2} label={t('shareList')} onPress={share} />
+        <Button grow icon={Share2} label={t('shareList')} onPress={() => share(list)} />
         {!!phone && (
           <Button
             grow

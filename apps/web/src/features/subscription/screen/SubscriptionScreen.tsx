@@ -1,6 +1,6 @@
 import { Loaded } from '@drumbun/mobile/src/components/ui/Loaded';
 import { Screen } from '@drumbun/mobile/src/components/ui/Screen';
-import { useServices } from '@drumbun/mobile/src/services/Services';
+import { useDocuments } from '@drumbun/mobile/src/hooks/useDocuments';
 import { useRead } from '@drumbun/mobile/src/store/queries';
 import {
   subscriptionApi,
@@ -14,16 +14,12 @@ import { SubscriptionView } from './SubscriptionView';
 
 export function SubscriptionScreen() {
   const t = useSubscriptionText();
-  const { api, documents } = useServices();
+  const { download } = useDocuments();
   const query = useRead(subscriptionApi.get, {});
   const [plan, setPlan] = useState<SubscriptionPlan>();
 
-  async function print({ id, reference }: PaymentRequest) {
-    await documents.print({
-      name: reference,
-      bytes: await api.download(subscriptionApi.print, { params: { id } }),
-    });
-  }
+  const print = ({ id, reference }: PaymentRequest) =>
+    download(subscriptionApi.print, { params: { id } }, { name: reference, format: 'pdf' });
 
   return (
     <Screen title={t('title')} back="/settings">

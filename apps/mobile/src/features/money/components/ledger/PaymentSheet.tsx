@@ -6,9 +6,9 @@ import { Button } from '../../../../components/ui/Button';
 import { Row } from '../../../../components/ui/Layout';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { Text } from '../../../../components/ui/Text';
+import { useDocuments } from '../../../../hooks/useDocuments';
 import { useCommonText } from '../../../../i18n/common';
 import { useFormat } from '../../../../i18n/useFormat';
-import { useServices } from '../../../../services/Services';
 import { useUser } from '../../../../store/session';
 import { useMoneyText } from '../../text/overview';
 import { usePaymentText } from '../../text/payments';
@@ -27,7 +27,7 @@ export function PaymentSheet({ entry, onOpenOrder, onClose }: Props) {
   const money = useMoneyText();
   const common = useCommonText();
   const format = useFormat();
-  const { api, documents } = useServices();
+  const { download } = useDocuments();
   const isOffice = useUser().role !== 'driver';
   const { id, currency, credit } = entry;
   const credited = format.money(credit.carriage + credit.cod, credit.currency);
@@ -45,10 +45,8 @@ export function PaymentSheet({ entry, onOpenOrder, onClose }: Props) {
     [t('note'), entry.note],
   ] as const;
 
-  async function printReceipt() {
-    const bytes = await api.download(statsApi.receipt, { params: { id } });
-    await documents.print({ name: entry.awb, bytes });
-  }
+  const printReceipt = () =>
+    download(statsApi.receipt, { params: { id } }, { name: entry.awb, format: 'pdf' });
 
   return (
     <Sheet
