@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { withQueue } from '@drumbun/mobile/src/features/driver/model/workedRoute';
 import { cashApi } from '@drumbun/shared/contracts/cash';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import fc from 'fast-check';
 import * as items from '../../apps/mobile/src/features/driver/model/items.ts';
 import { cashInBag, owedAt } from '../../apps/mobile/src/features/driver/model/money.ts';
 import { visitsOf } from '../../apps/mobile/src/features/driver/model/visits.ts';
-import { withQueue } from '../../apps/mobile/src/features/driver/model/worked-route.ts';
 import { HttpApiClient } from '../../apps/mobile/src/services/api/HttpApiClient.ts';
 import { OfflineWork } from '../../apps/mobile/src/services/offline/OfflineWork.ts';
 import { memoryStorage } from '../../apps/mobile/test/support/memoryStorage.ts';

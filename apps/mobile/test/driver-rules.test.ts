@@ -1,8 +1,8 @@
 import { init } from '@sentry/react-native';
 import fc from 'fast-check';
-import { asSeen, changesSince } from '../src/features/driver/model/route-changes';
+import { asSeen, changesSince } from '../src/features/driver/model/routeChanges';
 import { matches, visitsOf } from '../src/features/driver/model/visits';
-import { withQueue } from '../src/features/driver/model/worked-route';
+import { withQueue } from '../src/features/driver/model/workedRoute';
 import { reportCrashes } from '../src/services/phone/crashReports';
 import { FixQueue } from '../src/services/queue/FixQueue';
 import { MemoryApi } from './support/MemoryApi';

@@ -8,7 +8,7 @@ import { homeTab, ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { AppError } from '@drumbun/shared/errors/app-error';
-import { withQueue } from '../../src/features/driver/model/worked-route';
+import { withQueue } from '../../src/features/driver/model/workedRoute';
 import type { ApiClient } from '../../src/services/api/ApiClient';
 import { QUEUED_CALLS } from '../../src/services/queue/kinds';
 import { DEPOT } from './routes';

@@ -14,7 +14,7 @@ import { answerTo } from '../../scanning/model/answers';
 import { useScanText } from '../../scanning/text';
 import type { Visits } from '../hooks/useVisits';
 import { pieceCheckItem } from '../model/items';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { QuickAction } from './QuickAction';
 
 /** What concerns the whole van: finding a parcel's stop, checking the load, and the papers. */

@@ -9,7 +9,7 @@ import { useStopActions } from '../hooks/useStopActions';
 import type { Visits } from '../hooks/useVisits';
 import { routeItem } from '../model/items';
 import { canBeDone, type Job } from '../model/visits';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { useRouteText } from '../text/route';
 import { useVisitText } from '../text/visit';
 

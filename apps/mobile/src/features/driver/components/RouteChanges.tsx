@@ -8,7 +8,7 @@ import { useCopy, useOfflineWork } from '../../../store/offline';
 import { useUser } from '../../../store/session';
 import { colors } from '../../../theme/theme';
 import { useVisitWords } from '../hooks/useVisitWords';
-import { asSeen, changesSince } from '../model/route-changes';
+import { asSeen, changesSince } from '../model/routeChanges';
 import type { Visit } from '../model/visits';
 import { useRouteText } from '../text/route';
 

@@ -3,7 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { useServices } from '../../../services/Services';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { useRouteText } from '../text/route';
 import { CashInBag } from './Sums';
 

@@ -8,9 +8,9 @@ import { useCopy } from '../../../store/offline';
 import { useEnqueue } from '../../../store/queue';
 import { BLANK_ORDER, blankParty, bodyOf, orderForm } from '../../order-form/model/values';
 import { doorOrderItem } from '../model/items';
-import { precisePosition } from '../model/precise-position';
+import { precisePosition } from '../model/precisePosition';
 import { laneFrom } from '../model/visits';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { useRouteText } from '../text/route';
 
 export function useDoorOrder(route: WorkedRoute) {

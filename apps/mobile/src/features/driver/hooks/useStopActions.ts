@@ -4,7 +4,7 @@ import type { NewItem } from '../../../services/queue/kinds';
 import { useServices } from '../../../services/Services';
 import { useEnqueue } from '../../../store/queue';
 import { actionItem, pinItems } from '../model/items';
-import { precisePosition } from '../model/precise-position';
+import { precisePosition } from '../model/precisePosition';
 import { namesOf, type Job } from '../model/visits';
 import { useVisitText } from '../text/visit';
 

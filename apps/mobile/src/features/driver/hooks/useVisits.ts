@@ -1,7 +1,7 @@
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { useCallback, useMemo, useState } from 'react';
 import { visitsOf, type Visit } from '../model/visits';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 
 /** A route's visits, and the one on show: the next, unless the driver has picked another. */
 export function useVisits(route: WorkedRoute) {

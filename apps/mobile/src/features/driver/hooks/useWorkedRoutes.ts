@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSavedRoutes } from '../../../store/offline';
 import { useQueue } from '../../../store/queue';
-import { withQueue, type WorkedRoute } from '../model/worked-route';
+import { withQueue, type WorkedRoute } from '../model/workedRoute';
 
 const urgency = ({ status }: WorkedRoute) => ['active', 'assigned', 'finished'].indexOf(status);
 

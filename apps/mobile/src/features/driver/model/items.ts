@@ -12,7 +12,7 @@ import { photoFileName } from '../../../services/photos';
 import type { NewItem } from '../../../services/queue/kinds';
 import { owedAt } from './money';
 import { labelOf, type Job } from './visits';
-import type { WorkedRoute } from './worked-route';
+import type { WorkedRoute } from './workedRoute';
 
 export const tapTime = () => new Date().toISOString();
 

@@ -4,7 +4,7 @@ import { addUp } from '@drumbun/shared/rules/ledger';
 import { owedBy } from '@drumbun/shared/rules/owed';
 import type { QueuedItem } from '../../../services/queue/kinds';
 import type { Job } from './visits';
-import { holds, type WorkedRoute } from './worked-route';
+import { holds, type WorkedRoute } from './workedRoute';
 
 const perCurrency = (sums: Sum[]) => addUp(sums).filter(({ amount }) => amount !== 0);
 

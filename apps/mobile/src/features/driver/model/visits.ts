@@ -3,7 +3,7 @@ import type { Stop } from '@drumbun/shared/contracts/stops';
 import { addressOf } from '@drumbun/shared/rules/address';
 import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
 import { fold, matcherFor } from '@drumbun/shared/rules/text';
-import type { WorkedOrder, WorkedRoute } from './worked-route';
+import type { WorkedOrder, WorkedRoute } from './workedRoute';
 
 /** One order's part in a visit. */
 export interface Job {

@@ -5,7 +5,7 @@ import { Checkbox } from '../../../components/ui/Checkbox';
 import { OrderFormView } from '../../order-form/screen/OrderFormView';
 import { useDoorOrder } from '../hooks/useDoorOrder';
 import { useWorkedRoutes } from '../hooks/useWorkedRoutes';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { useRouteText } from '../text/route';
 import { NoRouteScreen } from './NoRouteScreen';
 

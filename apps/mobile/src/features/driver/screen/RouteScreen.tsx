@@ -7,7 +7,7 @@ import { StopListSheet } from '../components/StopListSheet';
 import { useChosenJobs } from '../hooks/useChosenJobs';
 import { useVisits } from '../hooks/useVisits';
 import type { Visit } from '../model/visits';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { RouteView, type RouteSheetName } from './RouteView';
 
 export function RouteScreen({ route, switcher }: { route: WorkedRoute; switcher: ReactNode }) {

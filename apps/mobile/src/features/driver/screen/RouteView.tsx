@@ -37,7 +37,7 @@ import { VisitCard } from '../components/VisitCard';
 import type { ChosenJobs } from '../hooks/useChosenJobs';
 import type { Visits } from '../hooks/useVisits';
 import { leftOnVan, type Job } from '../model/visits';
-import type { WorkedRoute } from '../model/worked-route';
+import type { WorkedRoute } from '../model/workedRoute';
 import { useRouteText } from '../text/route';
 
 export type RouteSheetName = 'stops' | 'expense' | 'finish';

@@ -7,7 +7,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useUser } from '../../../store/session';
 import { colors, radius, space } from '../../../theme/theme';
 import type { Line } from '../hooks/useConversation';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 export function Bubble({ line, named }: { line: Line; named: boolean }) {
   const t = useMessagesText();

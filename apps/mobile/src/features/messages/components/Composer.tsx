@@ -11,7 +11,7 @@ import { useUser } from '../../../store/session';
 import { colors, layout, radius, space } from '../../../theme/theme';
 import { useDraft } from '../hooks/useDraft';
 import { useSendMessage } from '../hooks/useSendMessage';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 const DRIVER_REPLIES = ['ok', 'late', 'noAnswer', 'lost', 'border', 'callMe'] as const;
 const OFFICE_REPLIES = ['ok', 'where', 'calling', 'moveOn'] as const;

@@ -10,7 +10,7 @@ import { useCommonText } from '../../../i18n/common';
 import { useServices } from '../../../services/Services';
 import { useSend } from '../../../store/queries';
 import { space, type Tone } from '../../../theme/theme';
-import { useCustomerMessagesText } from '../customerText';
+import { useCustomerMessagesText } from '../text/customers';
 
 const TONES: Record<Notification['status'], Tone> = {
   queued: 'warning',

@@ -2,7 +2,7 @@ import type { OrderDetail } from '@drumbun/shared/contracts/orders';
 import { Card } from '../../../components/ui/Card';
 import { List } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
-import { useCustomerMessagesText } from '../customerText';
+import { useCustomerMessagesText } from '../text/customers';
 import { CustomerMessageRow } from './CustomerMessageRow';
 
 export function OrderMessagesCard({ order }: { order: Pick<OrderDetail, 'notifications'> }) {

@@ -11,7 +11,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/List';
 import { colors, radius, shadows, space, type Tone } from '../../../theme/theme';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 const LOOKS: Record<Push['kind'], { icon: LucideIcon; tone: Tone }> = {
   assigned: { icon: Route, tone: 'calm' },

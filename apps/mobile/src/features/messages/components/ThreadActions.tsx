@@ -8,7 +8,7 @@ import { useServices } from '../../../services/Services';
 import { useUser } from '../../../store/session';
 import { useToast } from '../../../store/toast';
 import { useIsDesk } from '../../../theme/useIsDesk';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 export function ThreadActions({ route: { id, number, driverId } }: Pick<Thread, 'route'>) {
   const t = useMessagesText();

@@ -10,7 +10,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useUser } from '../../../store/session';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { useThreadHeading } from '../hooks/useThreadHeading';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 import { UnreadBadge } from './UnreadBadge';
 
 interface Props {

@@ -5,7 +5,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { space } from '../../../theme/theme';
 import type { Line } from '../hooks/useConversation';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 import { Bubble } from './Bubble';
 
 export function Transcript({ lines }: { lines: Line[] }) {

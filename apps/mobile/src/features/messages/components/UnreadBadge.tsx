@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { colors, radius } from '../../../theme/theme';
 import { useThreads } from '../hooks/useThreads';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 interface Props {
   count: number;

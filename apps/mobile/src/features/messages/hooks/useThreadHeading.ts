@@ -1,7 +1,7 @@
 import type { Thread } from '@drumbun/shared/contracts/messages';
 import { useCommonText } from '../../../i18n/common';
 import { useUser } from '../../../store/session';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 /** Names a thread by who is at its other end, and by its route. */
 export function useThreadHeading(route: Thread['route'] | undefined) {

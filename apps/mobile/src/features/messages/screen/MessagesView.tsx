@@ -10,7 +10,7 @@ import type { Query } from '../../../store/queries';
 import { space } from '../../../theme/theme';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { ThreadRow } from '../components/ThreadRow';
-import { useMessagesText } from '../text';
+import { useMessagesText } from '../text/threads';
 
 interface Props {
   threads: Query<Thread[]>;

@@ -5,7 +5,7 @@ import { List, ListRow } from '../../../components/ui/List';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { OrderLabelsButton } from '../../labels/components/OrderLabelsButton';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 
 export function ContentsCard({ order }: { order: Order }) {
   const t = useOrderText();

@@ -9,7 +9,7 @@ import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { useFieldNames } from '../hooks/useFieldNames';
-import { useTimelineText } from '../timelineText';
+import { useTimelineText } from '../text/timeline';
 
 const LATE_SYNC_MINUTES = 15;
 const SETBACKS: OrderEvent['type'][] = [

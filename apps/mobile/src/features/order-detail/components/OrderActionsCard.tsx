@@ -15,7 +15,7 @@ import { List, ListRow } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import { useSend } from '../../../store/queries';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 
 type Decision = 'cancel' | 'return' | 'callOff';
 

@@ -9,7 +9,7 @@ import { useCommonText } from '../../../i18n/common';
 import { useRead } from '../../../store/queries';
 import { space } from '../../../theme/theme';
 import { OrderDetailView } from '../screen/OrderDetailView';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 import { EditOrderButton } from './EditOrderButton';
 
 /** An order beside the list, on a desk. */

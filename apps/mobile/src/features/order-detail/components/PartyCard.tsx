@@ -17,7 +17,7 @@ import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../services/Services';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 
 export function PartyCard({ order, side }: { order: OrderDetail; side: Side }) {
   const t = useOrderText();

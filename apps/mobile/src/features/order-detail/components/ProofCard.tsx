@@ -5,7 +5,7 @@ import { Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/useFormat';
 import { deliveryOf } from '../model/history';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 
 export function ProofCard({ order }: { order: OrderDetail }) {
   const t = useOrderText();

@@ -17,7 +17,7 @@ import { useCommonText } from '../../../i18n/common';
 import { useServices } from '../../../services/Services';
 import { OrderOutlook } from '../../orders/components/OrderOutlook';
 import { holderNameOf } from '../model/history';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 
 export function WhereaboutsCard({ order }: { order: OrderDetail }) {
   const t = useOrderText();

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { useRead } from '../../../store/queries';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { EditOrderButton } from '../components/EditOrderButton';
-import { useOrderText } from '../text';
+import { useOrderText } from '../text/order';
 import { OrderDetailView } from './OrderDetailView';
 
 export function OrderDetailScreen() {

@@ -7,7 +7,7 @@ import { useEnqueue } from '../../../../store/queue';
 import { useVisitWords } from '../../hooks/useVisitWords';
 import { routeItem } from '../../model/items';
 import type { Visit } from '../../model/visits';
-import type { WorkedRoute } from '../../model/worked-route';
+import type { WorkedRoute } from '../../model/workedRoute';
 import { useRouteText } from '../../text/route';
 import { CashInBag } from '../Sums';
 

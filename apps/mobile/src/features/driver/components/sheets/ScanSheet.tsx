@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useEnqueue } from '../../../../store/queue';
 import { PieceCheckSheet } from '../../../scanning/components/PieceCheckSheet';
 import { actionItem, pieceCheckItem } from '../../model/items';
-import type { WorkedRoute } from '../../model/worked-route';
+import type { WorkedRoute } from '../../model/workedRoute';
 import { useVisitText } from '../../text/visit';
 import { HandoverSheet } from './HandoverSheet';
 import type { JobsSheetProps } from './props';

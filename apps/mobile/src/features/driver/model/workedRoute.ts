@@ -9,7 +9,7 @@ import { reweighed } from '@drumbun/shared/rules/parcels';
 import { applyStopAction } from '@drumbun/shared/rules/stop-action';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import type { Kind, QueuedItem } from '../../../services/queue/kinds';
-import { withDoorOrder } from './door-order';
+import { withDoorOrder } from './doorOrder';
 
 type SetByServer = 'companyId' | 'eta' | 'version' | `tracking${string}` | `${string}At`;
 

@@ -1,4 +1,4 @@
-import { defineText } from '../../i18n/i18n';
+import { defineText } from '../../../i18n/i18n';
 
 export const useMessagesText = defineText('messages', {
   en: {

@@ -3,7 +3,7 @@ import type { Party, PartyFields } from '@drumbun/shared/contracts/order';
 import type { Stop } from '@drumbun/shared/contracts/stops';
 import { orderStateOf } from '@drumbun/shared/rules/order-state';
 import { inSequence, isOpen } from '@drumbun/shared/rules/stops';
-import type { WorkedOrder, WorkedRoute } from './worked-route';
+import type { WorkedOrder, WorkedRoute } from './workedRoute';
 
 /** The server numbers waybills. */
 const AWB_TO_COME = 'AWB …';

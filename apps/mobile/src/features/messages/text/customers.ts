@@ -1,4 +1,4 @@
-import { defineText } from '../../i18n/i18n';
+import { defineText } from '../../../i18n/i18n';
 
 export const useCustomerMessagesText = defineText('customerMessages', {
   en: {
