@@ -36,7 +36,7 @@ function cellText(format: Formats, column: Column<unknown>, row: unknown): strin
     case 'text':
       return String(value);
     case 'moment':
-      return `${format.date(String(value))}, ${format.time(String(value))}`;
+      return format.fullDateTime(String(value));
     case 'day':
       return format.day(String(value));
     case 'number':
