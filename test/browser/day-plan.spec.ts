@@ -4,8 +4,8 @@ import { hire } from '../support/company.ts';
 import { addVans } from '../support/day-plans.ts';
 import { createOrder, createOrders } from '../support/orders.ts';
 import { SUCEAVA } from '../support/routes.ts';
+import { button } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
-import { button } from './support/route-screens.ts';
 
 test('a day is planned, cancelled, planned again, rearranged and assigned', async ({
   page,

@@ -2,7 +2,7 @@ import { depotsApi } from '@drumbun/shared/contracts/fleet';
 import { XLSX_TYPE } from '@drumbun/shared/contracts/stats';
 import { workbookOf } from '../support/order-files.ts';
 import { SUCEAVA } from '../support/routes.ts';
-import { press } from './support/driver.ts';
+import { press } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 import { handles } from './support/route-screens.ts';
 

@@ -3,9 +3,9 @@ import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { createOrder } from '../support/orders.ts';
 import { assignedRoute, completeStop, SUCEAVA } from '../support/routes.ts';
-import { deliver, press, takePhoto } from './support/driver.ts';
+import { button, press } from './support/buttons.ts';
+import { deliver, takePhoto } from './support/driver.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
-import { button } from './support/route-screens.ts';
 
 const LUTON = { lat: 51.8787, lon: -0.42 };
 
@@ -27,9 +27,9 @@ async function dispatch(page, company, order, destination) {
 async function finish(page, { driver }) {
   await press(page, 'Finish route');
   await press(page.getByRole('dialog'), 'Finish route');
-  const allFinished = async () =>
-    (await driver.call(routesApi.mine)).every(({ status }) => status === 'finished');
-  await expect.poll(allFinished).toBe(true);
+  const statuses = async () =>
+    new Set((await driver.call(routesApi.mine)).map(({ status }) => status));
+  await expect.poll(statuses).toEqual(new Set(['finished']));
 }
 
 test.beforeEach(({ company }) =>

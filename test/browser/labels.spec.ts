@@ -6,7 +6,8 @@ import { createOrders } from '../support/orders.ts';
 import { assignedRoute, completeStops, getRoute, SUCEAVA } from '../support/routes.ts';
 import { sheetsOf } from '../support/workbooks.ts';
 import { barcodesIn, picturesOfLabels, scan, standInCamera } from './support/barcodes.ts';
-import { deliver, press } from './support/driver.ts';
+import { press } from './support/buttons.ts';
+import { deliver } from './support/driver.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 import { printedText } from './support/pdf.ts';
 

@@ -4,8 +4,8 @@ import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { createOrder, createOrders } from '../support/orders.ts';
 import { act, assignedRoute, completeStop, getRoute, SUCEAVA } from '../support/routes.ts';
+import { button } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
-import { button } from './support/route-screens.ts';
 
 test('the live map follows a van, and catches up after a dropped connection @phone', async ({
   page,

@@ -2,10 +2,9 @@ import { commissionApi } from '@drumbun/shared/contracts/commission';
 import { pay, spend } from '../support/money.ts';
 import { createOrder } from '../support/orders.ts';
 import { assignedRoute, completeStops } from '../support/routes.ts';
+import { press } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 import { printedText } from './support/pdf.ts';
-
-const tap = (scope, name) => scope.getByRole('button', { name }).click();
 
 test("acceptance 6: a driver's 150 RON shows at once under their cash", async ({
   page,
@@ -22,9 +21,12 @@ test("acceptance 6: a driver's 150 RON shows at once under their cash", async ({
   await pay(driver, order, { amount: 150, currency: 'RON', method: 'cash' });
 
   const rows = page.getByRole('row').or(page.getByRole('group'));
-  await tap(rows.filter({ hasText: driver.user.name }), '150 RON');
-  await tap(page.getByRole('dialog', { name: `${driver.user.name} · Cash` }), order.awb);
-  await tap(page, 'Receipt');
+  await press(rows.filter({ hasText: driver.user.name }), /150\sRON/);
+  await press(
+    page.getByRole('dialog', { name: `${driver.user.name} · Cash` }),
+    new RegExp(order.awb),
+  );
+  await press(page, 'Receipt');
   expect(await printedText(page)).toMatch(/150.00 RON.*Ion Pop.*Vasile Țurcanu.*Cash/);
 });
 
@@ -36,17 +38,17 @@ test("an order's money is followed from its tariff to the handover @desk", async
   const sheet = page.getByRole('dialog').last();
 
   await openAs(page, admin, '/settings/tariffs');
-  await tap(page, 'Add a tariff');
+  await press(page, 'Add a tariff');
   await page.getByRole('radio', { name: 'RON' }).click();
   await page.getByLabel('Price per kg').fill('9,5');
-  await tap(sheet, 'Save');
+  await press(sheet, 'Save');
   await expect(page.getByText('9.50 RON per kg')).toBeVisible();
 
   await page.goto('/app/settings/commission');
-  await tap(page, driver.user.name);
+  await press(page, new RegExp(driver.user.name));
   await page.getByLabel('Commission (%)').fill('12.5');
   await page.getByLabel('Applies from').fill('2024-01-01');
-  await tap(sheet, 'Save');
+  await press(sheet, 'Save');
   await expect(page.getByText('From 1 Jan 2024 · 12.5%')).toBeVisible();
   expect(await admin.call(commissionApi.list)).toMatchObject([{ driverId: driver.user.id }]);
 
@@ -57,37 +59,37 @@ test("an order's money is followed from its tariff to the handover @desk", async
   await spend(driver, route);
 
   await page.goto('/app/money/unpaid');
-  await tap(page, /Maria Pop.*285\sRON/);
-  await tap(page, 'Record payment');
+  await press(page, /Maria Pop.*285\sRON/);
+  await press(page, 'Record payment');
   await sheet.getByLabel('Amount').fill('2850');
   await sheet.getByRole('checkbox', { name: 'more than the 285 RON owed' }).click();
-  await tap(sheet, 'Save');
-  await tap(page, '2,850 RON');
-  await tap(sheet, 'Reverse payment');
+  await press(sheet, 'Save');
+  await press(page, /2,850\sRON/);
+  await press(sheet, 'Reverse payment');
   await page.getByLabel('Reason').fill('One zero too many');
-  await tap(page.getByRole('dialog', { name: 'Reversal' }), 'Reverse payment');
+  await press(page.getByRole('dialog', { name: 'Reversal' }), 'Reverse payment');
   await expect(page.getByText('Sender owes')).toBeVisible();
 
   await pay(admin, order, { amount: 285, method: 'transfer' });
   await page.goto('/app/money');
-  await tap(page, 'Transfers to confirm');
-  await tap(page, 'has reached the bank');
+  await press(page, /Transfers to confirm/);
+  await press(page, /has reached the bank/);
   await expect(page.getByText('Every transfer has reached the bank')).toBeVisible();
 
   await page.goBack();
-  await tap(page, 'Owed to senders 150 RON');
-  await tap(page, 'Mark settled');
-  await tap(sheet, 'Mark settled');
+  await press(page, 'Owed to senders 150 RON');
+  await press(page, 'Mark settled');
+  await press(sheet, 'Mark settled');
   await expect(page.getByText('All cash on delivery has been paid over')).toBeVisible();
 
   await page.goBack();
-  await tap(page, 'Cash with drivers 110 RON');
-  await tap(page, 'Count the cash');
-  await tap(sheet, 'Save');
+  await press(page, 'Cash with drivers 110 RON');
+  await press(page, 'Count the cash');
+  await press(sheet, 'Save');
   await expect(sheet.getByText('Required')).toBeVisible();
   await page.getByLabel('Counted (RON)').fill('100');
   await expect(sheet.getByText('10 RON short')).toBeVisible();
-  await tap(sheet, 'Save');
+  await press(sheet, 'Save');
   await expect(page.getByText('All cash has been handed over')).toBeVisible();
 
   await openAs(page, driver, '/my-cash');

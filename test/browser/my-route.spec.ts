@@ -3,7 +3,8 @@ import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { createOrder, createOrders, orderBody } from '../support/orders.ts';
 import { assignedRoute, completeStops, getRoute, SUCEAVA } from '../support/routes.ts';
-import { deliver, press, takePhoto } from './support/driver.ts';
+import { press } from './support/buttons.ts';
+import { deliver, takePhoto } from './support/driver.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 
 test('acceptance 5: a pickup needs its photo; the delivery is then signed for and paid', async ({

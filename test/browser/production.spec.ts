@@ -8,7 +8,8 @@ import { PASSWORD } from '../support/company.ts';
 import { emptyInstallation } from '../support/installation.ts';
 import { startProduction } from '../support/production.ts';
 import { startSmtpStandIn } from '../support/smtp-stand-in.ts';
-import { deliver, press, takePhoto } from './support/driver.ts';
+import { press } from './support/buttons.ts';
+import { deliver, takePhoto } from './support/driver.ts';
 
 const test = base.extend<{ afterwards(undo: () => unknown): void }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it

@@ -2,8 +2,9 @@ import { partnersApi } from '@drumbun/shared/contracts/partners';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { createOrder, createOrders } from '../support/orders.ts';
 import { assignedRoute, completeStops, draftRoute, getRoute, stopOf } from '../support/routes.ts';
+import { button } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
-import { button, dragBy, handles, openStops } from './support/route-screens.ts';
+import { dragBy, handles, openStops } from './support/route-screens.ts';
 
 const unnumbered = (stops: string[]) => stops.map((stop) => stop.replace(/^\d+\. /, ''));
 

@@ -1,8 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { parcelPicture } from '../../support/photos.ts';
-
-export const press = (within: Page | Locator, name: string) =>
-  within.getByRole('button', { name, exact: true }).click();
+import { press } from './buttons.ts';
 
 export async function takePhoto(page: Page) {
   const chooser = page.waitForEvent('filechooser');

@@ -1,7 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
+import { button } from './buttons.ts';
 
 export const handles = (page: Page) => button(page, /^Reorder /);
 
