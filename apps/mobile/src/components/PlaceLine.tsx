@@ -1,5 +1,6 @@
 import type { Party } from '@drumbun/shared/contracts/order';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { dotted } from '../i18n/dotted';
 import { defineText } from '../i18n/i18n';
 import { colors } from '../theme/theme';
 import { Row } from './ui/Layout';
@@ -29,9 +30,7 @@ export function PlaceLine({ place }: { place: Pick<Party, 'town' | 'precision' |
     <Row>
       <MapPin size={18} color={colors.primaryDark} />
       <Text variant="small" color={colors.primaryDark} grow>
-        {[town, t(precision), `${lat?.toFixed(4)},\u00a0${lon?.toFixed(4)}`]
-          .filter(Boolean)
-          .join(' · ')}
+        {dotted([town, t(precision), `${lat?.toFixed(4)},\u00a0${lon?.toFixed(4)}`])}
       </Text>
     </Row>
   );

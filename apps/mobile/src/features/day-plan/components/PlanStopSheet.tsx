@@ -6,6 +6,7 @@ import { Mark } from '../../../components/map/Mark';
 import { List, ListRow } from '../../../components/ui/List';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
@@ -63,9 +64,10 @@ export function PlanStopSheet({ visit, rounds, onClose }: Props) {
               <ListRow
                 key={round.route.id}
                 title={round.name}
-                subtitle={[loadOf(round), km < Infinity && t('passes', { km: format.km(km) })]
-                  .filter(Boolean)
-                  .join(' · ')}
+                subtitle={dotted([
+                  loadOf(round),
+                  km < Infinity && t('passes', { km: format.km(km) }),
+                ])}
                 trailing={<Mark shape="van" color={round.color} label={round.label} />}
                 onPress={() => moveTo(round)}
               />

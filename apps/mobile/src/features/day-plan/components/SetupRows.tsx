@@ -2,6 +2,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 import { List, ListRow } from '../../../components/ui/List';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { DepotSheet } from '../../fleet/components/DepotSheet';
 import { TripSheet } from '../../route-builder/components/TripSheet';
@@ -36,7 +37,7 @@ export function SetupRows({ setup }: { setup: PlanSetup }) {
           icon={Truck}
           tone={count ? 'calm' : 'warning'}
           title={count ? t('vans', { count }) : t('noVans')}
-          subtitle={[t(`goal.${fleet.goal}`), limit].filter(Boolean).join(' · ')}
+          subtitle={dotted([t(`goal.${fleet.goal}`), limit])}
           onPress={() => setEditing('fleet')}
         />
       </List>

@@ -8,6 +8,7 @@ import { Checkbox } from '../../../components/ui/Checkbox';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors } from '../../../theme/theme';
 import type { ChosenJobs } from '../hooks/useChosenJobs';
@@ -56,12 +57,10 @@ function JobRow({ job, chosen }: { job: Job; chosen?: ChosenJobs }) {
         {common('pieces', { count: piecesOf(parcels) })} · {format.kg(weightOf(parcels))}
       </Text>
       <Text variant="small" muted>
-        {[
+        {dotted([
           chosen || !stop.side ? labelOf(job) : order.awb,
           ...parcels.map((each) => each.description),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        ])}
       </Text>
       {order.payments
         .filter(({ stopId }) => stopId === stop.id)

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
+import { dotted } from '../../../i18n/dotted';
 import { errorText } from '../../../i18n/errors';
 import { useFormat } from '../../../i18n/useFormat';
 import type { QueuedItem } from '../../../services/queue/kinds';
@@ -28,7 +29,7 @@ export function QueueRow({ item, onDismiss }: { item: QueuedItem; onDismiss(): v
         />
       </Row>
       <Text variant="small" muted>
-        {[about, format.dateTime(at)].filter(Boolean).join(' · ')}
+        {dotted([about, format.dateTime(at)])}
       </Text>
       {rejection && (
         <Banner

@@ -8,6 +8,7 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { LegLine } from '../../routes/components/LegLine';
 import { useVisitWords } from '../hooks/useVisitWords';
@@ -87,7 +88,7 @@ function StopRow({
           {titleOf(visit)}
         </Text>
         <Text variant="small" muted>
-          {details.filter(Boolean).join(' · ')}
+          {dotted(details)}
         </Text>
         <Row wrap>
           <VisitPills visit={visit} />

@@ -9,6 +9,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActionRow } from '../../../components/ui/ActionRow';
+import { dotted } from '../../../i18n/dotted';
 import type { Tone } from '../../../theme/theme';
 import { useConcernWords } from '../hooks/useConcernWords';
 import { useLiveText } from '../text';
@@ -37,7 +38,7 @@ export function ConcernRow({ concern, onOpen, onRemedy }: Props) {
     <ActionRow
       {...LOOKS[concern.kind]}
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={dotted(details)}
       onPress={onOpen}
       action={{ label: t(`remedy.${concern.kind}`), onPress: onRemedy }}
     />

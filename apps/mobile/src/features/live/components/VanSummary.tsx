@@ -4,6 +4,7 @@ import { Mark } from '../../../components/map/Mark';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
+import { dotted } from '../../../i18n/dotted';
 import { space } from '../../../theme/theme';
 import { RouteProgress } from '../../routes/components/RouteProgress';
 import { useFixAge } from '../hooks/useFixAge';
@@ -19,7 +20,7 @@ export function VanSummary({ van, now }: { van: LiveVan; now: number }) {
           <Pill tone={tone} label={label} />
         </Row>
         <Text variant="small" muted numberOfLines={1}>
-          {[van.vanPlate, van.routeName].filter(Boolean).join(' · ')}
+          {dotted([van.vanPlate, van.routeName])}
         </Text>
         <RouteProgress route={van} />
       </Column>

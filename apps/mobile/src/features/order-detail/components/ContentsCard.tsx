@@ -3,6 +3,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { List, ListRow } from '../../../components/ui/List';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { OrderLabelsButton } from '../../labels/components/OrderLabelsButton';
 import { useOrderText } from '../text/order';
@@ -18,13 +19,11 @@ export function ContentsCard({ order }: { order: Order }) {
           <ListRow
             key={id}
             title={`${common('pieces', { count })} · ${format.kg(weightKg)}`}
-            subtitle={[
+            subtitle={dotted([
               description,
               value && format.money(value, order.currency),
               hsCode && `HS ${hsCode}`,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            ])}
           />
         ))}
       </List>

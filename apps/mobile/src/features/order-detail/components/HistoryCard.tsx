@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { useFieldNames } from '../hooks/useFieldNames';
@@ -44,7 +45,7 @@ function Entry({ event, struck, oldest }: { event: OrderEvent; struck: boolean; 
   const format = useFormat();
   const fieldNames = useFieldNames();
   const { type, data, at, receivedAt } = event;
-  const what = joined([
+  const what = dotted([
     data.holderName,
     data.reason && common(`reason.${data.reason}`),
     data.receiverName,
@@ -68,7 +69,7 @@ function Entry({ event, struck, oldest }: { event: OrderEvent; struck: boolean; 
         </Text>
         {!!what && <Text variant="small">{what}</Text>}
         <Text variant="small" muted>
-          {joined([
+          {dotted([
             format.dateTime(at),
             event.userName,
             cameLate && t('synced', { time: format.dateTime(receivedAt) }),
@@ -78,8 +79,6 @@ function Entry({ event, struck, oldest }: { event: OrderEvent; struck: boolean; 
     </Row>
   );
 }
-
-const joined = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
 
 const styles = StyleSheet.create({
   dot: { width: 12, height: 12, marginTop: 5, borderRadius: radius.pill },

@@ -15,6 +15,7 @@ import { Column, Row } from '../../../components/ui/Layout';
 import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { useServices } from '../../../services/Services';
 import { useOrderText } from '../text/order';
@@ -62,7 +63,7 @@ export function PartyCard({ order, side }: { order: OrderDetail; side: Side }) {
         </Text>
         <Text selectable>{addressOf(party)}</Text>
         <Text muted selectable>
-          {[formatPhone(phone), party.email].filter(Boolean).join(' · ')}
+          {dotted([formatPhone(phone), party.email])}
         </Text>
       </Column>
       <PlaceLine place={party} />

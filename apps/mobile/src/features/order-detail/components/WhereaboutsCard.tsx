@@ -14,6 +14,7 @@ import { Pill } from '../../../components/ui/Pill';
 import { Text } from '../../../components/ui/Text';
 import { useDocuments } from '../../../hooks/useDocuments';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useServices } from '../../../services/Services';
 import { OrderOutlook } from '../../orders/components/OrderOutlook';
 import { holderNameOf } from '../model/history';
@@ -37,7 +38,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
       </Row>
       <Column gap="xs">
         <Text variant="heading">
-          {[t(`holder.${order.holder.kind}`), holderNameOf(order)].filter(Boolean).join(' · ')}
+          {dotted([t(`holder.${order.holder.kind}`), holderNameOf(order)])}
         </Text>
         <OrderOutlook order={order} />
       </Column>
@@ -47,7 +48,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
             key={id}
             icon={Truck}
             title={common('routeNumber', { number })}
-            subtitle={[name, driverName].filter(Boolean).join(' · ')}
+            subtitle={dotted([name, driverName])}
             onPress={() => router.push(`/routes/${id}`)}
           />
         ))}

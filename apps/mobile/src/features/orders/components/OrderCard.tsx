@@ -7,6 +7,7 @@ import { Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, space } from '../../../theme/theme';
 import { townOf } from '../model/places';
@@ -40,7 +41,7 @@ export function OrderCard({ order, onPress }: { order: Order; onPress(): void })
           {sender.name} → {recipient.name}
         </Text>
         <Text variant="small" muted>
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(facts)}
         </Text>
         <OrderOutlook order={order} />
       </Card>

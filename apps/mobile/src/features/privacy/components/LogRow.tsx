@@ -1,6 +1,7 @@
 import type { AuditEntry } from '@drumbun/shared/contracts/privacy';
 import { ListRow } from '../../../components/ui/List';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { useCompanyText } from '../../company/text';
 import { usePrivacyText } from '../text';
@@ -25,7 +26,7 @@ export function LogRow({
   return (
     <ListRow
       title={t(action, { subject: subjectName ?? t('theCompany') })}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={dotted(facts)}
     />
   );
 }

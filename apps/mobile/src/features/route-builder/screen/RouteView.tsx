@@ -10,6 +10,7 @@ import { RouteStatusPill } from '../../../components/StatusPill';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { PartnerLegs } from '../../route-stop/components/PartnerLegs';
 import { RouteTotals } from '../../routes/components/RouteTotals';
 import { AssignButton } from '../components/AssignButton';
@@ -54,7 +55,7 @@ export function RouteView({ route, notice, order, map, onOpenStop }: Props) {
   return (
     <MapScreen
       title={common('routeNumber', { number: route.number })}
-      subtitle={[route.driverName, route.name].filter(Boolean).join(' · ')}
+      subtitle={dotted([route.driverName, route.name])}
       badge={<RouteStatusPill status={route.status} />}
       back="/routes"
       actions={<RouteMenu route={route} />}

@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/ui/Layout';
 import { Cell, TableHead, TableRow } from '../../../components/ui/Table';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { dotted } from '../../../i18n/dotted';
 import { colors, space } from '../../../theme/theme';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { StopPills } from '../../routes/components/StopPills';
@@ -86,7 +87,7 @@ export const StopRecord = memo(function StopRecord({ visit, dropped, onPress }: 
               {t(fact)}
             </Text>
             <Text variant="label" align="right" grow>
-              {[record[fact], details[fact]].filter(Boolean).join(' · ')}
+              {dotted([record[fact], details[fact]])}
             </Text>
           </Row>
         ))}

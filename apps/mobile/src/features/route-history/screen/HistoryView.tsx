@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
+import { dotted } from '../../../i18n/dotted';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { RouteCashCard } from '../../money/components/RouteCashCard';
 import type { Visit } from '../../routes/model/visits';
@@ -35,7 +36,7 @@ export function HistoryView({ route, notice, onOpen, onCloseRoute }: Props) {
     <Screen
       wide
       title={t('title', { number: route.number })}
-      subtitle={[route.name, route.vanPlate].filter(Boolean).join(' · ')}
+      subtitle={dotted([route.name, route.vanPlate])}
       back="/routes"
       actions={
         <>

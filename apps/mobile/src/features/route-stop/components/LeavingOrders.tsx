@@ -10,6 +10,7 @@ import { Loaded } from '../../../components/ui/Loaded';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
 import { useOpenRoutes } from '../../routes/hooks/useOpenRoutes';
@@ -89,7 +90,7 @@ export function MoveOrdersSheet({ routeId, orders, onDone, onClose }: Props) {
                 <ListRow
                   key={route.id}
                   title={common('routeNumber', { number: route.number })}
-                  subtitle={[route.name, route.driverName].filter(Boolean).join(' · ')}
+                  subtitle={dotted([route.name, route.driverName])}
                   trailing={<RouteStatusPill status={route.status} />}
                   onPress={() => moveTo(route)}
                 />

@@ -6,6 +6,7 @@ import Ship from 'lucide-react-native/icons/ship';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, radius, space } from '../../../theme/theme';
 import { useRoutesText } from '../text';
@@ -32,7 +33,7 @@ export function LegLine({ legKm, legMin, leg }: Leg) {
   return (
     <Column gap="xs">
       <Text variant="caption" color={colors.textMuted}>
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(facts)}
       </Text>
       {pauses.length > 0 && (
         <Row wrap gap="xs">

@@ -6,6 +6,7 @@ import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors, space } from '../../../theme/theme';
 import { useRoutesText } from '../text';
@@ -29,9 +30,7 @@ export function RouteCard({ route, onPress }: { route: RouteSummary; onPress(): 
             {route.name}
           </Text>
           <Text variant="small" muted>
-            {[route.driverName ?? t('noDriver'), route.vanPlate, format.km(route.totalKm)]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted([route.driverName ?? t('noDriver'), route.vanPlate, format.km(route.totalKm)])}
           </Text>
         </Column>
         <RouteProgress route={route} />

@@ -2,6 +2,7 @@ import type { Route } from '@drumbun/shared/contracts/route';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Mark } from '../../../components/map/Mark';
+import { dotted } from '../../../i18n/dotted';
 import { colors } from '../../../theme/theme';
 import { useRoutesText } from '../text';
 import { StopTime } from './StopTime';
@@ -24,7 +25,7 @@ export function Timeline({ route, terminusAction, children }: Props) {
         edge="first"
         mark={mark}
         title={route.depot.name ?? t('depot')}
-        subtitle={[t('start'), route.vanPlate].filter(Boolean).join(' · ')}
+        subtitle={dotted([t('start'), route.vanPlate])}
         time={<StopTime at={route.startedAt ?? route.startAt} />}
         handle={terminusAction}
       />

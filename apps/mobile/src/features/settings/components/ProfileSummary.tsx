@@ -8,6 +8,7 @@ import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Layout';
 import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
+import { dotted } from '../../../i18n/dotted';
 import { errorText } from '../../../i18n/errors';
 import { useToast } from '../../../store/toast';
 import { colors, radius } from '../../../theme/theme';
@@ -42,7 +43,7 @@ export function ProfileSummary({ user, companyName, onEdit, onLanguage }: Props)
         <Column grow gap="none">
           <Text variant="subheading">{user.name}</Text>
           <Text variant="small" muted>
-            {[common(`role.${user.role}`), companyName].filter(Boolean).join(' · ')}
+            {dotted([common(`role.${user.role}`), companyName])}
           </Text>
           <Text variant="small" muted numberOfLines={1}>
             {user.email}

@@ -7,6 +7,7 @@ import { useSchemaForm } from '../../../../components/form/useSchemaForm';
 import { NumberField } from '../../../../components/ui/NumberField';
 import { Text } from '../../../../components/ui/Text';
 import { useCommonText } from '../../../../i18n/common';
+import { dotted } from '../../../../i18n/dotted';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useEnqueue } from '../../../../store/queue';
 import { weightItem } from '../../model/items';
@@ -33,7 +34,7 @@ export function WeightSheet({ job, onClose }: JobSheetProps) {
   return (
     <FormSheet title={t('weight')} form={form} onClose={onClose}>
       {order.parcels.map(({ id, count, description }, index) => {
-        const parcel = [common('pieces', { count }), description].filter(Boolean).join(' · ');
+        const parcel = dotted([common('pieces', { count }), description]);
         return (
           <Bound key={id} form={form} name={`parcels.${index}.weightKg`}>
             {(field) => <NumberField {...field} label={t('weightOf', { parcel })} />}

@@ -4,6 +4,7 @@ import { Confirm } from '../../../../components/ui/Confirm';
 import { ListRow } from '../../../../components/ui/List';
 import { Text } from '../../../../components/ui/Text';
 import { useCommonText } from '../../../../i18n/common';
+import { dotted } from '../../../../i18n/dotted';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useSend } from '../../../../store/queries';
 import { useCashText } from '../../text/cash';
@@ -19,7 +20,7 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
     <>
       <ListRow
         title={t(`expense.${expense.kind}`)}
-        subtitle={[format.dateTime(expense.at), expense.note].filter(Boolean).join(' · ')}
+        subtitle={dotted([format.dateTime(expense.at), expense.note])}
         trailing={<Text variant="strong">{format.money(-amount, currency)}</Text>}
         onPress={expense.handedOver ? undefined : () => setRemoving(true)}
       />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { List, ListRow } from '../../../../components/ui/List';
 import { Loaded } from '../../../../components/ui/Loaded';
 import { Text } from '../../../../components/ui/Text';
+import { dotted } from '../../../../i18n/dotted';
 import { useFormat } from '../../../../i18n/useFormat';
 import { useReadPages } from '../../../../store/queries';
 import { useCashText } from '../../text/cash';
@@ -26,7 +27,7 @@ export function ExpenseList({ filter, onLeave }: { filter: ExpenseFilter; onLeav
             {items.map(({ id, kind, note, amount, currency, ...expense }) => (
               <ListRow
                 key={id}
-                title={[t(`expense.${kind}`), note].filter(Boolean).join(' · ')}
+                title={dotted([t(`expense.${kind}`), note])}
                 subtitle={`${expense.driverName} · ${format.dateTime(expense.at)}`}
                 trailing={<Text variant="strong">{format.money(amount, currency)}</Text>}
                 onPress={() => openRoute(expense.routeId)}

@@ -5,6 +5,7 @@ import { Card } from '../../../../components/ui/Card';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { useCommonText } from '../../../../i18n/common';
+import { dotted } from '../../../../i18n/dotted';
 import { useFormat } from '../../../../i18n/useFormat';
 import { colors } from '../../../../theme/theme';
 import { useWorkColumns } from '../../hooks/useColumns';
@@ -29,7 +30,7 @@ export function RoutesCard({ routes }: { routes: RouteStats[] }) {
         {common('routeNumber', { number })} · {name}
       </Text>
       <Text variant="small" muted>
-        {[format.date(startedAt), driverName].filter(Boolean).join(' · ')}
+        {dotted([format.date(startedAt), driverName])}
       </Text>
     </Touchable>
   );
