@@ -19,6 +19,9 @@ export const sumsOf = (rows: MinorSum[]): Sum[] =>
 export const addUp = (amounts: Sum[]): Sum[] =>
   sumsOf(amounts.map(({ currency, amount }) => ({ currency, amountMinor: toMinor(amount) })));
 
+/** Neither a reversal nor reversed. */
+export const stands = ({ reversed, reversesId }: Payment) => !reversed && !reversesId;
+
 /** A transfer that a customer says was made, and that nobody has yet seen arrive. */
-export const awaitsBank = ({ method, clearedAt, reversed, reversesId }: Payment) =>
-  method === 'transfer' && !clearedAt && !reversed && !reversesId;
+export const awaitsBank = (payment: Payment) =>
+  payment.method === 'transfer' && !payment.clearedAt && stands(payment);

@@ -1,4 +1,5 @@
 import { currency } from '@drumbun/shared/contracts/common';
+import { stands } from '@drumbun/shared/rules/ledger';
 import { fromMinor, toMinor } from '@drumbun/shared/rules/money';
 import type { Visit } from '../../routes/model/visits';
 
@@ -6,7 +7,7 @@ import type { Visit } from '../../routes/model/visits';
 export const paymentsAt = ({ stops, orders }: Visit) =>
   orders
     .flatMap((order) => order.payments)
-    .filter(({ reversed, reversesId }) => !reversed && !reversesId)
+    .filter(stands)
     .filter(({ stopId }) => stops.some(({ id }) => id === stopId));
 
 /** The money taken at these visits, in each currency. */

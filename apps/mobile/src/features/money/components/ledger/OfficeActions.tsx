@@ -1,4 +1,5 @@
 import { paymentsApi, type Payment } from '@drumbun/shared/contracts/payments';
+import { stands } from '@drumbun/shared/rules/ledger';
 import { useState } from 'react';
 import { Button } from '../../../../components/ui/Button';
 import { Checkbox } from '../../../../components/ui/Checkbox';
@@ -14,7 +15,6 @@ export function OfficeActions({ payment }: { payment: Payment }) {
   const send = useSend();
   const [reversing, setReversing] = useState(false);
   const { id, clearedAt, paidOverAt } = payment;
-  const stands = !payment.reversed && !payment.reversesId;
 
   const clear = useAction(() =>
     send(paymentsApi.clear, { params: { id }, body: { cleared: !clearedAt } }),
@@ -25,13 +25,13 @@ export function OfficeActions({ payment }: { payment: Payment }) {
 
   return (
     <Column gap="none">
-      {stands && payment.method === 'transfer' && (
+      {stands(payment) && payment.method === 'transfer' && (
         <Checkbox label={t('cleared')} value={!!clearedAt} onChange={clear.run} />
       )}
-      {(stands || !!paidOverAt) && payment.cod !== 0 && (
+      {(stands(payment) || !!paidOverAt) && payment.cod !== 0 && (
         <Checkbox label={t('paidOver')} value={!!paidOverAt} onChange={payOver.run} />
       )}
-      {stands && (
+      {stands(payment) && (
         <Button plain tone="urgent" label={t('reverse')} onPress={() => setReversing(true)} />
       )}
       {reversing && <ReversalSheet payment={payment} onClose={() => setReversing(false)} />}
