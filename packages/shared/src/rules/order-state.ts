@@ -41,7 +41,9 @@ const NOT_STARTED: Journey = {
 const REOPENED = { status: 'new', returning: true, endedAt: null } as const;
 
 /** Those that no correction has struck out. */
-export function eventsThatCount<Event extends StateEvent>(events: readonly Event[]): Event[] {
+export function eventsThatCount<Event extends Pick<StateEvent, 'id' | 'data'>>(
+  events: readonly Event[],
+): Event[] {
   const voided = new Set(events.flatMap((event) => event.data.voids ?? []));
   return events.filter((event) => !voided.has(event.id));
 }

@@ -1,5 +1,6 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
+import { eventsThatCount } from '@drumbun/shared/rules/order-state';
 
 export type Stage =
   | 'registered'
@@ -61,10 +62,10 @@ export function progressOf(
 ) {
   const line = stage === 'returning' || stage === 'returned' ? HOMEWARD : OUTWARD;
   const current = line.findIndex((name) => MILESTONES[name].stages.some((each) => each === stage));
-  const voided = new Set(events.flatMap((event) => event.data.voids ?? []));
+  const counted = eventsThatCount(events);
   const times = line.slice(0, current + 1).map((name) =>
-    events
-      .filter(({ id, type }) => !voided.has(id) && MILESTONES[name].events.some((t) => t === type))
+    counted
+      .filter(({ type }) => MILESTONES[name].events.some((t) => t === type))
       .map(({ at }) => at)
       .sort()
       .at(name === 'in_transit' ? 0 : -1),
