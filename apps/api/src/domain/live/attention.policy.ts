@@ -6,10 +6,10 @@ export const MOST_OF_A_KIND = 100;
 
 // Longer than the five minutes that grey a pin: a village without signal needs no phone call.
 const SILENT_AFTER_MIN = 15;
-const FAILED_MESSAGE_MATTERS_MIN = 3 * 24 * 60;
+const SETBACK_MATTERS_MIN = 3 * 24 * 60;
 
 export const thresholdsAt = (now: Date, timeZone: string) => ({
-  messagesSince: subMinutes(now, FAILED_MESSAGE_MATTERS_MIN).toISOString(),
+  setbacksSince: subMinutes(now, SETBACK_MATTERS_MIN).toISOString(),
   lastEvening: reminderEvening(timeZone, now).at,
 });
 

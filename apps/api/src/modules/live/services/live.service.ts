@@ -24,16 +24,16 @@ export class LiveService {
 
   async attention(): Promise<Concern[]> {
     const now = this.clock.now();
-    const { messagesSince, lastEvening } = thresholdsAt(now, (await this.company.get()).timeZone);
+    const { setbacksSince, lastEvening } = thresholdsAt(now, (await this.company.get()).timeZone);
     return [
       ...as('conflict', await this.routes.conflicts()),
       ...as('failure', await this.orders.failures()),
-      ...as('missing_pieces', await this.orders.missingPieces(messagesSince)),
+      ...as('missing_pieces', await this.orders.missingPieces(setbacksSince)),
       ...as('late', await this.routes.late(now.toISOString())),
       ...as('silent_van', silentOnes(await this.routes.vans(), now)),
       ...as('unlocated', await this.orders.unlocated('sender')),
       ...as('unlocated', await this.orders.unlocated('recipient')),
-      ...as('failed_message', await this.orders.failedMessages(messagesSince)),
+      ...as('failed_message', await this.orders.failedMessages(setbacksSince)),
       ...as('open_route', await this.routes.leftOpen(lastEvening)),
     ];
   }
