@@ -10,6 +10,11 @@ export const commonErrors = {
   },
   NOT_FOUND: { status: 404, en: 'Not found.', ro: 'Nu am găsit ce cauți.' },
   TOO_LARGE: { status: 413, en: 'This is too large to send.', ro: 'Conținutul este prea mare.' },
+  NOT_JSON: {
+    status: 415,
+    en: 'Send the body as JSON, with Content-Type: application/json.',
+    ro: 'Trimite conținutul ca JSON, cu Content-Type: application/json.',
+  },
   THROTTLED: {
     status: 429,
     en: 'Too many attempts. Wait a minute and try again.',

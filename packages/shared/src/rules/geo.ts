@@ -26,7 +26,7 @@ const PAIR = `${DEGREES},[ +]*${DEGREES}`;
 const DECIMAL_FORMS = [
   `^\\(?${DEGREES}\\s*[,; ]\\s*${DEGREES}\\)?$`,
   '^\\(?(-?\\d{1,2},\\d+)(?:\\s*;\\s*|,?\\s+)(-?\\d{1,3},\\d+)\\)?$',
-  `.*!3d${DEGREES}!4d${DEGREES}`,
+  `^[^]*!3d${DEGREES}!4d${DEGREES}`,
   `[?&]mlat=${DEGREES}&mlon=${DEGREES}`,
   `[?&](?:q|query|destination|daddr|coordinate|to)=(?:loc:|ll\\.)?${PAIR}`,
   `(?:[?&]ll=|^geo:|/(?:place|search)/)${PAIR}`,

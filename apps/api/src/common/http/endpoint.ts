@@ -63,6 +63,11 @@ export const Input = createParamDecorator((_: unknown, context: ExecutionContext
       fields: [{ path: 'file', code: 'REQUIRED', message: describeError('REQUIRED', 'en') }],
     });
   }
+  const { 'content-length': length, 'transfer-encoding': chunked } = request.headers;
+  // Taken for an empty one, an unread body would be answered with success and have no effect.
+  if (contract?.body && !request.body && (chunked || Number(length)))
+    throw new AppError('NOT_JSON');
+
   // In `?tab=&q=`, as forms and scripts write it, a blank is a parameter left out.
   const query = omitBy(request.query, (value) => value === '');
   const given = { params: request.params, body: request.body as unknown, query };

@@ -40,7 +40,9 @@ export function searchFor(typed: string): Search {
   const waybill = /\d$/.test(joined) ? [joined] : [];
   return words
     .slice(0, MAX_WORDS)
-    .map((word) => uniq([...(/^\d+$/.test(word) ? spellingsOfNumber(word) : [word]), ...waybill]));
+    .map((word) =>
+      uniq([word, ...(/^\d+$/.test(word) ? spellingsOfNumber(word) : []), ...waybill]),
+    );
 }
 
 function spellingsOfNumber(typed: string): string[] {
