@@ -27,7 +27,7 @@ export async function exampleRequest(contract: Contract, ids: Ids) {
     if (!ids[word]) throw new Error(`${contract.path} needs a "${word}": add one to busyCompany`);
     return ids[word];
   };
-  const pathWord = camelCase(/([\w-]+?)s?\/:id/.exec(contract.path)?.[1] ?? '');
+  const pathWord = camelCase(/([\w-]+?)s?(?:\/:\w+)?\/:id/.exec(contract.path)?.[1] ?? '');
 
   function example(schema: Schema, name: string, inPath: boolean): unknown {
     const choice = (schema.anyOf ?? schema.oneOf)?.[0];
