@@ -9,7 +9,7 @@ type Request<C extends Contract> = Partial<RequestOf<C>> & { file?: Blob };
 
 /** Calls the API by contract, as one user: for seeding, tests and benchmarks. */
 export class Client {
-  readonly url: string;
+  url: string;
   accessToken?: string;
 
   constructor(url: string, accessToken?: string) {

@@ -14,6 +14,9 @@ export async function startProduction(env: Record<string, string>) {
 
   return {
     pid: server.pid,
+    log: server.stdout,
+    /** Null while it runs, and after a signal has ended it. */
+    exitCode: () => server.exitCode,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       server.kill(signal);
       return (await server).exitCode;

@@ -9,7 +9,7 @@ import { serveConsole } from './serve-console.ts';
 
 try {
   const config = new Config(process.env);
-  const { PORT, SENTRY_DSN } = config.env;
+  const { PORT, LISTEN_ADDRESS = '', SENTRY_DSN } = config.env;
   const app = await createServer(config, realPorts(config));
   const log = app.get(Log);
 
@@ -27,7 +27,7 @@ try {
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
   await app.init();
   await app.get(Jobs).start();
-  await app.listen(PORT);
+  await app.listen(PORT, LISTEN_ADDRESS);
   log.pino.info(`Drumbun is listening on port ${PORT}`);
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;

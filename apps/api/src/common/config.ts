@@ -16,6 +16,7 @@ export const environment = z.object({
     })
     .transform((url) => new URL(url).origin),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  LISTEN_ADDRESS: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
   DATA_DIR: z
     .string()
     .default('.data')
