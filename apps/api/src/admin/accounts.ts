@@ -57,4 +57,13 @@ const passwordLink = new Command('password-link')
     }),
   );
 
-export const accountCommands = [companies, confirmCompany, passwordLink];
+const cancelDeletion = new Command('cancel-deletion')
+  .description('keep a company that asked to be deleted, without its email link')
+  .argument('<email>', 'of anyone in the company', parsedBy(email))
+  .action((address: string) =>
+    withCompanyOf('email', address, (app) =>
+      app.get(CompanyService).update({ deletionRequestedAt: null }),
+    ),
+  );
+
+export const accountCommands = [companies, confirmCompany, cancelDeletion, passwordLink];
