@@ -40,6 +40,8 @@ export const useBuilderText = defineText('routeBuilder', {
     'crew.1': 'One driver',
     'crew.2': 'Two drivers',
     unavailable: 'Optimisation unavailable',
+    tooHeavy:
+      'There are {{load}} to collect and {{plate}} carries {{capacity}}, so they do not fit in one load.',
     manual: 'Stops keep the order you gave them.',
     'saving.amount': 'Reshuffling saves {{amount}}.',
     'saving.problems': 'Reshuffling leaves fewer stops with problems.',
@@ -104,6 +106,8 @@ export const useBuilderText = defineText('routeBuilder', {
     'crew.1': 'Un șofer',
     'crew.2': 'Doi șoferi',
     unavailable: 'Optimizare indisponibilă',
+    tooHeavy:
+      'Sunt {{load}} de ridicat, iar {{plate}} duce {{capacity}}: nu încap într-un singur drum.',
     manual: 'Opririle păstrează ordinea aleasă de tine.',
     'saving.amount': 'Reordonarea economisește {{amount}}.',
     'saving.problems': 'Reordonarea lasă mai puține opriri cu probleme.',

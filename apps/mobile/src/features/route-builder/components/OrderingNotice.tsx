@@ -1,5 +1,6 @@
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
+import { AppError } from '@drumbun/shared/errors/app-error';
 import { Banner } from '../../../components/ui/Banner';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
@@ -17,7 +18,11 @@ export function OrderingNotice({ route }: { route: Route }) {
     routesApi.reshuffleSaving,
     route.ordering === 'manual' ? { params, query: { version: String(route.version) } } : null,
   ).latest;
-  const onPress = () => send(routesApi.reshuffle, { params });
+
+  async function onPress() {
+    const { ordering } = await send(routesApi.reshuffle, { params });
+    if (ordering === 'unavailable') throw new AppError('OPTIMISATION_UNAVAILABLE');
+  }
 
   if (route.ordering === 'optimised') return null;
   if (route.ordering === 'unavailable')

@@ -8,11 +8,10 @@ import Sortable from 'react-native-sortables';
 import { panelStyles } from '../../../components/map/MapScreen';
 import { Column } from '../../../components/ui/Layout';
 import { Timeline } from '../../routes/components/Timeline';
-import { VisitRow } from '../../routes/components/VisitRow';
-import { useVisitWords } from '../../routes/hooks/useVisitWords';
 import { visitsOf, type Visit } from '../../routes/model/visits';
+import { useStableCallback } from '../hooks/useStableCallback';
 import type { StopOrder } from '../hooks/useStopOrder';
-import { DragHandle } from './DragHandle';
+import { MovableVisit } from './MovableVisit';
 import { SettledVisits } from './SettledVisits';
 import { TripButton } from './TripButton';
 
@@ -28,10 +27,13 @@ interface Props {
 }
 
 export function StopList({ route, order, above, onOpen }: Props) {
-  const words = useVisitWords();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [drawn, setDrawn] = useState(ROWS_AT_A_TIME);
   const { visits, arrange, move } = order;
+  const open = useStableCallback(onOpen);
+  const step = useStableCallback((visit: Visit, places: number) =>
+    move(visit.id, visits.findIndex(({ id }) => id === visit.id) + places),
+  );
   const settled = visitsOf({
     stops: route.stops.filter((stop) => isByVan(stop) && !isOpen(stop)),
     orders: route.orders,
@@ -73,18 +75,8 @@ export function StopList({ route, order, above, onOpen }: Props) {
             onDragEnd={({ data, fromIndex, toIndex }) => {
               if (fromIndex !== toIndex) arrange([...data, ...visits.slice(data.length)]);
             }}
-            renderItem={({ item: visit, index }) => (
-              <VisitRow
-                visit={visit}
-                last={visit === last}
-                onPress={onOpen}
-                handle={
-                  <DragHandle
-                    title={words.title(visit)}
-                    onStep={(places) => move(visit.id, index + places)}
-                  />
-                }
-              />
+            renderItem={({ item }) => (
+              <MovableVisit visit={item} last={item === last} onPress={open} onStep={step} />
             )}
           />
         </Timeline>

@@ -9,8 +9,15 @@ export function useOrderChoice() {
   // Hundreds of ids come in the fragment, since a server refuses so long a query.
   const params = useLocalSearchParams<{ orderIds?: string; '#'?: string }>();
   const orderIds = params.orderIds ?? params['#'];
-  const waiting = useRead(routesApi.unrouted, {});
-  const [ids, setIds] = useState<ReadonlySet<string>>(() => new Set(orderIds?.split(',')));
+  const unrouted = useRead(routesApi.unrouted, {});
+  const [givenIds] = useState(() => new Set(orderIds?.split(',')));
+  // Those that come ticked stand first, where they are seen.
+  const data = useMemo(
+    () => unrouted.data?.slice().sort((a, b) => +givenIds.has(b.id) - +givenIds.has(a.id)),
+    [unrouted.data, givenIds],
+  );
+  const waiting = { ...unrouted, data };
+  const [ids, setIds] = useState<ReadonlySet<string>>(givenIds);
   const chosen = useMemo(
     () => waiting.data?.filter((order) => ids.has(order.id)) ?? [],
     [waiting.data, ids],

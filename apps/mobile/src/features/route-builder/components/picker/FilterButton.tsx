@@ -5,6 +5,7 @@ import { Button } from '../../../../components/ui/Button';
 import { ChipsField } from '../../../../components/ui/ChipsField';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { useCommonText } from '../../../../i18n/common';
+import { useCountryName } from '../../../../i18n/countries';
 import { useHolderName } from '../../hooks/useHolderName';
 import { FACET_NAMES, FACETS, type Facet, type OrderFilter } from '../../model/orderFilter';
 import { useBuilderText } from '../../text';
@@ -37,12 +38,13 @@ function FilterSheet({ orders, filter, onChange, onClose }: Props & { onClose():
   const t = useBuilderText();
   const common = useCommonText();
   const holderName = useHolderName();
+  const countryName = useCountryName();
 
   function optionsFor(facet: Facet) {
     const options = new Map<string, { value: string; label: string; detail: number }>();
     for (const order of orders) {
       const value = FACETS[facet](order);
-      const label = facet === 'holder' ? holderName(order) : value;
+      const label = facet === 'holder' ? holderName(order) : countryName(value);
       options.set(value, { value, label, detail: (options.get(value)?.detail ?? 0) + 1 });
     }
     return [...options.values()].sort((a, b) => b.detail - a.detail);
