@@ -3,6 +3,8 @@ import { defineText } from '../../i18n/i18n';
 export const useStopText = defineText('routeStop', {
   en: {
     requested: 'Requested: {{window}}',
+    from: 'from {{time}}',
+    by: 'by {{time}}',
     movePin: 'Move the pin',
     placePin: 'Place it on the map',
     pinHint: 'The pin is remembered the next time you go to this address.',
@@ -28,6 +30,8 @@ export const useStopText = defineText('routeStop', {
   },
   ro: {
     requested: 'Ora cerută: {{window}}',
+    from: 'începând de {{time}}',
+    by: 'până {{time}}',
     movePin: 'Mută pinul',
     placePin: 'Pune-o pe hartă',
     pinHint: 'Pinul este ținut minte data viitoare când mergi la această adresă.',

@@ -14,6 +14,7 @@ import { dotted } from '../../../i18n/dotted';
 import { PartnerLegs } from '../../route-stop/components/PartnerLegs';
 import { RouteTotals } from '../../routes/components/RouteTotals';
 import { AssignButton } from '../components/AssignButton';
+import { LoadNotice } from '../components/LoadNotice';
 import { OrderingNotice } from '../components/OrderingNotice';
 import { RouteMenu } from '../components/RouteMenu';
 import { StopList } from '../components/StopList';
@@ -71,6 +72,7 @@ export function RouteView({ route, notice, order, map, onOpenStop }: Props) {
             {notice}
             <RouteTotals route={route} />
             {order.visits.length > 1 && <OrderingNotice route={route} />}
+            <LoadNotice route={route} />
             {firstTroubled && (
               <Banner
                 tone="warning"

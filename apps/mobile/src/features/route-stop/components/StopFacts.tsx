@@ -1,3 +1,4 @@
+import type { RequestedWindow } from '@drumbun/shared/contracts/order';
 import { addressOf } from '@drumbun/shared/rules/address';
 import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen, requestedAt } from '@drumbun/shared/rules/stops';
@@ -21,7 +22,14 @@ export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void })
   const { openLink } = useServices();
   const { stop, party, orders } = visit;
   const requested = orders[0] && requestedAt(stop, orders[0]);
-  const edge = (at: string | null) => (at ? format.dateTime(at, stop.timeZone) : '…');
+
+  function inWords(window: RequestedWindow) {
+    const [from, to] = [window.from, window.to].map(
+      (at) => at && format.dateTime(at, stop.timeZone),
+    );
+    if (from && to) return `${from} – ${to}`;
+    return from ? t('from', { time: from }) : t('by', { time: to });
+  }
 
   function openOrder(id: string) {
     onLeave();
@@ -33,9 +41,9 @@ export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void })
       <Row align="flex-start" gap="lg">
         <Column grow gap="xs">
           {party && <Text selectable>{addressOf(party)}</Text>}
-          {requested && (
+          {requested && !!(requested.from ?? requested.to) && (
             <Text variant="small" muted>
-              {t('requested', { window: `${edge(requested.from)} – ${edge(requested.to)}` })}
+              {t('requested', { window: inWords(requested) })}
             </Text>
           )}
           <StopPills visit={visit} />
