@@ -137,6 +137,8 @@ test('an unlocated stop is placed, a pin is dragged, and a draft is discarded @d
 
   await button(page, 'More actions').click();
   await button(page, 'Discard route').click();
+  // The menu beneath the question is hidden from screen readers.
+  await expect(button(page, 'Discard route')).toHaveCount(1);
   await button(page.getByRole('dialog', { name: 'Discard route 1?' }), 'Discard route').click();
   await expect(page.getByText('No routes yet')).toBeVisible();
 });

@@ -23,12 +23,10 @@ export function StopFacts({ visit, onLeave }: { visit: Visit; onLeave(): void })
   const { stop, party, orders } = visit;
   const requested = orders[0] && requestedAt(stop, orders[0]);
 
-  function inWords(window: RequestedWindow) {
-    const [from, to] = [window.from, window.to].map(
-      (at) => at && format.dateTime(at, stop.timeZone),
-    );
-    if (from && to) return `${from} – ${to}`;
-    return from ? t('from', { time: from }) : t('by', { time: to });
+  function inWords({ from, to }: RequestedWindow) {
+    const times = [from, to].flatMap((at) => (at ? format.dateTime(at, stop.timeZone) : []));
+    const time = times.join(' – ');
+    return from && to ? time : t(from ? 'from' : 'by', { time });
   }
 
   function openOrder(id: string) {
