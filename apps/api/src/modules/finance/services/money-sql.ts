@@ -31,6 +31,11 @@ export const payerName = sql<string>`(case ${payments.paidBy} when 'sender' then
  * Asked as two halves, because each of them can start from an index.
  */
 export function commissionable(span: Span, driverId?: string) {
+  const delivered = deliveredIn(span).as('delivered');
+  // Joining every delivered order would read the company's whole history, so the few that the
+  // span's own deliveries do not cover are looked up one by one.
+  const endedAt = sql`coalesce(${delivered.endedAt}, (select other.ended_at from ${orders} other
+    where other.id = ${payments.orderId} and other.status = 'delivered'))`;
   const half = (...conditions: (SQL | undefined)[]) =>
     new QueryBuilder({ casing: 'snake_case' })
       .select({
@@ -40,33 +45,27 @@ export function commissionable(span: Span, driverId?: string) {
         amountMinor: paidMinor.as('amount_minor'),
         recordedAt: payments.recordedAt,
         reversesId: payments.reversesId,
-        endedAt: orders.endedAt,
+        endedAt: endedAt.as('ended_at'),
       })
       .from(payments)
-      .innerJoin(orders, eq(orders.id, payments.orderId))
+      .leftJoin(delivered, eq(delivered.id, payments.orderId))
       .where(
         and(
-          eq(orders.status, 'delivered'),
           driverId ? eq(payments.driverId, driverId) : isNotNull(payments.driverId),
           ...conditions,
         ),
       );
 
-  const prepaid = sql`${payments.orderId} = any(array${deliveredAfterPaying(span)})`;
-  return half(within(payments.recordedAt, span), lt(orders.endedAt, span.end))
+  // These are few, but in a join the planner expects many, and reads every payment.
+  const paidEarlier = deliveredIn(span, lt(orders.firstPaidAt, span.start));
+  const prepaid = sql`${payments.orderId} = any(array(select id from ${paidEarlier} as paid_earlier))`;
+  return half(within(payments.recordedAt, span), lt(endedAt, span.end))
     .unionAll(half(lt(payments.recordedAt, span.start), prepaid))
     .as('commissionable');
 }
 
-/** These are few, but in a join the planner expects many, and reads every payment. */
-const deliveredAfterPaying = (span: Span) =>
+const deliveredIn = (span: Span, condition?: SQL) =>
   new QueryBuilder({ casing: 'snake_case' })
-    .select({ id: orders.id })
+    .select({ id: orders.id, endedAt: orders.endedAt })
     .from(orders)
-    .where(
-      and(
-        eq(orders.status, 'delivered'),
-        within(orders.endedAt, span),
-        lt(orders.firstPaidAt, span.start),
-      ),
-    );
+    .where(and(eq(orders.status, 'delivered'), within(orders.endedAt, span), condition));
