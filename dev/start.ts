@@ -6,6 +6,7 @@ import { Jobs } from '@drumbun/api/common/jobs';
 import { createServer } from '@drumbun/api/create-server';
 import { realPorts } from '@drumbun/api/real-ports';
 import { serveApiDocs } from '@drumbun/api/serve-api-docs';
+import { warmUp } from '@drumbun/api/warm-up';
 import { execa } from 'execa';
 import type { Request, Response } from 'express';
 import { DATABASE_URL, ensureDatabase } from './database.ts';
@@ -52,6 +53,7 @@ async function startApi() {
   app.use('/outbox', outboxPage(outbox));
   serveApiDocs(app);
   await app.listen(config.env.PORT, phone ? '0.0.0.0' : 'localhost');
+  warmUp(app);
   await seedOnce(app, apiUrl, clock);
   await app.get(Jobs).start();
   return app;

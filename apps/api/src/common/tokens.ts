@@ -1,4 +1,4 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
+import { subtle, type webcrypto } from 'node:crypto';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
 import type { Duration } from 'date-fns';
@@ -20,26 +20,37 @@ type Purpose = keyof Claims;
 /** Signed tokens. One made for one purpose is worthless for any other. */
 @Injectable()
 export class Tokens {
-  private readonly key: KeyObject;
+  /** Given any other kind of key, jose would import it again for every token. */
+  private readonly key: Promise<webcrypto.CryptoKey>;
 
   constructor(
     config: Config,
     private readonly clock: Clock,
   ) {
-    this.key = createSecretKey(config.env.AUTH_SECRET, 'utf8');
+    this.key = subtle.importKey(
+      'raw',
+      Buffer.from(config.env.AUTH_SECRET),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
   }
 
-  sign<P extends Purpose>(purpose: P, claims: Claims[P], lifetime: Duration): Promise<string> {
+  async sign<P extends Purpose>(
+    purpose: P,
+    claims: Claims[P],
+    lifetime: Duration,
+  ): Promise<string> {
     return new SignJWT(claims)
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(purpose)
       .setExpirationTime(add(this.clock.now(), lifetime))
-      .sign(this.key);
+      .sign(await this.key);
   }
 
   async verify<P extends Purpose>(purpose: P, token: string): Promise<Claims[P]> {
     try {
-      const { payload } = await jwtVerify<Claims[P]>(token, this.key, {
+      const { payload } = await jwtVerify<Claims[P]>(token, await this.key, {
         algorithms: ['HS256'],
         audience: purpose,
         currentDate: this.clock.now(),

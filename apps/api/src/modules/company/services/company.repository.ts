@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, isNull, lte } from 'drizzle-orm';
+import { and, desc, getTableColumns, isNull, lte, sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
@@ -8,23 +8,27 @@ import { companies } from '../../../schema/companies.ts';
 
 export type CompanyRow = typeof companies.$inferSelect;
 
-const theCompany = prepared((tx) => tx.select().from(companies));
-
-const latestRate = prepared((tx, { day }: Given<{ day: string }>) =>
-  tx
-    .select()
+const companyWithRate = prepared((tx, { now }: Given<{ now: string }>) => {
+  const today = sql`(${now}::timestamptz at time zone ${companies.timeZone})::date`;
+  const rate = tx
+    .select({ pct: commissionRates.pct })
     .from(commissionRates)
-    .where(and(isNull(commissionRates.driverId), lte(commissionRates.since, day)))
+    .where(and(isNull(commissionRates.driverId), lte(commissionRates.since, today)))
     .orderBy(desc(commissionRates.since))
-    .limit(1),
-);
+    .limit(1)
+    .as('rate');
+  return tx
+    .select({ ...getTableColumns(companies), commissionPct: rate.pct })
+    .from(companies)
+    .leftJoinLateral(rate, sql`true`);
+});
 
 @Injectable()
 export class CompanyRepository {
   constructor(private readonly db: Database) {}
 
   async get() {
-    return found(await theCompany(this.db.tx, {}));
+    return found(await this.db.tx.select().from(companies));
   }
 
   async insert(company: typeof companies.$inferInsert) {
@@ -35,8 +39,7 @@ export class CompanyRepository {
     await this.db.tx.update(companies).set(changes);
   }
 
-  async commissionPctOn(day: string): Promise<number> {
-    const [rate] = await latestRate(this.db.tx, { day });
-    return rate?.pct ?? 0;
+  async withCommissionAt(now: string) {
+    return found(await companyWithRate(this.db.tx, { now }));
   }
 }

@@ -1,6 +1,5 @@
 import type { Language } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
-import { dayIn } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../../common/clock.ts';
 import { Config } from '../../../common/config.ts';
@@ -21,14 +20,13 @@ export class CompanyService {
 
   /** The company in scope. */
   async get(): Promise<Company> {
-    const { logoId, confirmedAt, deletionRequestedAt, ...company } = await this.repository.get();
+    const { logoId, confirmedAt, deletionRequestedAt, ...company } =
+      await this.repository.withCommissionAt(this.clock.nowIso());
     return {
       ...company,
       logoUrl: logoId && `${this.config.env.PUBLIC_URL}/logos/${company.id}/${logoId}`,
       confirmed: confirmedAt !== null,
-      commissionPct: await this.repository.commissionPctOn(
-        dayIn(company.timeZone, this.clock.now()),
-      ),
+      commissionPct: company.commissionPct ?? 0,
     };
   }
 

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, isNull, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { MOST_OF_A_KIND } from '../../../domain/live/attention.policy.ts';
 import { notifications } from '../../../schema/notifications.ts';
 import { orderEvents, orders, reportsMissingPieces } from '../../../schema/orders.ts';
@@ -12,30 +13,45 @@ import { isClaim } from '../../../schema/stop-claims.ts';
 
 const onOrder = { orderId: orders.id, awb: orders.awb };
 
+const failedOrders = prepared((tx) => {
+  const itsStops = tx
+    .select({
+      claimed: sql`bool_or(${isClaim})`.as('claimed'),
+      reason:
+        sql<FailReason | null>`(array_agg(${stops.failReason} order by ${stops.actedAt} desc nulls last))[1]`.as(
+          'reason',
+        ),
+    })
+    .from(stops)
+    .where(eq(stops.orderId, orders.id))
+    .as('its_stops');
+  return tx
+    .select({ ...onOrder, id: orders.id, at: orders.updatedAt, reason: itsStops.reason })
+    .from(orders)
+    .innerJoinLateral(itsStops, sql`${itsStops.claimed} is not true`)
+    .where(and(eq(orders.status, 'failed'), isNull(orders.endedAt)))
+    .orderBy(desc(orders.updatedAt))
+    .limit(MOST_OF_A_KIND);
+});
+
+const messagesFailed = prepared((tx, { since }: Given<{ since: string }>) => {
+  const { id, side, channel, createdAt: at } = notifications;
+  return tx
+    .select({ ...onOrder, id, at, side, channel })
+    .from(notifications)
+    .innerJoin(orders, eq(orders.id, notifications.orderId))
+    .where(and(eq(notifications.status, 'failed'), gte(at, since)))
+    .orderBy(desc(at))
+    .limit(MOST_OF_A_KIND);
+});
+
 @Injectable()
 export class OrderWatchRepository {
   constructor(private readonly db: Database) {}
 
   /** Failed orders that no route has taken up again. */
   failures() {
-    const itsStops = this.db.tx
-      .select({
-        claimed: sql`bool_or(${isClaim})`.as('claimed'),
-        reason:
-          sql<FailReason | null>`(array_agg(${stops.failReason} order by ${stops.actedAt} desc nulls last))[1]`.as(
-            'reason',
-          ),
-      })
-      .from(stops)
-      .where(eq(stops.orderId, orders.id))
-      .as('its_stops');
-    return this.db.tx
-      .select({ ...onOrder, id: orders.id, at: orders.updatedAt, reason: itsStops.reason })
-      .from(orders)
-      .innerJoinLateral(itsStops, sql`${itsStops.claimed} is not true`)
-      .where(and(eq(orders.status, 'failed'), isNull(orders.endedAt)))
-      .orderBy(desc(orders.updatedAt))
-      .limit(MOST_OF_A_KIND);
+    return failedOrders(this.db.tx, {});
   }
 
   /** Addresses on this side that a van has yet to call at, and that are not on the map. */
@@ -85,13 +101,6 @@ export class OrderWatchRepository {
   }
 
   failedMessages(since: string) {
-    const { id, side, channel, createdAt: at } = notifications;
-    return this.db.tx
-      .select({ ...onOrder, id, at, side, channel })
-      .from(notifications)
-      .innerJoin(orders, eq(orders.id, notifications.orderId))
-      .where(and(eq(notifications.status, 'failed'), gte(at, since)))
-      .orderBy(desc(at))
-      .limit(MOST_OF_A_KIND);
+    return messagesFailed(this.db.tx, { since });
   }
 }
