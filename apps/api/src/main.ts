@@ -6,6 +6,7 @@ import { realPorts } from './real-ports.ts';
 import { reportCrashes } from './report-crashes.ts';
 import { serveApiDocs } from './serve-api-docs.ts';
 import { serveConsole } from './serve-console.ts';
+import { warmUp } from './warm-up.ts';
 
 try {
   const config = new Config(process.env);
@@ -29,6 +30,7 @@ try {
   await app.get(Jobs).start();
   await app.listen(PORT, LISTEN_ADDRESS);
   log.pino.info(`Drumbun is listening on port ${PORT}`);
+  warmUp(app);
 } catch (error) {
   if (!(error instanceof SetupError)) throw error;
   process.stderr.write(`${error.message}\n`);
