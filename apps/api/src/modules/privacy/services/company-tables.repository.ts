@@ -3,7 +3,6 @@ import { sql, type SQL } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { streamRows } from '../../../common/database/stream-rows.ts';
 import { companies } from '../../../schema/companies.ts';
-import { sessions } from '../../../schema/users.ts';
 
 /** Keys to the company's accounts and pages, and what is only derived from other tables. */
 const WITHHELD_TABLES = ['directory', 'sessions', 'order_terms', 'order_tallies'];

@@ -12,7 +12,6 @@ import { Column, Divider, Row } from '../../../components/ui/Layout';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useDocuments } from '../../../hooks/useDocuments';
-import { useCommonText } from '../../../i18n/common';
 import { useServices } from '../../../services/Services';
 import { useRead, useSend } from '../../../store/queries';
 import { StopPills } from '../../routes/components/StopPills';
@@ -31,7 +30,6 @@ interface Props {
 
 export function PartnerLegSheet({ leg, partner, onClose }: Props) {
   const t = useStopText();
-  const common = useCommonText();
   const words = useVisitWords();
   const send = useSend();
   const { share } = useDocuments();
