@@ -1,7 +1,7 @@
 import type { Order, Party } from '@drumbun/shared/contracts/order';
 import { readPieceCode } from '@drumbun/shared/rules/piece-code';
-import { fold } from '@drumbun/shared/rules/text';
 import { uniq } from 'es-toolkit';
+import { wordsOf } from '../words.ts';
 
 type Person = Pick<Party, 'name' | 'phone'>;
 
@@ -11,7 +11,6 @@ export type Search = string[][];
 const HOME_CALLING_CODES = ['+40', '+44'];
 const MAX_WORDS = 5;
 
-const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 /** Turns "ends with" into "starts with", which an index can answer. */
 const backwards = (digits: string) => `<${[...digits].reverse().join('')}`;

@@ -1,5 +1,5 @@
-import { fold } from '@drumbun/shared/rules/text';
 import { deburr, uniq } from 'es-toolkit';
+import { wordsOf } from '../words.ts';
 
 const SPELLED_OUT = new Map([
   ['tg', 'targu'],
@@ -9,11 +9,7 @@ const SPELLED_OUT = new Map([
 ]);
 
 export const nameWordsIn = (text: string) =>
-  (
-    deburr(fold(text))
-      .replace(/['’]/g, '')
-      .match(/[\p{L}\d]+/gu) ?? []
-  ).map((word) => SPELLED_OUT.get(word) ?? word);
+  wordsOf(deburr(text).replace(/['’]/g, '')).map((word) => SPELLED_OUT.get(word) ?? word);
 
 /** What the spellings of a name have in common: "Tg. Mureș" and "targu-mures" give one key. */
 export const nameKey = (name: string) => nameWordsIn(name).join(' ');
