@@ -1,4 +1,3 @@
-import { paymentMethod, side } from '@drumbun/shared/contracts/common';
 import type { OrderDetail } from '@drumbun/shared/contracts/orders';
 import { CurrencyField } from '../../../components/CurrencyField';
 import { Bound } from '../../../components/form/Bound';
@@ -9,6 +8,7 @@ import { NumberField } from '../../../components/ui/NumberField';
 import { TextField } from '../../../components/ui/TextField';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
+import { useOptions } from '../../../i18n/useOptions';
 import { useOfficePayment } from '../hooks/useOfficePayment';
 import { useMoneyText } from '../text/overview';
 import { usePaymentText } from '../text/payments';
@@ -23,11 +23,7 @@ export function OfficePaymentSheet({ order, onClose }: { order: OrderDetail; onC
     onClose,
   );
 
-  const sides = side.options.map((value) => ({ value, label: common(`side.${value}`) }));
-  const methods = paymentMethod.options.map((value) => ({
-    value,
-    label: common(`method.${value}`),
-  }));
+  const { methods, sides } = useOptions();
   const drivers = order.routes.flatMap(({ id, number, driverName }) =>
     driverName ? { value: id, label: driverName, detail: common('routeNumber', { number }) } : [],
   );

@@ -1,4 +1,4 @@
-import { paymentMethod, side } from '@drumbun/shared/contracts/common';
+import { paymentMethod } from '@drumbun/shared/contracts/common';
 import type { Order } from '@drumbun/shared/contracts/order';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,8 +10,8 @@ import { ChipsField } from '../../../components/ui/ChipsField';
 import { Row } from '../../../components/ui/Layout';
 import { NumberField } from '../../../components/ui/NumberField';
 import { Text } from '../../../components/ui/Text';
-import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
+import { useOptions } from '../../../i18n/useOptions';
 import { useTariffPrice } from '../hooks/useTariffPrice';
 import type { OrderForm } from '../model/values';
 import { useOrderFormText } from '../text';
@@ -19,7 +19,7 @@ import { OrderField } from './OrderField';
 
 export function ChargeFields({ form, order }: { form: OrderForm; order: Order | undefined }) {
   const t = useOrderFormText();
-  const common = useCommonText();
+  const { methods, sides } = useOptions();
   const format = useFormat();
   const { currency, tariff } = useTariffPrice(form, order);
   const typedPrice = useWatch({ control: form.control, name: 'price' });
@@ -66,25 +66,10 @@ export function ChargeFields({ form, order }: { form: OrderForm; order: Order | 
         />
       )}
       <Bound form={form} name="payer">
-        {(field) => (
-          <ChipsField
-            {...field}
-            label={t('payer')}
-            options={side.options.map((value) => ({ value, label: common(`side.${value}`) }))}
-          />
-        )}
+        {(field) => <ChipsField {...field} label={t('payer')} options={sides} />}
       </Bound>
       <Bound form={form} name="paymentMethod">
-        {(field) => (
-          <ChipsField
-            {...field}
-            label={t('method')}
-            options={paymentMethod.options.map((value) => ({
-              value,
-              label: common(`method.${value}`),
-            }))}
-          />
-        )}
+        {(field) => <ChipsField {...field} label={t('method')} options={methods} />}
       </Bound>
     </Card>
   );

@@ -1,4 +1,3 @@
-import { paymentMethod } from '@drumbun/shared/contracts/common';
 import { useWatch } from 'react-hook-form';
 import { CurrencyField } from '../../../../components/CurrencyField';
 import { Bound } from '../../../../components/form/Bound';
@@ -7,23 +6,19 @@ import { Checkbox } from '../../../../components/ui/Checkbox';
 import { Chips } from '../../../../components/ui/Chips';
 import { Confirm } from '../../../../components/ui/Confirm';
 import { NumberField } from '../../../../components/ui/NumberField';
-import { useCommonText } from '../../../../i18n/common';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useOptions } from '../../../../i18n/useOptions';
 import { usePaymentForm } from '../../hooks/usePaymentForm';
 import { useVisitText } from '../../text/visit';
 import type { JobSheetProps } from './props';
 
 export function PaymentSheet({ job, onClose }: JobSheetProps) {
   const t = useVisitText();
-  const common = useCommonText();
+  const { methods } = useOptions();
   const format = useFormat();
   const { form, owed, question } = usePaymentForm(job, onClose);
   const sum = format.money(owed, job.order.currency);
   const isForeign = useWatch({ control: form.control, name: 'currency' }) !== job.order.currency;
-  const methods = paymentMethod.options.map((value) => ({
-    value,
-    label: common(`method.${value}`),
-  }));
 
   return (
     <FormSheet title={t('payment')} form={form} onClose={onClose}>
