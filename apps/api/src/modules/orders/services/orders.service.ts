@@ -31,10 +31,6 @@ export class OrdersService {
     return found(await this.repository.findBy('id', [id]));
   }
 
-  async getByTrackingToken(token: string): Promise<Order> {
-    return found(await this.repository.findBy('trackingToken', [token]));
-  }
-
   /** A driver finds only the orders on their own routes. */
   async getFor(caller: Caller, idOrAwb: string): Promise<Order> {
     const order = uuid.safeParse(idOrAwb).success

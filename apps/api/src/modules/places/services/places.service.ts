@@ -69,8 +69,4 @@ export class PlacesService {
   nearestTown(point: Point): Locality {
     return toLocality(townNearest(point));
   }
-
-  timeZoneAt(point: Point): string {
-    return townNearest(point).timeZone;
-  }
 }
