@@ -2,11 +2,10 @@ import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import type { Page } from '@playwright/test';
 import { createOrder } from '../support/orders.ts';
+import { button } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 
 const party = (page: Page, name: string) => page.getByRole('group', { name });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 test('acceptance 1 and 2: an empty home, then a first order to SW1A 1AA, by keyboard', async ({
