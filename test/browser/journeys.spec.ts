@@ -19,7 +19,7 @@ async function dispatch(page, company, order, destination) {
   await press(page, 'Optimise');
   await press(page, 'Assign');
   await button(page, /Vasile/).click();
-  await expect(button(page, 'Hand over')).toBeVisible();
+  await expect(button(page, 'Change driver')).toBeVisible();
   await openAs(page, company.driver);
   await press(page, 'Start route');
 }

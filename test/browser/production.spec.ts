@@ -86,7 +86,7 @@ test('the whole journey: from sign-up to a parcel delivered in London, then rest
     await press(page, 'Optimise');
     await press(page, 'Assign');
     await button(/Vasile/).click();
-    await expect(button('Hand over')).toBeVisible();
+    await expect(button('Change driver')).toBeVisible();
   });
 
   const phone = await browser.newPage({ viewport: { width: 390, height: 844 } });

@@ -42,7 +42,7 @@ test('acceptance 3: six orders become numbered stops, pickups first, with the to
 
   await button(page, 'Assign').click();
   await button(page, /Vasile/).click();
-  await expect(button(page, 'Hand over')).toBeVisible();
+  await expect(button(page, 'Change driver')).toBeVisible();
   expect(await driver.call(routesApi.mine)).toMatchObject([{ stopCount: 12 }]);
 });
 

@@ -96,7 +96,24 @@ test('a debt falls due at the door, ages, and follows payments and reversals', a
     totals: [{ currency: 'RON', amount: 180 }],
   });
   expect((await debts({ age: 'week' })).items).toEqual([]);
+  expect((await debts({ currency: 'RON' })).items).toHaveLength(1);
+  expect((await debts({ currency: 'GBP' })).items).toEqual([]);
   server.clock.set(Date.now());
+});
+
+test('the expenses behind a total are listed newest first, without those struck out', async () => {
+  const { dispatcher, driver, route } = await orderOnRoute(await signUpCompany(server));
+  const amounts = async (query) =>
+    (await dispatcher.call(ledgerApi.expenses, { query })).items.map(({ amount }) => amount);
+  await spend(driver, route, { amount: 10, at: '2026-03-01T10:00:00Z' });
+  await spend(driver, route, { amount: 20, at: '2026-03-02T10:00:00Z', currency: 'GBP' });
+  const newest = await spend(driver, route, { amount: 30, at: '2026-03-03T10:00:00Z' });
+  await driver.call(expensesApi.remove, { params: await spend(driver, route) });
+
+  expect(await amounts({ driverId: driver.user.id })).toEqual([30, 20, 10]);
+  expect(await amounts({ cursor: newest.id })).toEqual([20, 10]);
+  expect(await amounts({ currency: 'RON', to: '2026-03-02' })).toEqual([10]);
+  expect(await amounts({ driverId: 'office' })).toEqual([]);
 });
 
 test('a transfer is ticked off at the bank, and its cash on delivery paid over to the sender', async () => {
@@ -112,6 +129,9 @@ test('a transfer is ticked off at the bank, and its cash on delivery paid over t
   expect(await awaiting()).toMatchObject([{ id: transfer.id, driverId: null, awb: order.awb }]);
   const [payout] = await payouts();
   expect(payout).toMatchObject({ amount: 150, sender: { name: 'Maria Pop' }, awaitingBank: true });
+  expect(
+    await dispatcher.call(ledgerApi.payments, { query: { only: 'awaiting_payout' } }),
+  ).toMatchObject({ items: [{ id: transfer.id }] });
 
   await dispatcher.call(paymentsApi.clear, { params: transfer, body: { cleared: true } });
   await dispatcher.call(paymentsApi.payOver, { body: { ...payout, paidOver: true } });

@@ -60,7 +60,7 @@ export const useBuilderText = defineText('routeBuilder', {
     discardBody: 'Its orders go back to waiting for a route.',
     assign: 'Assign',
     assignTitle: 'Who drives it?',
-    handOver: 'Hand over',
+    handOver: 'Change driver',
     assigned: 'Assigned to {{name}}',
     free: 'No open route',
     busy: 'Already has route {{numbers}}',

@@ -11,12 +11,15 @@ import { users } from '../../../schema/users.ts';
 import { commissionable, payerName, within } from './money-sql.ts';
 
 const isReversed = sql`exists (select from ${payments} reversal where reversal.reverses_id = ${payments.id})`;
+const cancelsOutBeforePayout = sql`exists (select from ${payments} other
+  where other.order_id = ${payments.orderId} and other.paid_over_at is null
+    and (other.reverses_id = ${payments.id} or other.id = ${payments.reversesId}))`;
 
 const ONLY = {
   carriage: ne(payments.carriageMinor, 0),
   cod: ne(payments.codMinor, 0),
   awaiting_bank: sql`${awaitsBank} and not ${isReversed}`,
-  awaiting_payout: awaitsPayout,
+  awaiting_payout: sql`${awaitsPayout} and not ${cancelsOutBeforePayout}`,
   with_driver: isWithDriver,
 };
 

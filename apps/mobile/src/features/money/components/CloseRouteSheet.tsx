@@ -9,7 +9,7 @@ export function CloseRouteSheet({ routeId, onClose }: { routeId: string; onClose
   return (
     <CountSheet
       routeId={routeId}
-      submitLabel={t('closeRoute')}
+      purpose={t('closeRoute')}
       onCounted={(counted) => send(routesApi.close, { params: { id: routeId }, body: { counted } })}
       onClose={onClose}
     />

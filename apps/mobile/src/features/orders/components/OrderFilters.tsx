@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
+import { CountTabs } from '../../../components/ui/CountTabs';
 import { Column, Row } from '../../../components/ui/Layout';
 import { SearchField } from '../../../components/ui/SearchField';
 import { useIsDesk } from '../../../theme/useIsDesk';
@@ -24,6 +25,7 @@ export function OrderFilters({ orders, tab, openTab, search, setSearch, onOpen }
     label: t(`tab.${value}`),
     detail: counts?.[value],
   }));
+  const choice = { label: t('title'), options, value: tab, onChange: openTab };
 
   return (
     <Column style={isDesk && styles.inOneLine}>
@@ -34,7 +36,7 @@ export function OrderFilters({ orders, tab, openTab, search, setSearch, onOpen }
         <FindOrderButton onOpen={onOpen} />
       </Row>
       <View style={styles.tabs}>
-        <Chips tabs label={t('title')} options={options} value={tab} onChange={openTab} />
+        {isDesk ? <Chips tabs {...choice} /> : <CountTabs {...choice} />}
       </View>
     </Column>
   );

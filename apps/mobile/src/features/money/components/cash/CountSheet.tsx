@@ -15,13 +15,14 @@ const counts = z.partialRecord(currency, amount);
 
 interface Props {
   routeId: string;
-  submitLabel?: string;
+  /** What the count is for, if it does more than take in the cash. */
+  purpose?: string;
   onCounted(counted: CountedCash): Promise<unknown>;
   onClose(): void;
 }
 
 /** The handover: what is expected against what is counted, in each currency. */
-export function CountSheet({ routeId, submitLabel, onCounted, onClose }: Props) {
+export function CountSheet({ routeId, purpose, onCounted, onClose }: Props) {
   const t = useCashText();
   const cash = useRead(cashApi.ofRoute, { params: { id: routeId } });
 
@@ -37,7 +38,7 @@ export function CountSheet({ routeId, submitLabel, onCounted, onClose }: Props) 
   });
 
   return (
-    <FormSheet title={t('title')} submitLabel={submitLabel} form={form} onClose={onClose}>
+    <FormSheet title={purpose ?? t('title')} submitLabel={purpose} form={form} onClose={onClose}>
       <Loaded query={cash}>
         {({ held }) =>
           held.length === 0 ? (
