@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n/common';
@@ -40,7 +40,8 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         statusBarTranslucent
         navigationBarTranslucent
         aria-label={title}
-        aria-hidden={covered}
+        // On a phone the covering sheet is this one's child.
+        aria-hidden={covered && Platform.OS === 'web'}
         animationType={useReducedMotion() ? 'none' : 'fade'}
         onRequestClose={onClose}
       >
