@@ -8,7 +8,7 @@ const TRAPS = String.raw`constructor __proto__ toString null NaN Infinity % _ \ 
 const UNSEEN = [' ', '\t', '\n', '\r', '\u00a0', '\u200b', '\u202e', '\u0301', '\ufeff', '\x01'];
 
 /** What our readers look for, and what trips up look-up tables, patterns, SQL and templates. */
-export const PIECES = [...`${WORDS} ${TRAPS}`.split(/\s+/), ...UNSEEN];
+const PIECES = [...`${WORDS} ${TRAPS}`.split(/\s+/), ...UNSEEN];
 
 const piece = fc.constantFrom(...PIECES);
 const cutTo = (length: number) => (text: string) => text.slice(0, length).toWellFormed();
