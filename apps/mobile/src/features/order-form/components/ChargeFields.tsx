@@ -1,4 +1,3 @@
-import { paymentMethod } from '@drumbun/shared/contracts/common';
 import type { Order } from '@drumbun/shared/contracts/order';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
