@@ -19,11 +19,13 @@ export function createStore(services: Services) {
   });
   const { dispatch, getState } = store;
 
-  // The saved copy goes stale as any read of routes does, and has to take in what was sent.
+  // The saved copy goes stale as its reads do, and has to take in what was sent.
   listeners.startListening({
     actionCreator: queries.util.invalidateTags,
     effect({ payload: topics }) {
-      const isStale = getState().session.user?.role === 'driver' && topics.includes('routes');
+      const isStale =
+        getState().session.user?.role === 'driver' &&
+        (topics.includes('routes') || topics.includes('messages'));
       const hasSent = extra.work?.queue.state.items.some(({ state }) => state === 'sent');
       if (isStale || hasSent) void extra.work?.keeper.refresh();
     },

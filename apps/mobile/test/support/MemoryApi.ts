@@ -71,6 +71,7 @@ export class MemoryApi implements ApiClient {
       [routesApi.mine, this.routes.map((route) => withQueue(route, this.accepted))],
       [cashApi.ofRoute, { held: [], handovers: [], expenses: [] }],
       [messagesApi.threads, []],
+      [messagesApi.list, []],
     ]).get(contract);
     if (!answer) throw new AppError('NOT_FOUND');
     return JSON.parse(JSON.stringify(answer));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, nothing, phone, role } from './common.ts';
 import { companySettings } from './company.ts';
 import { ADMIN, type Contracts } from './endpoint.ts';
+import { tariffFields } from './tariffs.ts';
 import { typedPassword } from './users.ts';
 
 export const DELETION_GRACE_DAYS = 14;
@@ -21,6 +22,7 @@ const auditEntry = z.object({
     'settings_changed',
     'rate_changed',
     'tariff_changed',
+    'tariff_removed',
     'report_exported',
     'company_exported',
     'customer_exported',
@@ -32,6 +34,7 @@ const auditEntry = z.object({
   details: z
     .object({
       role,
+      tariff: tariffFields,
       pct: z.number().nullable(),
       fields: z.array(z.enum([...companySettings.keyof().options, 'logo'])),
     })

@@ -1,6 +1,7 @@
 import { cashApi, type RouteCash } from '@drumbun/shared/contracts/cash';
 import { companyApi, type Company } from '@drumbun/shared/contracts/company';
 import { depotsApi, type Depot } from '@drumbun/shared/contracts/fleet';
+import { messagesApi, type Message } from '@drumbun/shared/contracts/messages';
 import type { Route } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { tariffsApi, type Tariff } from '@drumbun/shared/contracts/tariffs';
@@ -21,6 +22,7 @@ export interface Copy {
   tariffs: Tariff[];
   routes: Route[];
   cash: Record<string, RouteCash>;
+  messages: Record<string, Message[]>;
   seen: Record<string, SeenStop[] | undefined>;
 }
 
@@ -31,12 +33,15 @@ export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
     api.call(tariffsApi.list, {}),
     api.call(routesApi.mine, {}),
   ]);
-  const cash = await Promise.all(
-    routes.map(
-      async ({ id }) => [id, await api.call(cashApi.ofRoute, { params: { id } })] as const,
-    ),
-  );
-  return { company, depots, tariffs, routes, cash: Object.fromEntries(cash) };
+  const perRoute = async <Data>(read: (params: { id: string }) => Promise<Data>) =>
+    Object.fromEntries(
+      await Promise.all(routes.map(async ({ id }) => [id, await read({ id })] as const)),
+    );
+  const [cash, messages] = await Promise.all([
+    perRoute((params) => api.call(cashApi.ofRoute, { params })),
+    perRoute((params) => api.call(messagesApi.list, { params })),
+  ]);
+  return { company, depots, tariffs, routes, cash, messages };
 }
 
 export const photoIdsIn = (copy: Pick<Copy, 'routes'> | null) =>

@@ -47,8 +47,8 @@ export class TariffsRepository {
     return toTariff(found(rows));
   }
 
-  async remove(id: string) {
-    found(await this.db.tx.delete(tariffs).where(eq(tariffs.id, id)).returning());
+  async remove(id: string): Promise<Tariff> {
+    return toTariff(found(await this.db.tx.delete(tariffs).where(eq(tariffs.id, id)).returning()));
   }
 }
 

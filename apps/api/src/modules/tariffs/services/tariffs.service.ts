@@ -25,17 +25,17 @@ export class TariffsService {
   }
 
   async create(caller: Caller, tariff: TariffFields & { id?: string }): Promise<Tariff> {
-    await this.audit.record(caller, 'tariff_changed');
+    await this.audit.record(caller, 'tariff_changed', { tariff });
     return this.repository.insertOnce(tariff);
   }
 
   async update(caller: Caller, id: string, fields: TariffFields): Promise<Tariff> {
-    await this.audit.record(caller, 'tariff_changed');
+    await this.audit.record(caller, 'tariff_changed', { tariff: fields });
     return this.repository.update(id, fields);
   }
 
   async remove(caller: Caller, id: string) {
-    await this.audit.record(caller, 'tariff_changed');
-    await this.repository.remove(id);
+    const tariff = await this.repository.remove(id);
+    await this.audit.record(caller, 'tariff_removed', { tariff });
   }
 }

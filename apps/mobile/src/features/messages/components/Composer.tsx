@@ -1,9 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from '@drumbun/shared/contracts/messages';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { ScrollView, StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { inputStyles } from '../../../components/ui/Field';
 import { Column, Row } from '../../../components/ui/Layout';
+import { SideScroller } from '../../../components/ui/SideScroller';
 import { Text } from '../../../components/ui/Text';
 import { useAction } from '../../../components/ui/useAction';
 import { errorText } from '../../../i18n/errors';
@@ -34,18 +35,15 @@ export function Composer({ routeId }: { routeId: string }) {
 
   return (
     <Column gap="sm">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.replies}
-      >
-        {replies
-          .map((reply) => t(`quick.${reply}`))
-          .map((label) => (
-            <Button key={label} label={label} onPress={() => send(label)} />
-          ))}
-      </ScrollView>
+      <SideScroller>
+        <Row>
+          {replies
+            .map((reply) => t(`quick.${reply}`))
+            .map((label) => (
+              <Button key={label} label={label} onPress={() => send(label)} />
+            ))}
+        </Row>
+      </SideScroller>
       {isTooLong && (
         <Text role="alert" variant="small" color={colors.dangerDark}>
           {errorText({ code: 'TOO_LONG', details: { max: MAX_MESSAGE_LENGTH } })}
@@ -83,7 +81,6 @@ export function Composer({ routeId }: { routeId: string }) {
 }
 
 const styles = StyleSheet.create({
-  replies: { gap: space.sm },
   input: {
     flex: 1,
     minHeight: layout.mainAction,

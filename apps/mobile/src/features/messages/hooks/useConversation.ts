@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useServices } from '../../../services/Services';
+import { useCopy } from '../../../store/offline';
 import { useRead, useSend, type Failure, type Query } from '../../../store/queries';
 import { useQueued } from '../../../store/queue';
 import { useUser } from '../../../store/session';
@@ -19,7 +20,9 @@ export function useConversation(routeId: string): Query<Line[]> {
   const isFocused = useIsFocused();
   const isInView = useIsForeground() && isFocused;
   const stored = useRead(messagesApi.list, { params: { id: routeId } });
-  const { data: messages = [] } = stored;
+  const saved = useCopy()?.messages[routeId];
+  const known = stored.data ?? saved;
+  const messages = known ?? [];
 
   const messageId = messages.filter(({ fromUserId }) => fromUserId !== user.id).at(-1)?.id;
   useEffect(() => {
@@ -48,5 +51,5 @@ export function useConversation(routeId: string): Query<Line[]> {
       rejection,
     }));
 
-  return { ...stored, data: queued.length > 0 ? [...messages, ...queued] : stored.data };
+  return { ...stored, data: queued.length > 0 ? [...messages, ...queued] : known };
 }

@@ -1,11 +1,18 @@
 import { messagesApi, type Thread } from '@drumbun/shared/contracts/messages';
-import { useSavedRoutes } from '../../../store/offline';
+import { useCopy } from '../../../store/offline';
 import { useRead, type Query } from '../../../store/queries';
 
-/** A driver who starts the app with no signal still gets a thread to write in for each route. */
+/** A driver who starts the app with no signal still gets each route's thread. */
 export function useThreads(): Query<Thread[]> {
   const threads = useRead(messagesApi.threads, {});
-  const saved = useSavedRoutes();
-  if (threads.data || !saved) return threads;
-  return { ...threads, data: saved.map((route) => ({ route, last: null, unread: 0 })) };
+  const copy = useCopy();
+  if (threads.data || !copy) return threads;
+  return {
+    ...threads,
+    data: copy.routes.map((route) => ({
+      route,
+      last: copy.messages[route.id]?.at(-1) ?? null,
+      unread: 0,
+    })),
+  };
 }

@@ -3,7 +3,7 @@ import { CurrencyField } from '../../../../components/CurrencyField';
 import { Bound } from '../../../../components/form/Bound';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { Checkbox } from '../../../../components/ui/Checkbox';
-import { Chips } from '../../../../components/ui/Chips';
+import { ChipsField } from '../../../../components/ui/ChipsField';
 import { Confirm } from '../../../../components/ui/Confirm';
 import { NumberField } from '../../../../components/ui/NumberField';
 import { useFormat } from '../../../../i18n/useFormat';
@@ -34,7 +34,7 @@ export function PaymentSheet({ job, onClose }: JobSheetProps) {
         </Bound>
       )}
       <Bound form={form} name="method">
-        {(field) => <Chips {...field} label={t('paidHow')} options={methods} />}
+        {(field) => <ChipsField {...field} label={t('paidHow')} options={methods} />}
       </Bound>
       {question && (
         <Confirm

@@ -1,0 +1,51 @@
+import AxeBuilder from '@axe-core/playwright';
+import { pay } from '../support/money.ts';
+import { createOrders } from '../support/orders.ts';
+import { assignedRoute, completeStop } from '../support/routes.ts';
+import { press } from './support/buttons.ts';
+import { expect, openAs, test } from './support/fixtures.ts';
+
+/** Checks the screen once it shows this text, which only its loaded content has. */
+async function expectAccessible(page, text) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(serious, page.url()).toEqual([]);
+}
+
+test('the main screens have no serious accessibility finding', async ({ page, company }) => {
+  const { admin, driver } = company;
+  const [order, waiting] = await createOrders(admin, 2);
+  const route = await assignedRoute(company, [order]);
+  await completeStop(driver, route.stops[0]);
+  await pay(driver, order, { amount: 50 });
+
+  await page.goto(`/t/${order.trackingToken}`);
+  await expectAccessible(page, order.awb);
+  await page.goto('/app/sign-in');
+  await expectAccessible(page, 'Password');
+
+  await openAs(page, admin);
+  await expectAccessible(page, waiting.awb);
+  for (const [path, text] of [
+    ['/orders/new', 'Save order'],
+    [`/orders/${order.id}`, 'Order entered'],
+    [`/routes/${route.id}`, order.recipient.name],
+    ['/live', driver.user.name],
+    [`/messages/${route.id}`, driver.user.name],
+    ['/money', 'Payment methods'],
+    ['/settings', admin.user.email],
+  ]) {
+    await page.goto(`/app${path}`);
+    await expectAccessible(page, text);
+  }
+
+  await openAs(page, driver);
+  await expectAccessible(page, order.recipient.name);
+  await press(page, 'Delivered');
+  await expectAccessible(page, 'Received by');
+});
