@@ -17,17 +17,20 @@ async function expectAccessible(page, text) {
   expect.soft(serious, page.url()).toEqual([]);
 }
 
-test('the main screens have no serious accessibility finding', async ({ page, company }) => {
-  const { admin, driver } = company;
-  const [order, waiting] = await createOrders(admin, 2);
+async function parcelOnTheRoad(company) {
+  const [order, waiting] = await createOrders(company.admin, 2);
   const route = await assignedRoute(company, [order]);
-  await completeStop(driver, route.stops[0]);
-  await pay(driver, order, { amount: 50 });
+  await completeStop(company.driver, route.stops[0]);
+  await pay(company.driver, order, { amount: 50 });
+  return { order, waiting, route };
+}
 
-  await page.goto(`/t/${order.trackingToken}`);
-  await expectAccessible(page, order.awb);
-  await page.goto('/app/sign-in');
-  await expectAccessible(page, 'Password');
+test("the office's screens have no serious accessibility finding @desk", async ({
+  page,
+  company,
+}) => {
+  const { admin, driver } = company;
+  const { order, waiting, route } = await parcelOnTheRoad(company);
 
   await openAs(page, admin);
   await expectAccessible(page, waiting.awb);
@@ -43,8 +46,23 @@ test('the main screens have no serious accessibility finding', async ({ page, co
     await page.goto(`/app${path}`);
     await expectAccessible(page, text);
   }
+});
 
-  await openAs(page, driver);
+test("the phone's screens have no serious accessibility finding @phone", async ({
+  page,
+  company,
+}) => {
+  const { order, waiting } = await parcelOnTheRoad(company);
+
+  await page.goto(`/t/${order.trackingToken}`);
+  await expectAccessible(page, order.awb);
+  await page.goto('/app/sign-in');
+  await expectAccessible(page, 'Password');
+
+  await openAs(page, company.dispatcher);
+  await expectAccessible(page, waiting.awb);
+
+  await openAs(page, company.driver);
   await expectAccessible(page, order.recipient.name);
   await press(page, 'Delivered');
   await expectAccessible(page, 'Received by');

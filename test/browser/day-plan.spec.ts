@@ -24,8 +24,10 @@ test('a day is planned, cancelled, planned again, rearranged and assigned', asyn
   await button(page.getByRole('group', { name: 'SV 10 BEX' }), 'Choose a driver').click();
   await button(page, /^Vasile/).click();
   await button(page, 'Done').click();
-  await page.getByRole('tab', { name: 'Collect to The yard' }).click();
   await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await expect(button(page, /^2 vans/)).toContainText('Fewest vans');
+  await page.getByRole('tab', { name: 'Collect to The yard' }).click();
+  await expect(button(page, /^2 vans/)).toContainText('Share among all');
   await button(page, 'Plan routes').click();
   await button(page, 'Cancel').click();
   await button(page, 'Plan routes').click();

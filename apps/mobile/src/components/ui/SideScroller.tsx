@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    right: -space.md,
+    right: 0,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -1,7 +1,11 @@
+import type { Point } from '@drumbun/shared/contracts/common';
 import type { DayPlan } from '@drumbun/shared/contracts/day-plans';
 import type { Van } from '@drumbun/shared/contracts/fleet';
 import type { RouteSummary } from '@drumbun/shared/contracts/route';
 import type { User } from '@drumbun/shared/contracts/users';
+import { distanceKm } from '@drumbun/shared/rules/geo';
+
+const LONG_HAUL_KM = 600;
 
 export type Fleet = Pick<DayPlan['request'], 'vans' | 'goal' | 'maxHours'>;
 
@@ -15,6 +19,12 @@ export function usualCrews(vans: Van[], drivers: User[], newestRoutes: RouteSumm
     return { vanId, driverId: stayed ? driver?.id : undefined };
   });
 }
+
+/** Sharing shortens a local day; on a long haul, each further van costs a whole trip. */
+export const usualGoal = (depot: Point | undefined, calls: Point[]): Fleet['goal'] =>
+  depot && calls.some((call) => distanceKm(depot, call) > LONG_HAUL_KM)
+    ? 'fewest-vans'
+    : 'share-work';
 
 /** Nobody drives two vans, so the one that they had gets this van's driver in exchange. */
 export function withDriver<Seat extends { driverId?: string | null }>(

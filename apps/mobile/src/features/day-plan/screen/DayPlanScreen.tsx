@@ -1,12 +1,11 @@
 import { MAX_PLAN_ORDERS, type DayPlan } from '@drumbun/shared/contracts/day-plans';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { MapScreen } from '../../../components/map/MapScreen';
-import { depotPin, routeColor } from '../../../components/map/pins';
+import { depotPin } from '../../../components/map/pins';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded } from '../../../components/ui/Loaded';
 import { useCommonText } from '../../../i18n/common';
-import { doorPinsOf } from '../../route-builder/model/orderPins';
 import { PlanChoices } from '../components/PlanChoices';
 import { PlanProgress } from '../components/PlanProgress';
 import { useDayPlan } from '../hooks/useDayPlan';
@@ -26,7 +25,7 @@ export function DayPlanScreen() {
 
   if (plan.data && day) return <ReviewView plan={plan.data} day={day} onDiscard={discard} />;
 
-  const pins = doorPinsOf(chosen, toDepotId, routeColor(0));
+  const pins = [...setup.doors];
   if (depot) pins.push(depotPin('start', depot, depot.name ?? ''));
   const orderIds = chosen.map(({ id }) => id);
   const isComplete = fleet.vans.length > 0 && chosen.length > 0 && chosen.length <= MAX_PLAN_ORDERS;

@@ -13,7 +13,7 @@ import { townOf } from '../model/places';
 import { useOrdersText } from '../text';
 import { OrderOutlook } from './OrderOutlook';
 
-const WIDTHS = [3, 4, 4, 4.4, 2.4, 2.4, 2.8];
+const WIDTHS = [3.6, 4, 4, 4.2, 2.4, 2.4, 2.8];
 /** Those that still fit beside an open order. */
 const MAIN_COLUMNS = 4;
 

@@ -9,7 +9,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useRoutesText } from '../text';
 import { RouteProgress } from './RouteProgress';
 
-const WIDTHS = [3, 2.2, 1.8, 1.4, 2, 1.3];
+const WIDTHS = [2.8, 2.1, 1.8, 1.4, 2, 1.6];
 
 interface Props {
   routes: RouteSummary[];
