@@ -5,7 +5,6 @@ import { Chips } from '../../../components/ui/Chips';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Screen } from '../../../components/ui/Screen';
-import { useFormat } from '../../../i18n/useFormat';
 import { useReadPages } from '../../../store/queries';
 import { Hero } from '../components/figures/Hero';
 import { DebtList } from '../components/ledger/DebtList';
@@ -13,7 +12,6 @@ import { useBalancesText } from '../text/balances';
 
 export function UnpaidScreen() {
   const t = useBalancesText();
-  const format = useFormat();
   const [age, setAge] = useState<DebtAge>();
   const debts = useReadPages(ledgerApi.debts, { query: { age } });
   const ages = [undefined, ...debtAge.options].map((value) => ({
