@@ -56,6 +56,8 @@ test('acceptance 3: six orders become numbered stops, each pickup before its del
   const home = await office.call(routesApi.update, on(route, { end: SUCEAVA }));
   expectSound(home);
   expect(home.endLeg.legKm).toBeGreaterThan(2000);
+  expect(twoUp.lineKey).toBe(route.lineKey);
+  expect(home.lineKey).not.toBe(route.lineKey);
 });
 
 test('acceptance 4: a stop added to an active route replans all but the stops done', async () => {
