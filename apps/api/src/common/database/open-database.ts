@@ -59,7 +59,8 @@ export async function openDatabase(connectionString: string): Promise<Pool> {
     const role = skipsRowSecurity ? PLAIN_ROLE : 'none';
     return new Pool({
       connectionString,
-      options: `-c role=${role} -c jit=off -c timezone=UTC`,
+      // At the default page cost, meant for spinning disks, a report reads every company's rows.
+      options: `-c role=${role} -c jit=off -c random_page_cost=1.1 -c timezone=UTC`,
       max: 20,
       // A new connection has to load the catalogue, and each prepared query, again.
       idleTimeoutMillis: 300_000,
