@@ -24,7 +24,16 @@ const NATIONAL_GRID = proj4(
 const NO_POSITION = { codePointQuality: 90, onsLatitude: 99 };
 
 const isOnEarth = ({ lat, lon }: Point) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
-const isPlaced = (town: ImportedTown) => /^[A-Z]{2}$/.test(town.country) && isOnEarth(town);
+const isSound = (town: ImportedTown) =>
+  town.name &&
+  /^[A-Z]{2}$/.test(town.country) &&
+  /^\d{1,9}$/.test(String(town.population)) &&
+  isOnEarth(town);
+
+function postcodeOf(country: string, cell: string | undefined, { lat, lon }: Point) {
+  const code = postcodeKey(cell ?? '');
+  return code ? { country, code, lat, lon } : undefined;
+}
 
 const codePointOpen: Format = (cells) => {
   const code = postcodeKey(cells[0] ?? '');
@@ -38,21 +47,20 @@ const codePointOpen: Format = (cells) => {
 
 const geoNamesPostal: Format = (cells) => {
   const town = readPostalTown(cells);
-  const { country, lat, lon } = town;
+  const { country } = town;
   if (cells.length < 11 || !/^[A-Z]{2}$/.test(country)) return null;
   if (!cells[9] && !cells[10]) return {};
   if (!isOnEarth(town)) return null;
-  const code = postcodeKey(cells[1] ?? '');
   // Elsewhere the bundled towns are better than these names, which include firms and districts.
   const namesVillage = (country === 'RO' || country === 'MD') && town.name;
-  return { postcode: { country, code, lat, lon }, town: namesVillage ? town : undefined };
+  return { postcode: postcodeOf(country, cells[1], town), town: namesVillage ? town : undefined };
 };
 
 const geoNamesDump: Format = (cells) => {
   if (cells.length < 19 || !/^\d+$/.test(cells[0] ?? '')) return null;
   const { town, isInhabited } = readGeoName(cells);
   if (!isInhabited) return {};
-  return isPlaced(town) ? { town } : null;
+  return isSound(town) ? { town } : null;
 };
 
 /** ONSPD and NSPL, whose columns move between releases. */
@@ -69,7 +77,7 @@ function onsDirectory(header: string[]): Format | undefined {
     if (cells[codeAt] === header[codeAt] || Math.floor(lat) === NO_POSITION.onsLatitude) return {};
     if (!isOnEarth({ lat, lon })) return null;
     // Terminated postcodes are kept: people go on writing them for years.
-    return { postcode: { country: 'GB', code: postcodeKey(cells[codeAt] ?? ''), lat, lon } };
+    return { postcode: postcodeOf('GB', cells[codeAt], { lat, lon }) };
   };
 }
 

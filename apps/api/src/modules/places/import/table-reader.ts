@@ -24,7 +24,7 @@ export function tableReader() {
     const isData = format ? cells.some(Boolean) : cells.some((cell) => numberIn(cell));
     if (!row && isData)
       fault ??= `line ${line} is cut short or has a bad value: ${cells.join().slice(0, 80)}`;
-    if (row?.town?.name.includes('\ufffd')) fault ??= `line ${line} is not UTF-8 text`;
+    if (/[\0\ufffd]/.test(row?.town?.name ?? '')) fault ??= `line ${line} is not UTF-8 text`;
     if (format && fault) throw new Error(fault);
     return row ?? {};
   };
