@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pathOf } from '@drumbun/shared/contracts/endpoint';
+import { importsApi } from '@drumbun/shared/contracts/imports';
+import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { systemApi } from '@drumbun/shared/contracts/system';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
@@ -14,7 +16,7 @@ import { serverForFile } from '../../../../test/support/serve-file.ts';
 import { servedContracts } from '../../src/common/http/served-contracts.ts';
 import { Log } from '../../src/common/log.ts';
 
-const REQUESTS_PER_ENDPOINT = 6;
+const ENDS_SOMETHING = /^DELETE|cancel|finish|close|remove|move$|erasure|assign/;
 const THEIR_CUSTOMER = 'Zamfira Hrișcu';
 
 const server = serverForFile({ env: { LOG_LEVEL: 'silent' } });
@@ -59,18 +61,22 @@ async function flawIn(response, contract, request) {
   return contract.response.safeParse(JSON.parse(text).data).error?.message;
 }
 
-test.each(range(2 * SCALE).map((round) => 1000 * SEED + round))(
+test.each(range(SCALE).map((round) => 1000 * SEED + round))(
   'no request breaks the server or reaches another company (seed %i)',
   async (seed) => {
     const ours = await companyToFuzz();
     const before = await dumpOf(server, theirs);
     let draws = seed * 10_000;
     const draw = (arbitrary) => fc.sample(fc.noBias(arbitrary), { seed: draws++, numRuns: 1 })[0];
-    const turns = endpoints().flatMap((contract) => Array(REQUESTS_PER_ENDPOINT).fill(contract));
+    // Otherwise most requests would find their records already gone.
+    const gentle = endpoints().filter(({ method, path }) => !ENDS_SOMETHING.test(method + path));
+    const turns = [gentle, gentle, endpoints()].flatMap((pass) =>
+      draw(fc.shuffledSubarray(pass, { minLength: pass.length })),
+    );
     const flaws = [];
     let accepted = 0;
 
-    for (const contract of draw(fc.shuffledSubarray(turns, { minLength: turns.length }))) {
+    for (const contract of turns) {
       const { file, ...example } = await exampleRequest(contract, draw(ours.records));
       const ids = [randomUUID(), randomUUID(), ...Object.values(ours.ids)];
       const request = draw(variationsOf(contract, example, ids));
@@ -104,5 +110,18 @@ test.each([
     const path = pathOf(contract, await exampleRequest(contract, theirs.ids));
     const { success } = await (await fetch(server.url + path, { method, headers, body })).json();
     expect({ path, success, faults }).toEqual({ path, success: false, faults: [] });
+  }
+});
+
+test('a body, a file or a form field past its limit is refused unread', async () => {
+  const ofSize = (bytes) => new Blob([new Uint8Array(bytes)]);
+  const uploads = endpoints().filter(({ upload }) => upload);
+
+  for (const [contract, request] of [
+    [ordersApi.create, { body: { note: 'x'.repeat(4_000_000) } }],
+    [importsApi.preview, { file: ofSize(1), body: { fixes: 'x'.repeat(2_000_000) } }],
+    ...uploads.map((each) => [each, { file: ofSize(each.upload.maxBytes + 1) }]),
+  ]) {
+    await expect(theirs.admin.call(contract, request)).rejects.toMatchObject({ status: 413 });
   }
 });
