@@ -89,3 +89,13 @@ test('acceptance 10: 25 hours after delivery the photos are gone and the history
     { id: kept.id },
   ]);
 });
+
+test('a delivery that a phone dates years ahead does not keep its photos until then', async () => {
+  const { dispatcher, driver, orders, route, stop } = await atPickup();
+  await completeStop(driver, stop);
+  await completeStop(driver, stopOf(route, orders[0], 'delivery'), { at: '2099-12-31T12:00:00Z' });
+
+  server.clock.advance(25 * 60);
+
+  expect((await dispatcher.call(ordersApi.get, { params: orders[0] })).photos).toEqual([]);
+});

@@ -1,7 +1,8 @@
 import type { OrderEvent } from '../contracts/order-events.ts';
 import type { Holder, Order, OrderTab } from '../contracts/order.ts';
 
-export type StateEvent = Pick<OrderEvent, 'id' | 'type' | 'at' | 'routeId' | 'data'>;
+export type StateEvent = Pick<OrderEvent, 'id' | 'type' | 'at' | 'routeId' | 'data'> &
+  Partial<Pick<OrderEvent, 'receivedAt'>>;
 
 export interface OrderState extends Pick<
   Order,
@@ -38,6 +39,7 @@ const NOT_STARTED: Journey = {
   assignment: { routeId: null, before: 'new' },
 };
 
+const MAX_CLOCK_LEAD_MS = 24 * 3_600_000;
 const REOPENED = { status: 'new', returning: true, endedAt: null } as const;
 
 /** Those that no correction has struck out. */
@@ -64,6 +66,10 @@ export function orderStateOf(events: readonly StateEvent[]): OrderState {
   };
 }
 
+/** A phone whose date runs ahead would otherwise put off the photos' purge, and the commission. */
+const believableTimeOf = ({ at, receivedAt = at }: StateEvent) =>
+  Date.parse(at) - Date.parse(receivedAt) > MAX_CLOCK_LEAD_MS ? receivedAt : at;
+
 function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
   const { status, holder, assignment } = journey;
   if (status === 'returned') return {};
@@ -77,7 +83,7 @@ function effectOf(event: StateEvent, journey: Journey): Partial<Journey> {
 
   // A phone's clock may run behind the server's, so a route's own news never undoes its failure.
   const failedHere = status === 'failed' && journey.failedOnRouteId === event.routeId;
-  const ended = { endedAt: event.at, cancelledAt: null };
+  const ended = { endedAt: believableTimeOf(event), cancelledAt: null };
 
   switch (event.type) {
     case 'assigned': {
