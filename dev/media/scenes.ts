@@ -41,6 +41,7 @@ async function dispatcher({ page, film, picture }: Stage) {
     'Optimise finds the best order of stops.',
     'Optimizează găsește cea mai bună ordine a opririlor.',
   ]);
+  await film.settle();
   const assign = film.find('button', ['Assign', 'Alocă']);
   await film.show(
     ['The times count breaks, rests and the ferry.', 'Orele țin cont de pauze, odihnă și feribot.'],
@@ -53,6 +54,7 @@ async function dispatcher({ page, film, picture }: Stage) {
     'Alege șoferul și ruta ajunge pe telefonul lui.',
   ]);
   await film.find('link', ['Map', 'Hartă']).click();
+  await film.settle();
   await film.show([
     'The map shows each van, and what needs you.',
     'Harta arată fiecare mașină și ce are nevoie de tine.',
@@ -68,6 +70,8 @@ async function driver({ page, film, picture }: Stage) {
     ['Call, write or navigate with one tap.', 'Suni, scrii sau navighezi dintr-o apăsare.'],
     film.find('button', ['Navigate', 'Navig']),
   );
+  await film.find('button', ['Undo', 'Anulează']).waitFor({ state: 'hidden' });
+  await film.settle();
   await picture('my-route');
 
   const pickedUp = film.find('button', ['Picked up$', 'Ridicat$']);
