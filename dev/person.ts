@@ -6,6 +6,7 @@ import { Client } from './client.ts';
 export class Person extends Client {
   readonly user: User;
   refreshToken: string | null;
+  private refreshing?: Promise<void>;
 
   constructor(url: string, session: Session) {
     super(url, session.accessToken);
@@ -18,14 +19,20 @@ export class Person extends Client {
   }
 
   override async send(...call: Parameters<Client['send']>) {
+    const sentWith = this.accessToken;
     const response = await super.send(...call);
     if (response.status !== 401 || call[0].access === 'public') return response;
+    // One at a time, as in the app: a refresh token that comes after its successor ends the session.
+    if (this.accessToken === sentWith) await (this.refreshing ??= this.refresh());
+    return this.accessToken === sentWith ? response : super.send(...call);
+  }
+
+  private async refresh() {
     const session = await this.call(authApi.refresh, {
       body: { refreshToken: this.refreshToken },
-    }).catch(() => null);
-    if (!session) return response;
+    }).catch(() => this);
     this.accessToken = session.accessToken;
     this.refreshToken = session.refreshToken;
-    return super.send(...call);
+    this.refreshing = undefined;
   }
 }
