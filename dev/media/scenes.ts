@@ -13,7 +13,7 @@ const MESSAGE =
   'buna, 2 colete de 30kg de la Maria Pop, Vicovu de Sus, 0740 000 301 pt Ion Pop 14 Oak Rd Luton lu12bq 07400123499, ramburs 60 lire';
 const SAVE: Words = ['Save', 'Salvează'];
 
-async function dispatcher({ page, film, picture }: Stage) {
+async function dispatcher({ film, picture }: Stage) {
   await film.press(film.find('button', ['New order', 'Comandă nouă']), [
     'Every order is here. Add a new one.',
     'Toate comenzile sunt aici. Adaugă una nouă.',

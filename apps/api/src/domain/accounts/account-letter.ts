@@ -1,7 +1,6 @@
 import { DELETION_GRACE_DAYS } from '@drumbun/shared/contracts/privacy';
 import type { User } from '@drumbun/shared/contracts/users';
 import type { Letter } from '../../common/email.ts';
-import type { In } from '../../common/http/endpoint.ts';
 
 export type AccountMail = 'confirmation' | 'invitation' | 'reset' | 'deletion';
 

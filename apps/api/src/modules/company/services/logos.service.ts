@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
 import { companyFolder, FileStore } from '../../../common/file-store.ts';
 import { redraw } from '../../../common/pictures.ts';

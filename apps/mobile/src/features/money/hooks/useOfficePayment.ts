@@ -6,12 +6,10 @@ import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { newId } from '../../../services/newId';
 import { useSend } from '../../../store/queries';
 
-const fields = newPayment
-  .omit({ recordedAt: true })
-  .extend({
-    amount: newPayment.shape.amount.min(0.01),
-    covers: newPayment.shape.covers.nullable(),
-  });
+const fields = newPayment.omit({ recordedAt: true }).extend({
+  amount: newPayment.shape.amount.min(0.01),
+  covers: newPayment.shape.covers.nullable(),
+});
 
 export function useOfficePayment(order: OrderDetail, onDone: () => void) {
   const send = useSend();
