@@ -42,8 +42,17 @@ export const email = text(254)
 /** Taken as people type it; comes out as E.164. */
 export const phone = text(40)
   .min(1)
-  .refine((typed) => toE164(typed) !== null, because('BAD_PHONE'))
-  .overwrite((typed) => toE164(typed) ?? typed);
+  .check((field) => {
+    const number = toE164(field.value);
+    if (number) field.value = number;
+    else
+      field.issues.push({
+        code: 'custom',
+        message: because('BAD_PHONE').error,
+        input: field.value,
+        continue: true,
+      });
+  });
 
 /** A decimal on the wire; `toMinor` turns it into the integer that every sum uses. */
 export const amount = z

@@ -48,7 +48,7 @@ export function numberIn(text: string, largest = Infinity): number {
 export function phoneIn(text: string): string {
   if (/\de\+?\d+$/i.test(text)) throw new AppError('PHONE_ROUNDED');
   const typed = text.replace(/(?<=^\d{9,})[.,]00?$/, '');
-  return toE164(typed) ?? (/^[1-9]\d{10,}$/.test(typed) ? `+${typed}` : typed);
+  return /^[1-9]\d{10,}$/.test(typed) && !toE164(typed) ? `+${typed}` : typed;
 }
 
 export const countryIn = (text: string) =>

@@ -12,13 +12,14 @@ import { RowReader } from './row-reader.ts';
 export function rowNamer(batchId: string) {
   const seen = new Map<string, number>();
   return (order: OrderFields, row: RowReader): string => {
-    const [, date] = attempt(() => dateIn(row.text('date')).day);
+    const typedDate = row.text('date');
+    const [, date] = attempt(() => typedDate && dateIn(typedDate).day);
     const key = fold(
       JSON.stringify([
         [order.sender, order.recipient].map(({ name, phone, address }) => [name, phone, address]),
         order.parcels.map(({ count, weightKg, description }) => [count, weightKg, description]),
         [order.codAmount, order.requestedPickup?.from, order.requestedDelivery?.from],
-        [row.text('reference'), date ?? row.text('date')],
+        [row.text('reference'), date ?? typedDate],
       ]),
     );
     const occurrence = (seen.get(key) ?? 0) + 1;

@@ -83,7 +83,7 @@ export class ImportsService implements OnApplicationShutdown {
 
     await this.db.transaction(() => this.columns.remember(correctionsIn(options, table)));
     return this.rows.sift(table, options, (orders) =>
-      this.intake.createMany(
+      this.intake.store(
         caller,
         orders.map(({ row, ...order }) => order),
       ),

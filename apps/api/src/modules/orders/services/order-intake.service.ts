@@ -57,7 +57,7 @@ export class OrderIntakeService {
     const entries = newOrders.map((order) => ({ ...order, id: order.id ?? randomUUID() }));
     const known = await this.storedAmong(newOrders.flatMap(({ id }) => id ?? []));
     const fresh = uniqBy(entries, ({ id }) => id).filter(({ id }) => !known.has(id));
-    if (fresh.length > 0) await this.store(caller, fresh, createdAt);
+    await this.store(caller, fresh, createdAt);
     return this.orders.getMany(entries.map(({ id }) => id));
   }
 
@@ -65,7 +65,9 @@ export class OrderIntakeService {
     return new Set((await this.repository.findBy('id', ids)).map(({ id }) => id));
   }
 
-  private async store({ userId, role }: Caller, entries: Entry[], at: string) {
+  /** For ids that are known to be new. */
+  async store({ userId, role }: Caller, entries: Entry[], at = this.clock.nowIso()) {
+    if (entries.length === 0) return;
     // A parcel that a driver has already taken at the door is never turned away.
     if (role !== 'driver') await this.standing.assertMayAddOrders();
     const stored = await this.repository.insertNew(await this.complete(entries, at));
