@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // Nest and a few others ship only ES modules, which Jest has to compile like our own code.
 const ES_MODULES = [
   '@nestjs',
@@ -41,6 +43,7 @@ const server = {
 export default {
   projects: [server, '<rootDir>/apps/mobile'],
   testTimeout: 120_000,
-  maxWorkers: '100%',
+  // More servers at once would use up PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
 };

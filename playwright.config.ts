@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -7,7 +7,7 @@ import { SUCEAVA } from '../support/routes.ts';
 import { button } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 
-test('a day is planned, cancelled, planned again, rearranged and assigned', async ({
+test('a day is planned, cancelled, planned again, rearranged and assigned @desk', async ({
   page,
   server,
   company: { admin, dispatcher, driver },

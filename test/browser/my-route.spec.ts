@@ -7,7 +7,7 @@ import { press } from './support/buttons.ts';
 import { deliver, takePhoto } from './support/driver.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 
-test('acceptance 5: a pickup needs its photo; the delivery is then signed for and paid', async ({
+test('acceptance 5: a pickup needs its photo; the delivery is then signed for and paid @phone', async ({
   page,
   context,
   company,

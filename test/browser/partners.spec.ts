@@ -1,6 +1,6 @@
 import { expect, openAs, test } from './support/fixtures.ts';
 
-test('an admin adds a partner, is told of a bad number, and removes it', async ({
+test('an admin adds a partner, is told of a bad number, and removes it @phone', async ({
   page,
   company,
 }) => {
