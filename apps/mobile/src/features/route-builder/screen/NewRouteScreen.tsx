@@ -31,7 +31,7 @@ export function NewRouteScreen() {
   const format = useFormat();
   const send = useSend();
   const choice = useOrderChoice();
-  const { trip, changeTrip } = useTrip(choice);
+  const { trip, awaitsDepots, changeTrip } = useTrip(choice);
   const vans = useRead(vansApi.list, {}).data;
   // Fixed, so that optimising again after a lost reply plans the same draft.
   const [routeId] = useState(newId);
@@ -74,7 +74,7 @@ export function NewRouteScreen() {
               grow
               icon={Sparkles}
               label={t('optimise')}
-              disabled={stopCount === 0}
+              disabled={stopCount === 0 || awaitsDepots}
               onPress={optimise}
             />
           )
