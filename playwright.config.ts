@@ -6,8 +6,6 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
-  // A test that passes only on its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
