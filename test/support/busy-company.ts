@@ -10,6 +10,7 @@ import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { signUpCompany, type TestCompany } from './company.ts';
+import { uniquePlate } from './day-plans.ts';
 import { createOrders } from './orders.ts';
 import { uploadPhoto } from './photos.ts';
 import { act, assignedRoute, completeStop, draftRoute, stopOf, SUCEAVA } from './routes.ts';
@@ -29,7 +30,9 @@ export async function busyCompany(server: TestServer, existing?: TestCompany) {
   await admin.call(ordersApi.cancel, { params: cancelled });
   await completeStop(driver, stopOf(route, cancelled, 'pickup'));
 
-  const van = await admin.call(vansApi.create, { body: { plate: 'SV 10 BEX', capacityKg: 1200 } });
+  const van = await admin.call(vansApi.create, {
+    body: { plate: uniquePlate(), capacityKg: 1200 },
+  });
 
   const records = {
     order,

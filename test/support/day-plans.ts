@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { vansApi } from '@drumbun/shared/contracts/fleet';
 import type { Client } from '../../dev/client.ts';
+
+export const uniquePlate = () => `SV ${randomUUID().slice(0, 8)}`;
 
 /** Vans with the plates SV 10 BEX, SV 11 BEX and so on. */
 export async function addVans(office: Client, count: number, capacityKg = 1200) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { INPUT_PARTS, type Contract } from '@drumbun/shared/contracts/endpoint';
 import { camelCase, mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { uniquePlate } from './day-plans.ts';
 import { parcelPicture } from './photos.ts';
 
 type Schema = z.core.JSONSchema.JSONSchema;
@@ -13,6 +14,7 @@ const TEXTS: [RegExp, () => string | undefined][] = [
   [/email$/i, () => `${randomUUID()}@example.com`],
   [/country$/i, () => 'RO'],
   [/password$/i, () => 'not their password'],
+  [/^plate$/, uniquePlate],
   [/^brandColor$/, () => '#112233'],
   [/^timeZone$/, () => 'Europe/London'],
   [/^(cursor|hsCode|mapping|fixes)$/, () => undefined],

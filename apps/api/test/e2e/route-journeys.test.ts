@@ -230,9 +230,10 @@ test('a dispatcher corrects a wrong tap with a new event, latest stop first', as
 
 test("a stop's time is corrected, within the order's steps before and after it", async () => {
   const order = await createOrder(office);
-  const [pickup, delivery] = (await assignedRoute(company, [order])).stops;
-  const [dawn, morning, noon, evening, tomorrow] = [-9, -7, -5, -3, 9].map((hours) =>
-    new Date(Date.now() + hours * 3_600_000).toISOString(),
+  const route = await assignedRoute(company, [order]);
+  const [pickup, delivery] = route.stops;
+  const [lastWeek, dawn, morning, noon, evening, tomorrow] = [-170, -9, -7, -5, -3, 9].map(
+    (hours) => new Date(Date.now() + hours * 3_600_000).toISOString(),
   );
   await completeStop(driver, pickup, { at: morning });
   await completeStop(driver, delivery, { at: evening, receiverName: 'A neighbour' });
@@ -246,7 +247,10 @@ test("a stop's time is corrected, within the order's steps before and after it",
   await expect(retime(delivery, dawn)).rejects.toMatchObject({ code: 'STOP_TIME_OUT_OF_TURN' });
   await expect(retime(pickup, evening)).rejects.toMatchObject({ code: 'STOP_TIME_OUT_OF_TURN' });
   await expect(retime(delivery, tomorrow)).rejects.toMatchObject({ code: 'STOP_TIME_IN_FUTURE' });
+  await expect(retime(pickup, lastWeek)).rejects.toMatchObject({ code: 'STOP_TIME_BEFORE_ROUTE' });
+  expect(await getRoute(office, route)).toMatchObject({ startedAt: morning });
   expect(await retime(pickup, dawn)).toMatchObject({ departedAt: dawn });
+  expect(await getRoute(office, route)).toMatchObject({ startedAt: dawn });
 
   const { status, events } = await orderNow(office, order);
   expect(status).toBe('delivered');

@@ -14,6 +14,7 @@ const newVan = vanFields.extend({ id: id.optional() });
 const van = vanFields.extend({ id, companyId: id });
 
 export type Depot = z.infer<typeof depot>;
+export type NewVan = z.infer<typeof newVan>;
 export type Van = z.infer<typeof van>;
 
 const change = { access: OFFICE, changes: ['fleet'] } as const;

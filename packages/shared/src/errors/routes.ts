@@ -31,6 +31,11 @@ export const routeErrors = {
     en: 'That time has not come yet.',
     ro: 'Ora aleasă este în viitor.',
   },
+  STOP_TIME_BEFORE_ROUTE: {
+    status: 422,
+    en: 'That is more than a day before the route started. Check the date.',
+    ro: 'Ora aleasă este cu peste o zi înainte de începerea rutei. Verifică data.',
+  },
   STOP_TIME_OUT_OF_TURN: {
     status: 409,
     en: 'The time must come after the order’s previous step, and before its next.',
@@ -60,6 +65,11 @@ export const routeErrors = {
     status: 422,
     en: 'A route takes at most {max} stops, so these orders need at least {needed} vans.',
     ro: 'O rută are cel mult {max} de opriri, deci e nevoie de cel puțin {needed} mașini.',
+  },
+  PLATE_TAKEN: {
+    status: 409,
+    en: 'You already have a van with the plate {plate}.',
+    ro: 'Ai deja o mașină cu numărul {plate}.',
   },
   NAMED_TWICE: {
     status: 400,

@@ -3,13 +3,14 @@ import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { eventsThatCount, isWithCustomer } from '@drumbun/shared/rules/order-state';
 import { hasEnded } from '@drumbun/shared/rules/route-status';
-import { isCollection, isOpen } from '@drumbun/shared/rules/stops';
+import { isByVan, isCollection, isOpen } from '@drumbun/shared/rules/stops';
+import { minutesInDay } from 'date-fns/constants';
 import { dropWhile } from 'es-toolkit';
 import { withoutVanWork } from './lifecycle.policy.ts';
 import { areObsolete } from './order-stops.policy.ts';
 import { openStopsOf, type RouteState, type RouteStop } from './route-state.ts';
 import { withoutOrders } from './sequence.policy.ts';
-import { byTime, isBefore } from './time.ts';
+import { byTime, earlierOf, isBefore, plusMinutes } from './time.ts';
 
 const DONE_AT_STOPS: OrderEvent['type'][] = [
   'picked_up',
@@ -41,6 +42,15 @@ export function checkNewTime(stop: RouteStop, events: OrderEvent[], at: string, 
   const [previous, next] = [steps[turn - 1], steps[turn + 1]];
   if ((previous && !isBefore(previous.at, at)) || (next && !isBefore(at, next.at)))
     throw new AppError('STOP_TIME_OUT_OF_TURN');
+}
+
+/** A van that was at a stop had set out, however late that was tapped. Days earlier is a slip. */
+export function startedBy(route: RouteState, stop: RouteStop, at: string): RouteState {
+  const { startAt, startedAt } = route;
+  if (isBefore(plusMinutes(at, minutesInDay), earlierOf(startAt, startedAt ?? startAt)))
+    throw new AppError('STOP_TIME_BEFORE_ROUTE');
+  const movesStart = startedAt && (isByVan(stop) || !route.stops.some(isByVan));
+  return movesStart ? { ...route, startedAt: earlierOf(startedAt, at) } : route;
 }
 
 /**

@@ -10,6 +10,7 @@ import {
   checkNewTime,
   eventsToVoid,
   recordOf,
+  startedBy,
   withoutLapsedWork,
 } from '../../../domain/routes/correction.policy.ts';
 import { reopened } from '../../../domain/routes/order-stops.policy.ts';
@@ -40,8 +41,9 @@ export class CorrectStop {
     if (action === 'reopen' && isOpen(stop)) throw new AppError('NOTHING_TO_CORRECT');
     const claimant = await this.routes.lockClaimant(stop.orderId);
     const events = await this.orders.eventsOf([stop.orderId]);
-    if (action === 'retime' || (action !== 'reopen' && correction.at))
-      checkNewTime(stop, events, at, this.clock.nowIso());
+    const setsTime = action === 'retime' || (action !== 'reopen' && correction.at);
+    if (setsTime) checkNewTime(stop, events, at, this.clock.nowIso());
+    const begun = setsTime ? startedBy(route, stop, at) : route;
 
     if (action === 'retime') {
       const wrong = recordOf(stop, events);
@@ -49,13 +51,13 @@ export class CorrectStop {
       await this.strikeOut(caller, stop, correction, [wrong.id]);
       await this.orders.record([{ ...wrong, id: randomUUID(), at }]);
       const times = { actedAt: at, arrivedAt: at, departedAt: at };
-      return this.saver.save(caller, route, withStop(route, stopId, times));
+      return this.saver.save(caller, route, withStop(begun, stopId, times));
     }
 
     const voids = eventsToVoid(stop, events, claimant ? openStopsOf(claimant, stop.orderId) : []);
     const order = await this.strikeOut(caller, stop, correction, voids);
     const blank = reopened(stop, order);
-    let changed = await this.recorder.withDropRestored(withStop(route, stopId, blank), stop, order);
+    let changed = await this.recorder.withDropRestored(withStop(begun, stopId, blank), stop, order);
     if (action !== 'reopen') {
       const actual = { ...correction, id: randomUUID(), action, at, note: undefined };
       // Without its orders, since rewriting the past does not move the van on.
