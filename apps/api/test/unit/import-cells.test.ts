@@ -5,7 +5,7 @@ import { ro } from 'date-fns/locale/ro';
 import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 import { numberIn } from '../../src/domain/imports/cells.ts';
-import { dateIn } from '../../src/domain/imports/dates.ts';
+import { dateIn } from '../../src/domain/typed/dates.ts';
 import { orderTableIn } from '../../src/domain/imports/order-table.ts';
 
 fc.configureGlobal({ seed: 2027, numRuns: 300 });

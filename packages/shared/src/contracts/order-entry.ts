@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { currency, paymentMethod, phone, side, text } from './common.ts';
 import { OFFICE, type Contracts } from './endpoint.ts';
-import { order, party } from './order.ts';
+import { order, party, requestedWindow } from './order.ts';
 import { contactPreferences } from './orders.ts';
 
 export const pastedMessage = z.object({ text: text(5000).min(1) });
@@ -34,6 +34,8 @@ const readOrder = z.object({
   currency: currency.optional(),
   paymentMethod: paymentMethod.optional(),
   payer: side.optional(),
+  requestedPickup: requestedWindow.optional(),
+  requestedDelivery: requestedWindow.optional(),
   /** The fields that a person should check, such as `sender.name` or `parcels.0.weightKg`. */
   unsure: z.array(z.string()),
 });

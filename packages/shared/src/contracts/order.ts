@@ -39,7 +39,7 @@ const holder = z.object({
 });
 
 /** When a customer asked to be called on; either end may be open. */
-const requestedWindow = z
+export const requestedWindow = z
   .object({ from: instant.nullable(), to: instant.nullable() })
   .refine(({ from, to }) => !from || !to || Date.parse(from) < Date.parse(to), {
     ...because('BAD_WINDOW'),

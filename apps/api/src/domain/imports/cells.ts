@@ -4,6 +4,7 @@ import { toE164 } from '@drumbun/shared/rules/phone';
 import { fold } from '@drumbun/shared/rules/text';
 import { CURRENCY_WORDS, currencyIn } from '../money/currency-words.ts';
 import { countryNamed } from '../places/countries.ts';
+import { readingsOf } from '../typed/numbers.ts';
 
 export type Cell = string | number | boolean | null | undefined;
 
@@ -30,18 +31,11 @@ export const methodIn = (text: string) =>
 /** `largest` settles "12.500" where twelve thousand is out of the question. */
 export function numberIn(text: string, largest = Infinity): number {
   const unit = currencyIn(text);
-  const digits = fold(text)
-    .replace(unit ? CURRENCY_WORDS[unit] : UNITS, '')
-    .trim()
-    .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '');
-
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits) && Number(digits.replace(/\D/, '')) <= largest)
-    throw new AppError('NUMBER_AMBIGUOUS');
-  if (/^[+-]?(\d+|\d*[.,]\d+)(e[+-]?\d+)?$/.test(digits)) return Number(digits.replace(',', '.'));
-  if (/^\d{1,3}(,\d{3})+(\.\d+)?$/.test(digits)) return Number(digits.replaceAll(',', ''));
-  if (/^\d{1,3}(\.\d{3})+(,\d+)?$/.test(digits))
-    return Number(digits.replaceAll('.', '').replace(',', '.'));
-  throw new AppError('BAD_NUMBER');
+  const digits = fold(text).replace(unit ? CURRENCY_WORDS[unit] : UNITS, '');
+  const [reading, larger] = readingsOf(digits.trim());
+  if (reading === undefined) throw new AppError('BAD_NUMBER');
+  if (larger !== undefined && larger <= largest) throw new AppError('NUMBER_AMBIGUOUS');
+  return reading;
 }
 
 /** Excel drops a leading 0 or +, and shows a long number rounded. */

@@ -2,7 +2,7 @@ import type { OrderFields } from '@drumbun/shared/contracts/order';
 import { fold } from '@drumbun/shared/rules/text';
 import { attempt } from 'es-toolkit';
 import { v5 } from 'uuid';
-import { dateIn } from './dates.ts';
+import { dateIn } from '../typed/dates.ts';
 import { RowReader } from './row-reader.ts';
 
 /**

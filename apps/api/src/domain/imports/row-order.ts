@@ -8,7 +8,7 @@ import { momentAt } from '@drumbun/shared/rules/calendar';
 import { compact, uniq } from 'es-toolkit';
 import { currencyIn } from '../money/currency-words.ts';
 import { countryIn, methodIn, phoneIn } from './cells.ts';
-import { dateIn } from './dates.ts';
+import { dateIn } from '../typed/dates.ts';
 import { sideNamedIn } from './headers.ts';
 import { RowReader } from './row-reader.ts';
 

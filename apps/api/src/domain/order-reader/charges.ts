@@ -1,10 +1,11 @@
 import type { PaymentMethod, Side } from '@drumbun/shared/contracts/common';
 import type { ReadOrder } from '@drumbun/shared/contracts/order-entry';
 import { CURRENCY_WORDS, currencyIn } from '../money/currency-words.ts';
+import { readingsOf } from '../typed/numbers.ts';
 import { pattern, type Match, type Message } from './message.ts';
 
 type Purpose = 'codAmount' | 'price' | 'value';
-type Charges = Omit<ReadOrder, Side | 'parcels'> & { value?: number };
+type Charges = Omit<ReadOrder, Side | 'parcels' | `requested${string}`> & { value?: number };
 
 const CURRENCY = Object.values(CURRENCY_WORDS)
   .map(({ source }) => source)
@@ -57,11 +58,13 @@ export function takeCharges(message: Message): Charges {
   // "The recipient pays" introduces nobody.
   for (const [, words] of PAYERS) message.take(new RegExp(`(?:${words.source})\\w*`, 'g'));
 
-  const amounts = AMOUNTS.flatMap((form) => message.take(form)).map((match) => ({
-    amount: figureOf(match.groups.figure ?? ''),
-    currency: currencyIn(match.groups.unit ?? ''),
-    purpose: purposeOf(message, match),
-  }));
+  const amounts = AMOUNTS.flatMap((form) => message.take(form)).flatMap((match) => {
+    const { figure = '', unit = '' } = match.groups;
+    // Money has at most two decimals, so a separator before three digits marks thousands.
+    const amount = readingsOf(figure).at(-1);
+    if (amount === undefined) return [];
+    return { amount, currency: currencyIn(unit), purpose: purposeOf(message, match) };
+  });
   const unexplained = amounts.filter(({ purpose }) => !purpose);
 
   for (const purpose of ['codAmount', 'price', 'value'] as const) {
@@ -79,9 +82,6 @@ export function takeCharges(message: Message): Charges {
   }
   return charges;
 }
-
-/** Money has at most two decimals, so a separator before three digits marks thousands. */
-const figureOf = (typed: string) => Number(typed.replace(/[.,\s](?=\d{3})/g, '').replace(',', '.'));
 
 function purposeOf(message: Message, match: Match): Purpose | undefined {
   const { before, after } = message.around(match);

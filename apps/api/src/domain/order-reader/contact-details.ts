@@ -13,9 +13,11 @@ const OTHER_NUMBERS = pattern`
   | \b(?:awb|cnp|ref|cont|account)\W{1,3}[a-z]*\d+`;
 const RUN_OF_DIGITS = /\(?\+? ?\d(?:[ .()/-]{0,3}\d){8,}/g;
 const PHONE_START = /^(?:\+|0|4[04]|7)/;
+/** Far more than one order has. Checking a number is the reader's slowest step. */
+const PHONES_TRIED = 100;
 const UNIT = /^ ?(?:de )?(?:k[gi]|colet|pachet|cuti|box|parcel|bag|lei|ron\b|lir|eur|€|x)/;
 
-export function takeContactDetails(message: Message): Mention[] {
+export function takeLinksAndEmails(message: Message): Mention[] {
   const pins = message
     .take(LINK_OR_COORDINATES)
     .map((span): Mention => ({ ...span, kind: 'pin', value: message.typed(span) }))
@@ -23,24 +25,23 @@ export function takeContactDetails(message: Message): Mention[] {
   const emails = message
     .take(EMAIL)
     .map((span): Mention => ({ ...span, kind: 'email', value: message.typed(span).toLowerCase() }));
-  // Dates, times and account numbers go first, since their digits can add up to a phone number.
-  message.take(OTHER_NUMBERS);
-  return [
-    ...pins,
-    ...emails,
-    ...message.find(RUN_OF_DIGITS).flatMap((run) => takePhones(message, run)),
-  ];
+  return [...pins, ...emails];
 }
 
-/** A run of digits may hold two numbers, or run on into a house number or a weight. */
-function takePhones(message: Message, run: Span): Mention[] {
-  const groups = [...message.typed(run).matchAll(/(?:\+ ?)?\d+/g)].map(({ index, 0: digits }) => ({
-    start: run.start + index,
-    end: run.start + index + digits.length,
-  }));
-  return groups.flatMap(({ start }, first) => {
-    if (!PHONE_START.test(message.rest.slice(start, start + 2))) return [];
-    const readings = groups.slice(first, first + 7).flatMap(({ end }): Mention[] => {
+export function takePhones(message: Message): Mention[] {
+  // Dates, times and account numbers go first, since their digits can add up to a phone number.
+  message.take(OTHER_NUMBERS);
+  const startsLikePhone = (start: number) => PHONE_START.test(message.rest.slice(start, start + 2));
+  const candidates = message
+    .find(RUN_OF_DIGITS)
+    .flatMap((run) => stretchesIn(message, run))
+    .filter(({ start }) => startsLikePhone(start))
+    .slice(0, PHONES_TRIED);
+
+  return candidates.flatMap(({ start, ends }) => {
+    // The number before may have taken these digits.
+    if (!startsLikePhone(start)) return [];
+    const readings = ends.flatMap((end): Mention[] => {
       const typed = message.typed({ start, end });
       const value = /^(?:\D*\d){9,15}$/.test(typed) && toE164(typed);
       return value ? [{ start, end, kind: 'phone', value }] : [];
@@ -51,4 +52,14 @@ function takePhones(message: Message, run: Span): Mention[] {
       : (readings.findLast(({ end }) => !UNIT.test(message.plain.slice(end))) ?? readings[0]);
     return best ? message.claim(best) : [];
   });
+}
+
+/** A run of digits may hold two numbers, or run on into a house number or a weight. */
+function stretchesIn(message: Message, run: Span) {
+  const groups = [...message.typed(run).matchAll(/(?:\+ ?)?\d+/g)];
+  const ends = groups.map(({ index, 0: digits }) => run.start + index + digits.length);
+  return groups.map(({ index }, first) => ({
+    start: run.start + index,
+    ends: ends.slice(first, first + 7),
+  }));
 }

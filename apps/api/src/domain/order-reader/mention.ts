@@ -1,6 +1,9 @@
 import type { Town } from '../places/town.ts';
 import type { Span } from './message.ts';
 
+/** One order has far fewer; the rest of a longer text is passed over. */
+export const MENTIONS_READ = 60;
+
 /** Something said about a party, before it is known which party. */
 export interface Mention extends Span {
   kind:

@@ -1,4 +1,5 @@
 import { fold } from '@drumbun/shared/rules/text';
+import { uniq } from 'es-toolkit';
 
 /** Stands in `rest` for each character that has been read. */
 export const TAKEN = '¤';
@@ -36,6 +37,8 @@ export class Message {
   rest: string;
   /** The name or number in the first chat header. */
   readonly author: string | undefined;
+  /** The dates in the chat headers, as typed. */
+  readonly datesWritten: string[];
 
   constructor(pasted: string) {
     const tidy = pasted
@@ -44,7 +47,9 @@ export class Message {
       .replace(/[^\S\n]/g, (space) => (space === '\t' ? ', ' : ' '))
       .replace(/\p{Pd}/gu, '-')
       .replace(/[‘’]/g, "'");
-    this.author = [...tidy.matchAll(CHAT_HEADER)][0]?.[1]?.replace('~', '').trim();
+    const headers = [...tidy.matchAll(CHAT_HEADER)];
+    this.author = headers[0]?.[1]?.replace('~', '').trim();
+    this.datesWritten = uniq(headers.flatMap(([header]) => header.match(DATE)?.[0] ?? []));
     this.text = tidy
       .replace(CHAT_HEADER, '')
       .replace(/[→➡⇒]/g, '->')

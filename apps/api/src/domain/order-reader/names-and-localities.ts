@@ -1,5 +1,5 @@
 import { bareStreetAt, countyAt, knownLocalityAt, unknownLocalityAt } from './localities.ts';
-import type { LocalitiesNamed, Mention } from './mention.ts';
+import { MENTIONS_READ, type LocalitiesNamed, type Mention } from './mention.ts';
 import type { Message } from './message.ts';
 import { nameAt } from './names.ts';
 import type { Spot } from './spot.ts';
@@ -16,6 +16,7 @@ export function takeNamesAndLocalities(
     end <= start && start - end < 4 && /^[ ,(-]*$/.test(message.plain.slice(end, start));
 
   for (const word of wordsLeftIn(message, localitiesNamed)) {
+    if (mentions.length - known.length === MENTIONS_READ) break;
     if (!message.rest.startsWith(word.plain, word.start)) continue;
     const spot: Spot = {
       message,

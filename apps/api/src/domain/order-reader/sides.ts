@@ -1,7 +1,7 @@
 import { side as sides, type Side } from '@drumbun/shared/contracts/common';
 import { intersection, sortBy } from 'es-toolkit';
 import { cueFor, type Cue } from './cues.ts';
-import type { Mention } from './mention.ts';
+import { MENTIONS_READ, type Mention } from './mention.ts';
 import { TAKEN, type Message } from './message.ts';
 
 interface Reading extends Record<Side, Mention[]> {
@@ -10,7 +10,6 @@ interface Reading extends Record<Side, Mention[]> {
 }
 
 const READINGS_KEPT = 48;
-const MENTIONS_READ = 60;
 
 /** How unlikely one party is to have two different ones of these. */
 const COST_OF_SECOND: Record<Mention['kind'], number> = {

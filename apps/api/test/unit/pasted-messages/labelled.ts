@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { readOrder } from '@drumbun/api/domain/order-reader/read-order';
-import { namesOfAll } from '@drumbun/api/domain/places/gazetteer';
 import { nameKey } from '@drumbun/api/domain/places/names';
 import {
   bundledCountries,
@@ -15,8 +14,11 @@ const FIELDS = [
   ...['count', 'weightKg', 'codAmount', 'price', 'currency'],
 ];
 
-const names = namesOfAll(bundledCountries().map(({ country }) => bundledPlaces(country).gazetteer));
-export const read = (text: string) => readOrder(text, (name) => names.townsNamed(nameKey(name)));
+const gazetteers = bundledCountries().map(({ country }) => bundledPlaces(country).gazetteer);
+/** A Wednesday. */
+const now = new Date('2027-01-13T10:00:00Z');
+export const read = (text: string) =>
+  readOrder(text, { gazetteers, timeZone: 'Europe/Bucharest', now });
 
 /** Case, diacritics and punctuation do not count. */
 const comparable = (values: unknown[]) =>

@@ -3,7 +3,7 @@ import type { NewOrder } from '@drumbun/shared/contracts/order';
 import { Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit';
 import { Database } from '../../../common/database/database.ts';
-import { putsMonthFirst } from '../../../domain/imports/dates.ts';
+import { putsMonthFirst } from '../../../domain/typed/dates.ts';
 import type { OrderTable } from '../../../domain/imports/order-table.ts';
 import { rowNamer } from '../../../domain/imports/row-identity.ts';
 import { addressIn, orderIn } from '../../../domain/imports/row-order.ts';

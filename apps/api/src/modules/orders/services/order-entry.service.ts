@@ -2,10 +2,11 @@ import type { Order, Party } from '@drumbun/shared/contracts/order';
 import type { Customer, ReadOrder } from '@drumbun/shared/contracts/order-entry';
 import { Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
+import { Clock } from '../../../common/clock.ts';
 import { readOrder } from '../../../domain/order-reader/read-order.ts';
 import { matchesPerson, searchFor } from '../../../domain/orders/search-terms.ts';
-import { namesOfAll } from '../../../domain/places/gazetteer.ts';
 import { nameKey } from '../../../domain/places/names.ts';
+import { CompanyService } from '../../company/services/company.service.ts';
 import { AtlasService } from '../../places/services/atlas.service.ts';
 import { ContactsService } from './contacts.service.ts';
 import { OrderListService } from './order-list.service.ts';
@@ -20,11 +21,14 @@ export class OrderEntryService {
     private readonly orderList: OrderListService,
     private readonly contacts: ContactsService,
     private readonly atlas: AtlasService,
+    private readonly company: CompanyService,
+    private readonly clock: Clock,
   ) {}
 
   async read(text: string): Promise<ReadOrder> {
-    const names = namesOfAll(await this.atlas.gazetteers());
-    return readOrder(text, (name) => names.townsNamed(nameKey(name)));
+    const { timeZone } = await this.company.get();
+    const gazetteers = await this.atlas.gazetteers();
+    return readOrder(text, { gazetteers, timeZone, now: this.clock.now() });
   }
 
   /** Taken from the orders themselves, so that erasing a customer leaves no copy behind. */

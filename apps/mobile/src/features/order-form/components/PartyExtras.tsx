@@ -37,7 +37,7 @@ export function PartyExtras({ form, side, timeZone }: Props) {
       <Bound form={form} name={`${window}.from`}>
         {(field) => <MomentField {...field} label={t(`from.${side}`)} timeZone={timeZone} />}
       </Bound>
-      <Bound form={form} name={`${window}.to`}>
+      <OrderField form={form} name={`${window}.to`}>
         {(field) => (
           <MomentField
             {...field}
@@ -47,7 +47,7 @@ export function PartyExtras({ form, side, timeZone }: Props) {
             defaultTime="20:00"
           />
         )}
-      </Bound>
+      </OrderField>
       {hasTime && (
         <Button
           tone="quiet"
