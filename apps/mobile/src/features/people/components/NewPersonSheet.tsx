@@ -1,11 +1,10 @@
 import { newUser, usersApi } from '@drumbun/shared/contracts/users';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
+import { NewPasswordField } from '../../../components/form/NewPasswordField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Checkbox } from '../../../components/ui/Checkbox';
-import { PasswordField } from '../../../components/ui/TextField';
 import { newId } from '../../../services/newId';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
@@ -43,19 +42,7 @@ export function NewPersonSheet({ canInvite, onClose }: { canInvite: boolean; onC
       {canInvite && (
         <Checkbox label={t('inviteByEmail')} value={inviting} onChange={chooseInviting} />
       )}
-      {!inviting && (
-        <Bound form={form} name="password">
-          {(field) => (
-            <PasswordField
-              {...field}
-              isNew
-              label={t('password')}
-              hint={t('passwordHint')}
-              onSubmitEditing={form.submit}
-            />
-          )}
-        </Bound>
-      )}
+      {!inviting && <NewPasswordField form={form} label={t('password')} hint={t('passwordHint')} />}
     </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { newPassword, usersApi, type User } from '@drumbun/shared/contracts/users';
-import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
+import { NewPasswordField } from '../../../components/form/NewPasswordField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
-import { PasswordField } from '../../../components/ui/TextField';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
 import { usePeopleText } from '../text';
@@ -18,17 +17,7 @@ export function SetPasswordSheet({ person, onClose }: { person: User; onClose():
   });
   return (
     <FormSheet title={person.name} form={form} submitLabel={t('setPassword')} onClose={onClose}>
-      <Bound form={form} name="password">
-        {(field) => (
-          <PasswordField
-            {...field}
-            isNew
-            label={t('password')}
-            hint={t('passwordHint')}
-            onSubmitEditing={form.submit}
-          />
-        )}
-      </Bound>
+      <NewPasswordField form={form} label={t('password')} hint={t('passwordHint')} />
     </FormSheet>
   );
 }

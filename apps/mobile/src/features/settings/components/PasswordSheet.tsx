@@ -1,6 +1,7 @@
 import { passwordChange, usersApi } from '@drumbun/shared/contracts/users';
 import { Bound } from '../../../components/form/Bound';
 import { FormSheet } from '../../../components/form/FormSheet';
+import { NewPasswordField } from '../../../components/form/NewPasswordField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { PasswordField } from '../../../components/ui/TextField';
 import { useSend } from '../../../store/queries';
@@ -25,17 +26,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }) {
       <Bound form={form} name="currentPassword">
         {(field) => <PasswordField {...field} label={t('currentPassword')} />}
       </Bound>
-      <Bound form={form} name="password">
-        {(field) => (
-          <PasswordField
-            {...field}
-            isNew
-            label={t('newPassword')}
-            hint={t('passwordHint')}
-            onSubmitEditing={form.submit}
-          />
-        )}
-      </Bound>
+      <NewPasswordField form={form} label={t('newPassword')} hint={t('passwordHint')} />
     </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
-import { Bound } from '@drumbun/mobile/src/components/form/Bound';
 import { FormError } from '@drumbun/mobile/src/components/form/FormError';
+import { NewPasswordField } from '@drumbun/mobile/src/components/form/NewPasswordField';
 import { useSchemaForm } from '@drumbun/mobile/src/components/form/useSchemaForm';
 import { Button } from '@drumbun/mobile/src/components/ui/Button';
 import { Card } from '@drumbun/mobile/src/components/ui/Card';
-import { PasswordField } from '@drumbun/mobile/src/components/ui/TextField';
 import { DoorPage } from '@drumbun/mobile/src/features/auth/components/DoorPage';
 import { useServices } from '@drumbun/mobile/src/services/Services';
 import { linksApi } from '@drumbun/shared/contracts/account';
@@ -25,17 +24,7 @@ export function ChoosePasswordScreen() {
   return (
     <DoorPage>
       <Card title={t('choosePassword')}>
-        <Bound form={form} name="password">
-          {(field) => (
-            <PasswordField
-              {...field}
-              isNew
-              label={t('password')}
-              hint={t('passwordHint')}
-              onSubmitEditing={form.submit}
-            />
-          )}
-        </Bound>
+        <NewPasswordField form={form} label={t('password')} hint={t('passwordHint')} />
         <FormError form={form} />
         <Button main label={t('saveAndEnter')} onPress={form.submit} />
       </Card>

@@ -1,16 +1,16 @@
 import { Bound } from '@drumbun/mobile/src/components/form/Bound';
 import { FormError } from '@drumbun/mobile/src/components/form/FormError';
+import { NewPasswordField } from '@drumbun/mobile/src/components/form/NewPasswordField';
 import { useSchemaForm } from '@drumbun/mobile/src/components/form/useSchemaForm';
 import { Button } from '@drumbun/mobile/src/components/ui/Button';
 import { Card } from '@drumbun/mobile/src/components/ui/Card';
-import { EmailField, PasswordField, TextField } from '@drumbun/mobile/src/components/ui/TextField';
+import { EmailField, TextField } from '@drumbun/mobile/src/components/ui/TextField';
 import { DoorPage } from '@drumbun/mobile/src/features/auth/components/DoorPage';
 import { i18n, useLanguage } from '@drumbun/mobile/src/i18n/i18n';
 import { useServices } from '@drumbun/mobile/src/services/Services';
 import { useSessionUser } from '@drumbun/mobile/src/store/session';
 import { authApi, signUp } from '@drumbun/shared/contracts/auth';
-import { Redirect, router } from 'expo-router';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccountText } from '../text';
 
@@ -46,17 +46,7 @@ export function SignUpScreen() {
         <Bound form={form} name="email">
           {(field) => <EmailField {...field} label={t('email')} />}
         </Bound>
-        <Bound form={form} name="password">
-          {(field) => (
-            <PasswordField
-              {...field}
-              isNew
-              label={t('password')}
-              hint={t('passwordHint')}
-              onSubmitEditing={form.submit}
-            />
-          )}
-        </Bound>
+        <NewPasswordField form={form} label={t('password')} hint={t('passwordHint')} />
         <FormError form={form} />
         <Button main label={t('signUp')} onPress={form.submit} />
       </Card>
