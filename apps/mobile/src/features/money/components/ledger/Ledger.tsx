@@ -15,6 +15,12 @@ interface Props {
   onLeave?(): void;
 }
 
+const PARTS: Record<string, 'carriage' | 'cod'> = {
+  carriage: 'carriage',
+  cod: 'cod',
+  awaiting_payout: 'cod',
+};
+
 export function Ledger({ filter, empty, onLeave }: Props) {
   const ledger = useReadPages(ledgerApi.payments, { query: filter });
   const [openId, setOpenId] = useState<string>();
@@ -39,6 +45,7 @@ export function Ledger({ filter, empty, onLeave }: Props) {
                   key={entry.id}
                   title={`${entry.awb} · ${entry.payerName}`}
                   payment={entry}
+                  part={filter.only && PARTS[filter.only]}
                   onPress={() => setOpenId(entry.id)}
                 />
               ))}

@@ -11,12 +11,17 @@ import { usePaymentText } from '../../text/payments';
 interface Props {
   title: string;
   payment: Payment;
+  /** The share of it that the list adds up. */
+  part?: 'carriage' | 'cod';
   onPress(): void;
 }
 
-export function PaymentRow({ title, payment, onPress }: Props) {
+export function PaymentRow({ title, payment, part, onPress }: Props) {
+  const t = usePaymentText();
   const common = useCommonText();
   const format = useFormat();
+  const money = (amount: number) => format.money(amount, payment.currency);
+  const shown = payment[part ?? 'amount'];
   const how = `${common(`method.${payment.method}`)} · ${payment.driverName ?? payment.takenByName}`;
   return (
     <ListRow
@@ -25,7 +30,12 @@ export function PaymentRow({ title, payment, onPress }: Props) {
       onPress={onPress}
       trailing={
         <Column gap="xs" align="flex-end">
-          <Text variant="strong">{format.money(payment.amount, payment.currency)}</Text>
+          <Text variant="strong">{money(shown)}</Text>
+          {shown !== payment.amount && (
+            <Text variant="caption" muted>
+              {t('partOf', { whole: money(payment.amount) })}
+            </Text>
+          )}
           <PaymentPill payment={payment} />
         </Column>
       }
