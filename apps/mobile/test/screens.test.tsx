@@ -1,4 +1,5 @@
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { DANA, VASILE } from './support/MemoryApi';
 import { aPhone, tap, type, wait } from './support/phone';
@@ -105,6 +106,22 @@ test('offline, a new weight changes what is due, and the bag counts payments les
   expect(api.bodiesOf('payment')).toMatchObject([
     { amount: 210, owedSeen: 202.5, confirmed: true },
   ]);
+});
+
+test('opened offline, My cash adds a closed route’s cash to what is not sent yet', async () => {
+  const { api, open } = aPhone(aRoute([['delivery', anOrder('B1', { codAmount: 90 })]]));
+  const held = [{ currency: 'RON', collected: 500, expenses: 100, expected: 400 }];
+  api.bags = [{ routeId: 'closed', routeNumber: 6, routeName: 'Siret', routeClosed: true, held }];
+  await open();
+  api.isOnline = false;
+  await tap('Delivered', 'Save');
+
+  screen.unmount();
+  await open();
+  await act(() => router.navigate('/my-cash'));
+  await wait();
+
+  for (const sum of ['490 RON', '400 RON', '90 RON']) shows(sum);
 });
 
 test('a stop found by search fails out of turn, and its parcel is left at a depot', async () => {

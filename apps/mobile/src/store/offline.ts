@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import type { Copy } from '../services/offline/copy';
 import type { OfflineState, OfflineWork } from '../services/offline/OfflineWork';
 
 export interface HoldsWork {
@@ -49,3 +50,11 @@ export const useCopy = () => useSelector(offlineSlice.selectors.copy);
 
 /** A driver's routes as the server last gave them, with or without a connection. */
 export const useSavedRoutes = () => useCopy()?.routes;
+
+/** A part of the copy as a read, which fails only while there is nothing to show. */
+export function useSavedPart<Part extends keyof Copy>(part: Part) {
+  const { keeper } = useOfflineWork();
+  const data = useCopy()?.[part];
+  const failure = useSelector(offlineSlice.selectors.failure);
+  return { data, error: (!data && failure) || undefined, refetch: () => keeper.refresh() };
+}

@@ -25,6 +25,7 @@ export class MemoryApi implements ApiClient {
   /** The error code to refuse a kind of call with. */
   refusals = {};
   accepted = [];
+  bags = [];
   private onUser;
 
   constructor(public routes = []) {}
@@ -69,6 +70,7 @@ export class MemoryApi implements ApiClient {
       [tariffsApi.list, []],
       [ordersApi.list, { items: [], counts, nextCursor: null }],
       [routesApi.mine, this.routes.map((route) => withQueue(route, this.accepted))],
+      [cashApi.bags, this.bags],
       [cashApi.ofRoute, { held: [], handovers: [], expenses: [] }],
       [messagesApi.threads, []],
       [messagesApi.list, []],

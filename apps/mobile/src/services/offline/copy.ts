@@ -1,4 +1,4 @@
-import { cashApi, type RouteCash } from '@drumbun/shared/contracts/cash';
+import { cashApi, type CashBag, type RouteCash } from '@drumbun/shared/contracts/cash';
 import { companyApi, type Company } from '@drumbun/shared/contracts/company';
 import { depotsApi, type Depot } from '@drumbun/shared/contracts/fleet';
 import { messagesApi, type Message } from '@drumbun/shared/contracts/messages';
@@ -22,16 +22,19 @@ export interface Copy {
   tariffs: Tariff[];
   routes: Route[];
   cash: Record<string, RouteCash>;
+  /** All the cash held, from closed routes too. A copy saved by version 0.1.0 lacks it. */
+  bags?: CashBag[];
   messages: Record<string, Message[]>;
   seen: Record<string, SeenStop[] | undefined>;
 }
 
 export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
-  const [company, depots, tariffs, routes] = await Promise.all([
+  const [company, depots, tariffs, routes, bags] = await Promise.all([
     api.call(companyApi.get, {}),
     api.call(depotsApi.list, {}),
     api.call(tariffsApi.list, {}),
     api.call(routesApi.mine, {}),
+    api.call(cashApi.bags, {}),
   ]);
   const perRoute = async <Data>(read: (params: { id: string }) => Promise<Data>) =>
     Object.fromEntries(
@@ -41,7 +44,7 @@ export async function fetchCopy(api: ApiClient): Promise<Omit<Copy, 'seen'>> {
     perRoute((params) => api.call(cashApi.ofRoute, { params })),
     perRoute((params) => api.call(messagesApi.list, { params })),
   ]);
-  return { company, depots, tariffs, routes, cash, messages };
+  return { company, depots, tariffs, routes, cash, bags, messages };
 }
 
 export const photoIdsIn = (copy: Pick<Copy, 'routes'> | null) =>

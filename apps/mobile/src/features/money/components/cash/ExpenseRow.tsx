@@ -6,7 +6,9 @@ import { Text } from '../../../../components/ui/Text';
 import { useCommonText } from '../../../../i18n/common';
 import { dotted } from '../../../../i18n/dotted';
 import { useFormat } from '../../../../i18n/useFormat';
+import { useOfflineWork } from '../../../../store/offline';
 import { useSend } from '../../../../store/queries';
+import { useUser } from '../../../../store/session';
 import { useCashText } from '../../text/cash';
 
 export function ExpenseRow({ expense }: { expense: Expense }) {
@@ -15,7 +17,16 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
   const format = useFormat();
   const send = useSend();
   const [removing, setRemoving] = useState(false);
+  const { keeper } = useOfflineWork();
+  const isDriver = useUser().role === 'driver';
   const { id, amount, currency } = expense;
+
+  async function remove() {
+    await send(expensesApi.remove, { params: { id } });
+    // A driver's screens are drawn from the phone's copy.
+    if (isDriver) await keeper.refresh();
+  }
+
   return (
     <>
       <ListRow
@@ -29,7 +40,7 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
           title={t('strikeTitle')}
           body={t('strikeBody', { amount: format.money(amount, currency) })}
           confirmLabel={common('remove')}
-          onConfirm={() => send(expensesApi.remove, { params: { id } })}
+          onConfirm={remove}
           onClose={() => setRemoving(false)}
         />
       )}
