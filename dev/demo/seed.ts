@@ -1,7 +1,7 @@
 import { Database } from '@drumbun/api/common/database/database';
 import { DirectoryRepository } from '@drumbun/api/common/database/directory.repository';
 import { LinksService } from '@drumbun/api/modules/account/services/links.service';
-import { CompanyTablesRepository } from '@drumbun/api/modules/privacy/services/company-tables.repository';
+import { CompanyErasureRepository } from '@drumbun/api/modules/privacy/services/company-erasure.repository';
 import { messagesApi } from '@drumbun/shared/contracts/messages';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
@@ -79,7 +79,7 @@ async function eraseInterruptedAttempt(app: INestApplication) {
   if (companyId)
     await app
       .get(Database)
-      .transactionFor(companyId, () => app.get(CompanyTablesRepository).eraseCompany());
+      .transactionFor(companyId, () => app.get(CompanyErasureRepository).eraseCompany());
 }
 
 /** A route that nobody closed, with a failed delivery that is now to go back. */

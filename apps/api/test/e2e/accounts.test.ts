@@ -7,17 +7,13 @@ import sharp from 'sharp';
 import { Client } from '../../../../dev/client.ts';
 import { Person } from '../../../../dev/person.ts';
 import { hire, PASSWORD, signUpCompany, uniqueEmail } from '../../../../test/support/company.ts';
+import { tokenMailedTo } from '../../../../test/support/mailed-links.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 
 const server = serverForFile({ env: { SUPPORT_EMAIL: 'help@drumbun.test' } });
 const stranger = () => new Client(server.url);
 const login = (email, password = PASSWORD) =>
   stranger().call(authApi.login, { body: { email, password } });
-
-async function tokenMailedTo(email) {
-  await server.runJobs();
-  return server.outbox.messages.findLast(({ to }) => to === email)?.text.match(/token=(\S+)/)[1];
-}
 
 test('a new company is unconfirmed until its mailed link is used', async () => {
   const body = { company: 'Țara Dornelor', name: 'Ana', email: uniqueEmail(), password: PASSWORD };
@@ -28,7 +24,7 @@ test('a new company is unconfirmed until its mailed link is used', async () => {
   });
 
   await stranger().call(linksApi.confirmEmail, {
-    body: { token: await tokenMailedTo(body.email) },
+    body: { token: await tokenMailedTo(server, body.email) },
   });
 
   expect(await admin.call(companyApi.get)).toMatchObject({ confirmed: true });
@@ -40,7 +36,7 @@ test('an invitation lets its reader choose a password, once', async () => {
   await admin.call(usersApi.create, {
     body: { role: 'driver', name: 'Ion', phone: '0740000002', email },
   });
-  const body = { token: await tokenMailedTo(email), password: PASSWORD };
+  const body = { token: await tokenMailedTo(server, email), password: PASSWORD };
 
   await expect(login(email)).rejects.toMatchObject({ status: 401 });
   await stranger().call(linksApi.choosePassword, { body });
@@ -59,7 +55,7 @@ test('a reset signs every device out, and an unknown email is answered alike', a
   );
 
   await stranger().call(linksApi.choosePassword, {
-    body: { token: await tokenMailedTo(email), password: 'a new password' },
+    body: { token: await tokenMailedTo(server, email), password: 'a new password' },
   });
 
   await expect(driver.call(authApi.me)).rejects.toMatchObject({ status: 401 });

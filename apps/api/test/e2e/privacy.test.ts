@@ -13,6 +13,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { Client } from '../../../../dev/client.ts';
 import { PASSWORD, signUpCompany } from '../../../../test/support/company.ts';
 import { dumpOf, tablesWith } from '../../../../test/support/dump.ts';
+import { tokenMailedTo } from '../../../../test/support/mailed-links.ts';
 import { createOrder } from '../../../../test/support/orders.ts';
 import { assignedRoute, completeStops, SUCEAVA } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
@@ -133,12 +134,23 @@ test('deletion ends access and tracking at once, and the mailed link cancels it'
   expect((await login()).status).toBe(401);
   expect((await stranger.send(trackingApi.page, { params: order })).status).toBe(404);
 
-  await server.runJobs();
-  const [, token] = server.outbox.messages
-    .findLast(({ to }) => to === admin.user.email)
-    .text.match(/token=(\S+)/);
+  const token = await tokenMailedTo(server, admin.user.email);
   await stranger.call(linksApi.cancelDeletion, { body: { token } });
   expect((await login()).status).toBe(200);
+});
+
+test('a link that was mailed late cannot restore a company that is due to be erased', async () => {
+  const { admin } = await signUpCompany(server);
+  await admin.call(privacyApi.deleteCompany, { body: { password: PASSWORD } });
+  server.clock.advance(24 * 60);
+  const token = await tokenMailedTo(server, admin.user.email);
+
+  server.clock.advance(13.5 * 24 * 60);
+
+  await expect(admin.call(linksApi.cancelDeletion, { body: { token } })).rejects.toMatchObject({
+    code: 'LINK_EXPIRED',
+  });
+  server.clock.set(Date.now());
 });
 
 test("after 14 days no row, file or job of the company remains, and another's are untouched", async () => {

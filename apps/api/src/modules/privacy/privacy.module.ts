@@ -9,6 +9,8 @@ import { UsersModule } from '../users/users.module.ts';
 import { PrivacyController } from './privacy.controller.ts';
 import { ArchiveService } from './services/archive.service.ts';
 import { CompanyDataService } from './services/company-data.service.ts';
+import { CompanyErasureRepository } from './services/company-erasure.repository.ts';
+import { CompanyErasureService } from './services/company-erasure.service.ts';
 import { CompanyTablesRepository } from './services/company-tables.repository.ts';
 import { CustomerDataService } from './services/customer-data.service.ts';
 import { CustomerTracesRepository } from './services/customer-traces.repository.ts';
@@ -27,6 +29,8 @@ import { CustomerTracesRepository } from './services/customer-traces.repository.
   providers: [
     ArchiveService,
     CompanyDataService,
+    CompanyErasureRepository,
+    CompanyErasureService,
     CompanyTablesRepository,
     CustomerDataService,
     CustomerTracesRepository,

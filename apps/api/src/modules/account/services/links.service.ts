@@ -62,7 +62,9 @@ export class LinksService {
   async cancelDeletion(token: string) {
     const { companyId, requestedAt } = await this.tokens.verify('restoration', token);
     await this.db.transactionFor(companyId, async () => {
-      if (requestedAt !== (await this.company.deletionRequestedAt()))
+      // A mail that went out late holds a link that outlives the grace period.
+      const isTooLate = await this.company.isPastRestoring();
+      if (isTooLate || requestedAt !== (await this.company.deletionRequestedAt()))
         throw new AppError('LINK_EXPIRED');
       await this.company.update({ deletionRequestedAt: null });
     });

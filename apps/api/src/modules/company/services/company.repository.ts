@@ -31,6 +31,10 @@ export class CompanyRepository {
     return found(await this.db.tx.select().from(companies));
   }
 
+  async lock() {
+    return found(await this.db.tx.select().from(companies).for('no key update'));
+  }
+
   async insert(company: typeof companies.$inferInsert) {
     await this.db.tx.insert(companies).values(company);
   }

@@ -1,6 +1,8 @@
 import type { Language } from '@drumbun/shared/contracts/common';
 import type { Company } from '@drumbun/shared/contracts/company';
+import { DELETION_GRACE_DAYS } from '@drumbun/shared/contracts/privacy';
 import { Injectable } from '@nestjs/common';
+import { addDays } from 'date-fns/addDays';
 import { Clock } from '../../../common/clock.ts';
 import { Config } from '../../../common/config.ts';
 import { DirectoryRepository } from '../../../common/database/directory.repository.ts';
@@ -40,6 +42,12 @@ export class CompanyService {
 
   async deletionRequestedAt(): Promise<string | null> {
     return (await this.repository.get()).deletionRequestedAt;
+  }
+
+  /** Locks the company, so that erasing it and restoring it cannot both begin. */
+  async isPastRestoring(): Promise<boolean> {
+    const { deletionRequestedAt: asked } = await this.repository.lock();
+    return !!asked && addDays(asked, DELETION_GRACE_DAYS) <= this.clock.now();
   }
 
   update(changes: Partial<CompanyRow>) {

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { sql, type SQL } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { streamRows } from '../../../common/database/stream-rows.ts';
-import { companies } from '../../../schema/companies.ts';
 
 /** Keys to the company's accounts and pages, and what is only derived from other tables. */
 const WITHHELD_TABLES = ['directory', 'sessions', 'order_terms', 'order_tallies'];
@@ -38,12 +37,6 @@ export class CompanyTablesRepository {
       sql`select id from photos where ${orderIds ? sql`order_id = any(${sql.param(orderIds)})` : sql`true`}`,
     );
     return rows.map(({ id }) => id);
-  }
-
-  /** Every company table's rows go with their company. */
-  async eraseCompany() {
-    await this.db.tx.delete(companies);
-    await this.db.tx.execute(sql`select drop_jobs_of(${this.db.companyId})`);
   }
 
   private async tablesWith(column: string): Promise<string[]> {
