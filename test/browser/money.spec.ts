@@ -15,7 +15,7 @@ test("acceptance 6: a driver's 150 RON shows at once under their cash", async ({
   await assignedRoute(company, [order]);
   await openAs(page, dispatcher, '/orders');
   await page.getByRole('tab', { name: 'Financial' }).click();
-  await page.getByRole('tab', { name: 'Last 7 days' }).click();
+  await page.getByRole('tab', { name: '7 days' }).click();
   await expect(page.getByText('No payments in this period')).toBeVisible();
 
   await pay(driver, order, { amount: 150, currency: 'RON', method: 'cash' });
@@ -93,6 +93,6 @@ test("an order's money is followed from its tariff to the handover @desk", async
   await expect(page.getByText('All cash has been handed over')).toBeVisible();
 
   await openAs(page, driver, '/my-cash');
-  await page.getByRole('tab', { name: 'Last 7 days' }).click();
+  await page.getByRole('tab', { name: '7 days' }).click();
   await expect(page.getByRole('button', { name: '18.75 RON' })).toBeVisible();
 });

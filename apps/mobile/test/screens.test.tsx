@@ -78,6 +78,18 @@ test('the van is followed from Start to Finish, and at no other time', async () 
   expect(locator.stop).toHaveBeenCalled();
 });
 
+test('a finished route stays on show until the driver picks the next one', async () => {
+  const next = { ...aRoute([['pickup', anOrder('B2')]], 'assigned'), number: 8 };
+  await aPhone(next, aRoute([['delivery', anOrder('B1')]])).open();
+
+  await tap('Delivered', 'Save', 'Finish route', 'Finish route');
+  shows(/Hand in the cash/);
+  lacks('Start route');
+
+  await tap(/Route 8/);
+  shows('Start route');
+});
+
 test('offline, a new weight changes what is due, and the bag counts payments less expenses', async () => {
   const order = anOrder('B1', { price: 150, tariff: { perKg: 5, minimum: 50 } });
   const { api } = await openedAt(['pickup', order]);

@@ -48,8 +48,8 @@ export interface DeviceServices {
   files: Files;
   camera: Camera;
   locator: Locator;
-  /** Calls back whenever the network returns, until the returned function is called. */
-  watchNetwork(onOnline: () => void): () => void;
+  /** Calls back whenever the network goes or returns, until the returned function is called. */
+  watchNetwork(onChange: () => void): () => void;
   openLink(url: string): Promise<unknown>;
   /** Opens the device's own maps app on an address, or on `lat,lon`. */
   navigateTo(destination: string): Promise<unknown>;

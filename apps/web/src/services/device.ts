@@ -17,8 +17,10 @@ export const deviceServices: DeviceServices = {
   openSettings: null,
   openLink,
   navigateTo: (destination) => openLink(MAPS + encodeURIComponent(destination)),
-  watchNetwork(onOnline) {
-    addEventListener('online', onOnline);
-    return () => removeEventListener('online', onOnline);
+  watchNetwork(onChange) {
+    const watching = new AbortController();
+    for (const event of ['online', 'offline'])
+      addEventListener(event, onChange, { signal: watching.signal });
+    return () => watching.abort();
   },
 };

@@ -19,6 +19,5 @@ export const deviceServices: DeviceServices = {
   openSettings,
   openLink: openURL,
   navigateTo: (destination) => openURL(MAPS + encodeURIComponent(destination)),
-  watchNetwork: (onOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => isConnected && onOnline()),
+  watchNetwork: (onChange) => NetInfo.addEventListener(onChange),
 };

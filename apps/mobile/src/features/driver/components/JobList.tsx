@@ -12,7 +12,7 @@ import { dotted } from '../../../i18n/dotted';
 import { useFormat } from '../../../i18n/useFormat';
 import { colors } from '../../../theme/theme';
 import type { ChosenJobs } from '../hooks/useChosenJobs';
-import { labelOf, type Job } from '../model/visits';
+import { labelAmong, type Job } from '../model/visits';
 import { useVisitText } from '../text/visit';
 
 /** A depot may hand over a hundred orders at once. */
@@ -24,7 +24,12 @@ export function JobList({ jobs, chosen }: { jobs: Job[]; chosen: ChosenJobs }) {
   return (
     <Column gap="sm">
       {jobs.slice(0, limit).map((job) => (
-        <JobRow key={job.stop.id} job={job} chosen={jobs.length > 1 ? chosen : undefined} />
+        <JobRow
+          key={job.stop.id}
+          job={job}
+          label={labelAmong(jobs, job)}
+          chosen={jobs.length > 1 ? chosen : undefined}
+        />
       ))}
       {jobs.length > limit && (
         <Button
@@ -37,7 +42,7 @@ export function JobList({ jobs, chosen }: { jobs: Job[]; chosen: ChosenJobs }) {
   );
 }
 
-function JobRow({ job, chosen }: { job: Job; chosen?: ChosenJobs }) {
+function JobRow({ job, label, chosen }: { job: Job; label: string; chosen?: ChosenJobs }) {
   const t = useVisitText();
   const common = useCommonText();
   const format = useFormat();
@@ -57,10 +62,7 @@ function JobRow({ job, chosen }: { job: Job; chosen?: ChosenJobs }) {
         {common('pieces', { count: piecesOf(parcels) })} · {format.kg(weightOf(parcels))}
       </Text>
       <Text variant="small" muted>
-        {dotted([
-          chosen || !stop.side ? labelOf(job) : order.awb,
-          ...parcels.map((each) => each.description),
-        ])}
+        {dotted([label, ...parcels.map((each) => each.description)])}
       </Text>
       {order.payments
         .filter(({ stopId }) => stopId === stop.id)
@@ -79,7 +81,7 @@ function JobRow({ job, chosen }: { job: Job; chosen?: ChosenJobs }) {
         {chosen ? (
           <Column grow>
             <Checkbox
-              label={labelOf(job)}
+              label={label}
               value={chosen.jobs.includes(job)}
               onChange={(ticked) => chosen.choose(job, ticked)}
             >

@@ -1,4 +1,6 @@
 import { addressOf } from '@drumbun/shared/rules/address';
+import { piecesOf, weightOf } from '@drumbun/shared/rules/parcels';
+import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -9,6 +11,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCommonText } from '../../../i18n/common';
 import { dotted } from '../../../i18n/dotted';
+import { useFormat } from '../../../i18n/useFormat';
 import { colors, radius, space, tones } from '../../../theme/theme';
 import { LegLine } from '../../routes/components/LegLine';
 import { useVisitWords } from '../hooks/useVisitWords';
@@ -66,14 +69,18 @@ function StopRow({
   onPick,
 }: Pick<Props, 'onPick'> & { visit: Visit; isShown: boolean }) {
   const common = useCommonText();
+  const format = useFormat();
   const { titleOf, timeOf } = useVisitWords();
   const { stop, party, jobs } = visit;
   const { fill, ink } = isShown
     ? { fill: colors.primaryDark, ink: colors.onDark }
     : tones[isOpen(stop) ? 'calm' : 'quiet'];
+  const parcels = jobs.flatMap(({ order }) => order.parcels);
   const details = [
-    party && addressOf(party),
+    party && formatPhone(party.phone),
     (jobs.length > 1 || !party) && common('orders', { count: jobs.length }),
+    common('pieces', { count: piecesOf(parcels) }),
+    format.kg(weightOf(parcels)),
   ];
 
   return (
@@ -88,6 +95,7 @@ function StopRow({
           {titleOf(visit)}
         </Text>
         <Text variant="small" muted>
+          {party && `${addressOf(party)}\n`}
           {dotted(details)}
         </Text>
         <Row wrap>

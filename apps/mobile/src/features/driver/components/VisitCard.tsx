@@ -1,5 +1,6 @@
 import { addressOf } from '@drumbun/shared/rules/address';
 import { whatsAppLink } from '@drumbun/shared/rules/links';
+import { formatPhone } from '@drumbun/shared/rules/phone';
 import { isOpen } from '@drumbun/shared/rules/stops';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -56,6 +57,11 @@ export function VisitCard({ visit, total, chosen, children }: Props) {
           {titleOf(visit)}
         </Text>
         {!!address && <Text selectable>{address}</Text>}
+        {party && (
+          <Text selectable muted>
+            {formatPhone(party.phone)}
+          </Text>
+        )}
         {isOpen(stop) && stop.legKm > 0 && <LegLine {...stop} />}
       </Column>
       <Row align="stretch">

@@ -7,7 +7,7 @@ import { useOfflineWork } from '../../../store/offline';
 /** A push tells of most changes at once; this catches the rest, such as new ETAs. */
 const REFRESH_MS = 60_000;
 
-/** Sends and refreshes at the moments when a connection is likely to be back. */
+/** Sends and refreshes at the moments when a connection is likely to be back, or gone. */
 export function useSyncTriggers(isDriver: boolean) {
   const { watchNetwork } = useServices();
   const { queue, fixes, keeper } = useOfflineWork();

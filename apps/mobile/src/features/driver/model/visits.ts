@@ -31,6 +31,13 @@ export const nameOf = (job: Job) => (partyOf(job) ?? job.order.recipient).name;
 
 export const labelOf = (job: Job) => `${job.order.awb} · ${nameOf(job)}`;
 
+/** Tells a visit's orders apart: by their customers or, if they share one, by where each goes. */
+export function labelAmong(jobs: Job[], job: Job) {
+  const { awb, recipient } = job.order;
+  if (!job.stop.side || jobs.some((each) => nameOf(each) !== nameOf(job))) return labelOf(job);
+  return job.stop.kind === 'pickup' ? `${awb} → ${recipient.name}` : awb;
+}
+
 export const namesOf = (jobs: Job[]) => [...new Set(jobs.map(nameOf))].join(', ');
 
 const placeKeys = new WeakMap<Party, string>();

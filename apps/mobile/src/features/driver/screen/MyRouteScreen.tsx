@@ -1,6 +1,7 @@
-import { useState } from 'react';
 import { Chips } from '../../../components/ui/Chips';
 import { useCommonText } from '../../../i18n/common';
+import { useFormat } from '../../../i18n/useFormat';
+import { useChosenRoute } from '../hooks/useChosenRoute';
 import { useWorkedRoutes } from '../hooks/useWorkedRoutes';
 import { useRouteText } from '../text/route';
 import { NoRouteScreen } from './NoRouteScreen';
@@ -9,18 +10,18 @@ import { RouteScreen } from './RouteScreen';
 export function MyRouteScreen() {
   const t = useRouteText();
   const common = useCommonText();
+  const format = useFormat();
   const routes = useWorkedRoutes() ?? [];
-  const [chosenId, setChosenId] = useState<string>();
-  const route = routes.find(({ id }) => id === chosenId) ?? routes[0];
+  const { route, choose } = useChosenRoute(routes);
   if (!route) return <NoRouteScreen />;
 
-  const options = routes.map(({ id, number, status }) => ({
+  const options = routes.map(({ id, number, status, startAt }) => ({
     value: id,
     label: common('routeNumber', { number }),
-    detail: common(`route.${status}`),
+    detail: status === 'assigned' ? format.weekday(startAt) : common(`route.${status}`),
   }));
   const switcher = routes.length > 1 && (
-    <Chips tabs label={t('routes')} options={options} value={route.id} onChange={setChosenId} />
+    <Chips tabs label={t('routes')} options={options} value={route.id} onChange={choose} />
   );
   return <RouteScreen key={route.id} route={route} switcher={switcher} />;
 }

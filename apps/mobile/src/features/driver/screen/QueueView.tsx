@@ -31,6 +31,8 @@ export function QueueView({ items, onSend, onDismiss }: Props) {
       ) : (
         <Card grow style={styles.list}>
           <FlashList
+            // Its rows hold nothing to focus, and a keyboard must still scroll it.
+            tabIndex={0}
             data={items}
             keyExtractor={({ id }) => id}
             ItemSeparatorComponent={Divider}

@@ -9,7 +9,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Layout';
+import { Column, Row } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
@@ -96,54 +96,56 @@ export function RouteView(props: Props) {
       footer={!isDesk && nextStep}
     >
       <Row grow align="stretch" gap="xl">
-        <ScrollView ref={scroller} style={styles.scroller} contentContainerStyle={styles.cards}>
-          {switcher}
-          <RejectedNotice />
-          <ConnectionNotice />
-          {isActive && <TrackingNotice />}
-          {route.status === 'assigned' && (
-            <Banner tone="calm" text={t('startsAt', { time: format.dateTime(route.startAt) })} />
-          )}
-          {route.status !== 'finished' && <RouteChanges routeId={route.id} visits={all} />}
+        <Column grow gap="sm" style={isDesk && styles.pane}>
+          <ScrollView ref={scroller} style={styles.scroller} contentContainerStyle={styles.cards}>
+            {switcher}
+            <RejectedNotice />
+            <ConnectionNotice />
+            {isActive && <TrackingNotice />}
+            {route.status === 'assigned' && (
+              <Banner tone="calm" text={t('startsAt', { time: format.dateTime(route.startAt) })} />
+            )}
+            {route.status !== 'finished' && <RouteChanges routeId={route.id} visits={all} />}
 
-          {shown ? (
-            <VisitCard key={shown.stop.id} visit={shown} total={all.length} chosen={chosen}>
-              {route.status !== 'assigned' && (
-                <OtherActions
-                  visit={shown}
-                  disabled={chosen.jobs.length === 0}
-                  onOpen={(sheet) => onOpenFor(sheet, chosen.jobs)}
-                />
+            {shown ? (
+              <VisitCard key={shown.stop.id} visit={shown} total={all.length} chosen={chosen}>
+                {route.status !== 'assigned' && (
+                  <OtherActions
+                    visit={shown}
+                    disabled={chosen.jobs.length === 0}
+                    onOpen={(sheet) => onOpenFor(sheet, chosen.jobs)}
+                  />
+                )}
+                {isActive && isOpen(shown.stop) && !shown.awaitsPickup && (
+                  <Button
+                    tone="quiet"
+                    icon={ScanBarcode}
+                    label={scanText('scanLabels')}
+                    disabled={chosen.jobs.length === 0}
+                    onPress={() => onOpenFor('scan', chosen.jobs)}
+                  />
+                )}
+              </VisitCard>
+            ) : (
+              <RouteEndCard route={route} />
+            )}
+
+            <OnVanCard jobs={leftOnVan(route)} onUnload={(jobs) => onOpenFor('depot', jobs)} />
+            <Row align="stretch">
+              {isActive && (
+                <QuickAction icon={PackagePlus} label={t('newParcel')} onPress={onNewParcel} />
               )}
-              {isActive && isOpen(shown.stop) && !shown.awaitsPickup && (
-                <Button
-                  tone="quiet"
-                  icon={ScanBarcode}
-                  label={scanText('scanLabels')}
-                  disabled={chosen.jobs.length === 0}
-                  onPress={() => onOpenFor('scan', chosen.jobs)}
-                />
+              <CargoAction route={route} visits={visits} />
+              <QuickAction icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
+              {isActive && shown && (
+                <QuickAction icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />
               )}
-            </VisitCard>
-          ) : (
-            <RouteEndCard route={route} />
-          )}
+            </Row>
+          </ScrollView>
           {isDesk && nextStep}
-
-          <OnVanCard jobs={leftOnVan(route)} onUnload={(jobs) => onOpenFor('depot', jobs)} />
-          <Row align="stretch">
-            {isActive && (
-              <QuickAction icon={PackagePlus} label={t('newParcel')} onPress={onNewParcel} />
-            )}
-            <CargoAction route={route} visits={visits} />
-            <QuickAction icon={Fuel} label={t('expense')} onPress={() => onOpen('expense')} />
-            {isActive && shown && (
-              <QuickAction icon={Flag} label={t('finish')} onPress={() => onOpen('finish')} />
-            )}
-          </Row>
-        </ScrollView>
+        </Column>
         {isDesk && (
-          <Card grow title={t('allStops')} style={styles.list}>
+          <Card grow title={t('allStops')} style={styles.pane}>
             <StopList visits={all} shown={shown} onPick={visits.show} />
           </Card>
         )}
@@ -157,5 +159,5 @@ const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -space.lg },
   cards: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   listButton: { width: 76 },
-  list: { marginBottom: space.xxl },
+  pane: { marginBottom: space.xxl },
 });

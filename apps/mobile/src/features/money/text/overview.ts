@@ -4,7 +4,7 @@ export const useMoneyText = defineText('money', {
   en: {
     period: 'Period',
     'period.today': 'Today',
-    'period.week': 'Last 7 days',
+    'period.week': '7 days',
     'period.month': 'This month',
     'period.lastMonth': 'Last month',
     'period.year': 'This year',
@@ -45,7 +45,7 @@ export const useMoneyText = defineText('money', {
   ro: {
     period: 'Perioadă',
     'period.today': 'Azi',
-    'period.week': 'Ultimele 7 zile',
+    'period.week': '7 zile',
     'period.month': 'Luna aceasta',
     'period.lastMonth': 'Luna trecută',
     'period.year': 'Anul acesta',

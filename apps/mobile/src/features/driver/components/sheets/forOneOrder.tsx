@@ -4,7 +4,7 @@ import { List, ListRow } from '../../../../components/ui/List';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { useFormat } from '../../../../i18n/useFormat';
 import { owedAt } from '../../model/money';
-import { labelOf, type Job } from '../../model/visits';
+import { labelAmong, type Job } from '../../model/visits';
 import { useVisitText } from '../../text/visit';
 import type { JobSheetProps, JobsSheetProps } from './props';
 
@@ -24,7 +24,7 @@ export function forOneOrder(JobSheet: ComponentType<JobSheetProps>) {
           {jobs.map((job) => (
             <ListRow
               key={job.stop.id}
-              title={labelOf(job)}
+              title={labelAmong(jobs, job)}
               subtitle={`${format.kg(weightOf(job.order.parcels))} · ${owed(job)}`}
               onPress={() => setStopId(job.stop.id)}
             />
