@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { importField, importsApi } from '@drumbun/shared/contracts/imports';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import ExcelJS from 'exceljs';
-import { zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { signUpCompany } from '../../../../test/support/company.ts';
 import { csvOf, HEADERS, workbookOf } from '../../../../test/support/order-files.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
@@ -222,7 +222,9 @@ test('a file that cannot be read whole is refused with its cause', async () => {
     ['FILE_COLUMN_TWICE', csvOf([[...HEADERS, 'Weight'], MARIA])],
     ['FILE_SEVERAL_SHEETS', await workbookOf({ Ian: CLEAN, Feb: CLEAN })],
     ['FILE_TOO_MANY_CELLS', csvOf([HEADERS, ...Array(20_001).fill(['x'])])],
-    ['FILE_TOO_MANY_CELLS', zipOf(new Uint8Array(Buffer.from('<c r="XFD1048576"><v>1</v></c>')))],
+    ['FILE_TOO_MANY_CELLS', zipOf(strToU8('<c r="XFD1048576"><v>1</v></c>'))],
+    // The reference spans several of the chunks in which a part is measured.
+    ['FILE_TOO_MANY_CELLS', zipOf(strToU8(`<c r${' '.repeat(100_000)}="XFD1048576"/>`))],
     ['FILE_UNPACKS_TOO_LARGE', zipOf(new Uint8Array(61_000_000))],
   ];
 

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Database } from '@drumbun/api/common/database/database';
-import { OrderIntakeService } from '@drumbun/api/modules/orders/services/order-intake.service';
 import { OrdersService } from '@drumbun/api/modules/orders/services/orders.service';
-import { newOrder } from '@drumbun/shared/contracts/order';
 import { orderEntryApi } from '@drumbun/shared/contracts/order-entry';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { tariffsApi } from '@drumbun/shared/contracts/tariffs';
 import { range, uniq } from 'es-toolkit';
 import { signUpCompany } from '../../../../test/support/company.ts';
 import { pay } from '../../../../test/support/money.ts';
-import { createOrder, createOrders, orderBody } from '../../../../test/support/orders.ts';
+import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { assignedRoute, completeStop, stopOf } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 
@@ -139,13 +137,7 @@ describe('finding', () => {
     await server.sql(`insert into counters (company_id, name, value) values ($1, 'orders', 4060)`, [
       companyId,
     ]);
-    const caller = { companyId, userId: dispatcher.user.id, role: 'dispatcher' };
-    const bodies = range(110).map((index) => newOrder.parse(orderBody({}, index)));
-    const created = await server.app
-      .get(Database)
-      .transactionFor(companyId, () =>
-        server.app.get(OrderIntakeService).createMany(caller, bodies),
-      );
+    const created = await createOrders(dispatcher, 110);
 
     for (const query of [{ tab: 'pickup' }, { q: '0740' }]) {
       const pages = [await list(dispatcher, query)];

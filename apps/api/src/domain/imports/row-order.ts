@@ -7,8 +7,8 @@ import { explainIssue } from '@drumbun/shared/errors/issues';
 import { momentAt } from '@drumbun/shared/rules/calendar';
 import { compact, uniq } from 'es-toolkit';
 import { currencyIn } from '../money/currency-words.ts';
-import { countryIn, methodIn, phoneIn } from './cells.ts';
 import { dateIn } from '../typed/dates.ts';
+import { countryIn, methodIn, phoneIn } from './cells.ts';
 import { sideNamedIn } from './headers.ts';
 import { RowReader } from './row-reader.ts';
 
@@ -32,11 +32,13 @@ export const addressIn = (row: RowReader, side: Side): Address => ({
 
 /** The row as an order; undefined if anything is wrong, which is then in `row.errors`. */
 export function orderIn(row: RowReader, context: RowContext): OrderFields | undefined {
-  const amounts = { codAmount: row.number('codAmount'), price: row.number('price') };
+  const codAmount = row.number('codAmount');
+  const price = row.number('price');
   const value = row.number('value');
   const result = orderFields.safeParse(
     {
-      ...amounts,
+      codAmount,
+      price,
       sender: partyIn(row, 'sender', context),
       recipient: partyIn(row, 'recipient', context),
       parcels: [
@@ -48,7 +50,7 @@ export function orderIn(row: RowReader, context: RowContext): OrderFields | unde
           hsCode: row.text('hsCode').replace(/[. ]/g, ''),
         },
       ],
-      currency: currencyOf(row, context, Boolean(amounts.codAmount || amounts.price || value)),
+      currency: currencyOf(row, context, Boolean(codAmount || price || value)),
       paymentMethod: row.read('paymentMethod', methodIn) ?? 'cash',
       payer: row.read('payer', sideNamedIn),
       requestedPickup: windowIn(row, 'pickupDate', 'sender', context),
@@ -67,15 +69,15 @@ export function orderIn(row: RowReader, context: RowContext): OrderFields | unde
 }
 
 function partyIn(row: RowReader, side: Side, { located }: RowContext) {
-  const address = addressIn(row, side);
+  const { country, ...address } = addressIn(row, side);
   const { place, candidates = [] } = located[side] ?? {};
   const [found, another] = uniq((place ? [place] : candidates).map(({ country }) => country));
   return {
-    ...address,
     country:
-      address.country ??
+      country ??
       (another ? undefined : found) ??
       row.refuse(`${side}.country`, { code: 'COUNTRY_UNKNOWN' }),
+    ...address,
     name: row.text(`${side}.name`),
     phone: row.read(`${side}.phone`, phoneIn),
     email: row.text(`${side}.email`),

@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import readExcelFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
@@ -9,6 +9,8 @@ import { tooManyCells } from '../../../domain/imports/order-table.ts';
 const MAX_UNPACKED_MB = 60;
 const MAX_PARTS = 500;
 const MAX_CELLS = 4_000_000;
+/** Excel's longest cell, with every character escaped. */
+const MAX_ELEMENT_BYTES = 250_000;
 
 export async function readWorkbook(bytes: Buffer): Promise<{ name: string; rows: Cell[][] }[]> {
   const sheets = await readExcelFile(await vetted(bytes));
@@ -24,8 +26,8 @@ const plain = (cell: unknown) =>
     ? new Date(+cell + 30_000).toJSON()?.slice(0, 16).replace('T', ' ')
     : (cell as Cell);
 
-/** The reader unpacks whatever it is given, so it gets only parts that were measured, uncompressed. */
-async function vetted(bytes: Buffer): Promise<Buffer> {
+/** The reader unpacks whatever it is given, so it gets only the parts that were measured. */
+async function vetted(bytes: Buffer): Promise<Readable> {
   const source = await fromBufferPromise(bytes);
   const copy = new ZipFile();
   let size = 0;
@@ -38,25 +40,32 @@ async function vetted(bytes: Buffer): Promise<Buffer> {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
 
     // yauzl fails as soon as a part outgrows the size that it declared.
-    const part = await buffer(await source.openReadStreamPromise(entry));
-    cells += gridSizeOf(part.toString('latin1'));
+    cells += await gridSizeOf(await source.openReadStreamPromise(entry));
     if (cells > MAX_CELLS) throw tooManyCells();
-    copy.addBuffer(part, entry.fileName, { compress: false });
+    copy.addReadStreamLazy(entry.fileName, { compress: false }, (use) =>
+      source.openReadStream(entry, use),
+    );
   }
   copy.end();
-  return buffer(copy.outputStream);
+  return copy.outputStream as Readable;
 }
 
 /** The reader fills in every cell up to the last row and column that a sheet names. */
-function gridSizeOf(xml: string) {
+async function gridSizeOf(part: Readable) {
   let rows = 0;
   let columns = 1;
-  for (const [, letters = '', row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
-    rows = Math.max(rows, Number(row));
-    columns = Math.max(
-      columns,
-      [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
-    );
+  let openTag = '';
+  for await (const chunk of part.setEncoding('latin1')) {
+    const xml = openTag + chunk;
+    openTag = xml.slice(Math.max(0, xml.lastIndexOf('<')));
+    if (openTag.length > MAX_ELEMENT_BYTES) throw new AppError('FILE_UNREADABLE');
+    for (const [, letters = '', row] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)(\d+)/g)) {
+      rows = Math.max(rows, Number(row));
+      columns = Math.max(
+        columns,
+        [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
+      );
+    }
   }
   return rows * columns;
 }

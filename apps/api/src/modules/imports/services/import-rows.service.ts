@@ -50,7 +50,7 @@ export class ImportRowsService {
       const good = batch.flatMap((row, index) => {
         const located = { sender: found[2 * index], recipient: found[2 * index + 1] };
         const order = orderIn(row, { located, currency, datesInDoubt, timeZone: company.timeZone });
-        return order ? { ...order, id: idOf(order, row), row: row.row.number } : [];
+        return order ? { id: idOf(order, row), row: row.row.number, ...order } : [];
       });
 
       await this.db.transaction(async () => {

@@ -18,8 +18,8 @@ export function fromRow(row: typeof orders.$inferSelect): StoredOrder {
 }
 
 export const toRow = ({ codAmount, price, tariff, ...same }: StoredOrder) => ({
-  ...same,
   codMinor: toMinor(codAmount),
   priceMinor: toMinor(price),
   tariff: tariff && { perKgMinor: toMinor(tariff.perKg), minimumMinor: toMinor(tariff.minimum) },
+  ...same,
 });

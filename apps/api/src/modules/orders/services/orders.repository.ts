@@ -62,7 +62,7 @@ export class OrdersRepository {
 
   /** Gives back those whose id was not stored yet. */
   async insertNew(drafts: (StoredOrder & { number: number })[]) {
-    const rows = drafts.map((draft) => ({ ...toRow(draft), number: draft.number }));
+    const rows = drafts.map((draft) => ({ number: draft.number, ...toRow(draft) }));
     const ending = sql`on conflict (company_id, id) do nothing returning id`;
     const inserted = new Set(
       (await insertMany(this.db.tx, orders, rows, ending)).map(({ id }) => id),
