@@ -79,3 +79,5 @@ export async function busyCompany(server: TestServer, existing?: TestCompany) {
   );
   return { ...company, ids: { ...ids, toDepot: ids.depot, request: randomUUID() } as typeof ids };
 }
+
+export type BusyCompany = Awaited<ReturnType<typeof busyCompany>>;

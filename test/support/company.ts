@@ -15,11 +15,8 @@ export async function hire(admin: Person, role: Role, name: string) {
   return Person.signIn(admin.url, login);
 }
 
-/** A new, confirmed company with one person in each role. */
-export async function signUpCompany(
-  { url, sql }: Pick<TestServer, 'url' | 'sql'>,
-  language: Language = 'en',
-) {
+/** The admin of a new company, which is not confirmed yet. */
+export async function signUp(url: string, language: Language = 'en') {
   const body = {
     company: 'Bucovina Express',
     name: 'Ana Munteanu',
@@ -27,7 +24,15 @@ export async function signUpCompany(
     password: PASSWORD,
     language,
   };
-  const admin = new Person(url, await new Client(url).call(authApi.signUp, { body }));
+  return new Person(url, await new Client(url).call(authApi.signUp, { body }));
+}
+
+/** A new, confirmed company with one person in each role. */
+export async function signUpCompany(
+  { url, sql }: Pick<TestServer, 'url' | 'sql'>,
+  language?: Language,
+) {
+  const admin = await signUp(url, language);
   await sql('update companies set confirmed_at = now() where id = $1', [admin.user.companyId]);
   const [dispatcher, driver] = await Promise.all([
     hire(admin, 'dispatcher', 'Dana Ilieș'),

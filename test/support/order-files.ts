@@ -1,4 +1,5 @@
 import ExcelJS from 'exceljs';
+import { orderBody } from './orders.ts';
 
 export const HEADERS = [
   'Expeditor',
@@ -12,6 +13,23 @@ export const HEADERS = [
   'Ramburs',
   'Monedă',
 ];
+
+/** A row under `HEADERS`. Each `index` has its own phones and addresses. */
+export function orderRow(index: number) {
+  const { sender, recipient } = orderBody({}, index);
+  return [
+    sender.name,
+    sender.phone,
+    `Str. Morii ${index}, ${sender.locality}`,
+    recipient.name,
+    recipient.phone,
+    `${index} Mill Lane`,
+    recipient.postcode,
+    1 + (index % 40),
+    index % 90,
+    'GBP',
+  ];
+}
 
 export const csvOf = (rows: unknown[][], separator = ',') =>
   new Blob([

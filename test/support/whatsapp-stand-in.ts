@@ -6,7 +6,7 @@ import { notificationsApi } from '@drumbun/shared/contracts/notifications';
 import express from 'express';
 import { z } from 'zod';
 
-const ACCOUNT = {
+export const WHATSAPP_ACCOUNT = {
   WHATSAPP_TOKEN: 'stand-in-token',
   WHATSAPP_PHONE_NUMBER_ID: '1234567890',
   WHATSAPP_APP_SECRET: 'stand-in-secret',
@@ -41,7 +41,7 @@ const templateMessage = z.strictObject({
 type TemplateMessage = z.infer<typeof templateMessage>;
 
 function refusalOf(request: express.Request) {
-  if (request.get('Authorization') !== `Bearer ${ACCOUNT.WHATSAPP_TOKEN}`) return 190;
+  if (request.get('Authorization') !== `Bearer ${WHATSAPP_ACCOUNT.WHATSAPP_TOKEN}`) return 190;
   const template = templateMessage.safeParse(request.body).data?.template;
   if (!template) return 100;
   const approved: Record<string, Record<string, string>> = WHATSAPP_TEMPLATES;
@@ -50,7 +50,11 @@ function refusalOf(request: express.Request) {
 }
 
 /** Calls a server's webhook as Meta does. */
-const callWebhook = (serverUrl: string, value: object, secret = ACCOUNT.WHATSAPP_APP_SECRET) => {
+export const callWebhook = (
+  serverUrl: string,
+  value: object,
+  secret = WHATSAPP_ACCOUNT.WHATSAPP_APP_SECRET,
+) => {
   const entry = [{ id: '1', changes: [{ field: 'messages', value }] }];
   const body = JSON.stringify({ object: 'whatsapp_business_account', entry });
   const signature = createHmac('sha256', secret).update(body).digest('hex');
@@ -69,7 +73,7 @@ export async function startWhatsAppStandIn() {
 
   const server = express()
     .post(
-      `/:version/${ACCOUNT.WHATSAPP_PHONE_NUMBER_ID}/messages`,
+      `/:version/${WHATSAPP_ACCOUNT.WHATSAPP_PHONE_NUMBER_ID}/messages`,
       express.json(),
       (request, response) => {
         requests.push(request.body);
@@ -88,10 +92,9 @@ export async function startWhatsAppStandIn() {
   const { port } = server.address() as AddressInfo;
 
   return {
-    env: { ...ACCOUNT, WHATSAPP_API_URL: `http://127.0.0.1:${port}` },
+    env: { ...WHATSAPP_ACCOUNT, WHATSAPP_API_URL: `http://127.0.0.1:${port}` },
     requests,
     faults,
-    callWebhook,
     stop() {
       server.close().closeAllConnections();
       return once(server, 'close');

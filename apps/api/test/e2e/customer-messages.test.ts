@@ -6,7 +6,7 @@ import { createOrder } from '../../../../test/support/orders.ts';
 import { assignedRoute, completeStop } from '../../../../test/support/routes.ts';
 import { startServer } from '../../../../test/support/server.ts';
 import { startSmtpStandIn } from '../../../../test/support/smtp-stand-in.ts';
-import { startWhatsAppStandIn } from '../../../../test/support/whatsapp-stand-in.ts';
+import { callWebhook, startWhatsAppStandIn } from '../../../../test/support/whatsapp-stand-in.ts';
 import { createMessageSender } from '../../src/modules/notifications/integrations/create-message-sender.ts';
 
 let server, smtp, whatsApp, sender;
@@ -37,11 +37,11 @@ async function pickedUp(overrides, index = customers++) {
 
 const sentTo = ({ phone }) => whatsApp.requests.filter(({ to }) => to === phone);
 const report = ({ biz_opaque_callback_data }, status, code) =>
-  whatsApp.callWebhook(server.url, {
+  callWebhook(server.url, {
     statuses: [{ status, biz_opaque_callback_data, errors: code && [{ code }] }],
   });
 const reply = ({ phone }, body, seconds, secret) =>
-  whatsApp.callWebhook(
+  callWebhook(
     server.url,
     { messages: [{ from: phone.slice(1), timestamp: `${1.8e9 + seconds}`, text: { body } }] },
     secret,

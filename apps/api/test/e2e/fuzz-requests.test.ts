@@ -9,17 +9,18 @@ import { busyCompany } from '../../../../test/support/busy-company.ts';
 import { dumpOf } from '../../../../test/support/dump.ts';
 import { exampleRequest } from '../../../../test/support/example-request.ts';
 import { variationsOf } from '../../../../test/support/fuzz/requests.ts';
-import { SCALE, SEED } from '../../../../test/support/fuzz/settings.ts';
+import { runs, SCALE, SEED } from '../../../../test/support/fuzz/settings.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { getRoute } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { SET_UP_ENV, SET_UPS } from '../../../../test/support/set-ups/all.ts';
 import { servedContracts } from '../../src/common/http/served-contracts.ts';
 import { Log } from '../../src/common/log.ts';
 
 const ENDS_SOMETHING = /^DELETE|cancel|finish|close|remove|move$|erasure|assign/;
 const THEIR_CUSTOMER = 'Zamfira Hrișcu';
 
-const server = serverForFile({ env: { LOG_LEVEL: 'silent' } });
+const server = serverForFile({ env: { ...SET_UP_ENV, LOG_LEVEL: 'silent' } });
 const endpoints = () => servedContracts(server.app).filter((each) => each !== systemApi.changes);
 
 let theirs, faults;
@@ -95,6 +96,32 @@ test.each(range(SCALE).map((round) => 1000 * SEED + round))(
     expect(accepted).toBeGreaterThan(turns.length / 4);
   },
 );
+
+test('each call that needs set-up is accepted, and no variation of it breaks the server', async () => {
+  const ours = await busyCompany(server);
+  const ids = [randomUUID(), ...Object.values(ours.ids)];
+  const flaws = [];
+
+  for (const [contract, setUp] of SET_UPS) {
+    await server.sql('delete from throttles');
+    const { request, by = ours.admin, body = contract.body, undo } = await setUp(ours, server);
+    const { file, ...example } = request;
+    const varied = fc.sample(variationsOf({ ...contract, body }, example, ids), runs(8));
+    let isAccepted = false;
+    // The example goes last, since it would leave the variations nothing to act on.
+    for (const each of [...varied, example]) {
+      const response = await by.send(contract, { ...each, file });
+      const flaw = await flawIn(response, contract, each);
+      if (flaw) flaws.push([contract.path, JSON.stringify(each), flaw]);
+      isAccepted ||= response.ok;
+    }
+    if (!isAccepted) flaws.push([contract.path, 'was never accepted']);
+    await undo?.();
+  }
+  await server.runJobs();
+
+  expect({ flaws, faults }).toEqual({ flaws: [], faults: [] });
+});
 
 test.each([
   ['cut-off JSON', 'application/json', '{"id": "'],
