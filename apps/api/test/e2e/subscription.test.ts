@@ -43,6 +43,7 @@ test('from no plans, through a trial that lapses, to a paid plan that limits dri
   const page = await (await admin.send(subscriptionApi.print, { params: request })).text();
   for (const fact of ['298.50', request.reference, 'RO49AAAA', '&lt;Express&gt;'])
     expect(page).toContain(fact);
+  expect((await admin.call(subscriptionApi.get)).payTo.iban).toBe('RO49AAAA1B31007593840000');
 
   await server.app
     .get(Database)

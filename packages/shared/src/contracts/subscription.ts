@@ -43,6 +43,7 @@ const subscription = z.object({
   activeDrivers: z.int(),
   plans: z.array(plan),
   requests: z.array(paymentRequest),
+  payTo: z.object({ payee: z.string(), iban: z.string() }).optional(),
 });
 
 export type SubscriptionPlan = z.infer<typeof plan>;

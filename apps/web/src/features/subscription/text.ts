@@ -12,6 +12,7 @@ export const useSubscriptionText = defineText('subscription', {
     'paid.until': '{{plan}}, until {{date}}',
     'lapsed.until': 'Ended on {{date}}',
     afterwards: 'When it ends, only adding new orders stops.',
+    meanwhile: 'Pick a plan to add orders again.',
     drivers_one: '{{count}} active driver',
     drivers_other: '{{count}} active drivers',
     upTo_one: '{{count}} driver · {{price}} a month',
@@ -27,6 +28,13 @@ export const useSubscriptionText = defineText('subscription', {
     address: 'Registered address',
     request: 'Get the payment request',
     total: 'Total: {{amount}}, by bank transfer',
+    howToPay:
+      'Pay by bank transfer and quote the reference. The plan counts once the money arrives.',
+    paidOn: 'Paid on {{date}}',
+    payee: 'Pay to',
+    iban: 'IBAN',
+    reference: 'Bank reference',
+    print: 'Print or save as PDF',
   },
   ro: {
     title: 'Abonament',
@@ -39,6 +47,7 @@ export const useSubscriptionText = defineText('subscription', {
     'paid.until': '{{plan}}, până pe {{date}}',
     'lapsed.until': 'A expirat pe {{date}}',
     afterwards: 'La expirare se oprește doar adăugarea de comenzi noi.',
+    meanwhile: 'Alege un abonament ca să poți adăuga din nou comenzi.',
     drivers_one: '{{count}} șofer activ',
     drivers_few: '{{count}} șoferi activi',
     drivers_other: '{{count}} de șoferi activi',
@@ -57,5 +66,12 @@ export const useSubscriptionText = defineText('subscription', {
     address: 'Sediul',
     request: 'Emite cererea de plată',
     total: 'Total: {{amount}}, prin transfer bancar',
+    howToPay:
+      'Plătește prin transfer bancar și trece referința în detalii. Abonamentul se activează când ajung banii.',
+    paidOn: 'Plătită pe {{date}}',
+    payee: 'Beneficiar',
+    iban: 'IBAN',
+    reference: 'Referința plății',
+    print: 'Tipărește sau salvează ca PDF',
   },
 });

@@ -39,6 +39,7 @@ export class SubscriptionsService {
 
   async get(): Promise<Subscription> {
     const plans = await this.plans.list();
+    const terms = await this.plans.terms();
     return {
       standing: await this.standing.get(),
       activeDrivers: await this.standing.activeDrivers(),
@@ -47,6 +48,7 @@ export class SubscriptionsService {
         monthlyPrice: fromMinor(monthlyMinor),
       })),
       requests: (await this.requests.list()).map(onWire),
+      payTo: terms && { payee: terms.payee, iban: terms.iban },
     };
   }
 

@@ -25,7 +25,7 @@ interface Props {
   plan: SubscriptionPlan;
   /** As on the last request. */
   billing?: Billing;
-  onIssued(request: PaymentRequest): Promise<void>;
+  onIssued(request: PaymentRequest): void;
   onClose(): void;
 }
 

@@ -9,13 +9,12 @@ import type {
   Subscription,
   SubscriptionPlan,
 } from '@drumbun/shared/contracts/subscription';
-import Printer from 'lucide-react-native/icons/printer';
 import Truck from 'lucide-react-native/icons/truck';
 import { useSubscriptionText } from '../text';
 
 interface Props extends Subscription {
   onChoose(plan: SubscriptionPlan): void;
-  onPrint(request: PaymentRequest): unknown;
+  onOpen(request: PaymentRequest): unknown;
 }
 
 const TONES = { trial: 'warning', paid: 'calm', lapsed: 'urgent' } as const;
@@ -26,7 +25,7 @@ export function SubscriptionView({
   plans,
   requests,
   onChoose,
-  onPrint,
+  onOpen,
 }: Props) {
   const t = useSubscriptionText();
   const format = useFormat();
@@ -41,7 +40,9 @@ export function SubscriptionView({
         <Text variant="title">
           {t(`${state}.until`, { date: format.date(until), plan: planName ?? '' })}
         </Text>
-        <Text muted>{`${t('drivers', { count: activeDrivers })}. ${t('afterwards')}`}</Text>
+        <Text
+          muted
+        >{`${t('drivers', { count: activeDrivers })}. ${t(state === 'lapsed' ? 'meanwhile' : 'afterwards')}`}</Text>
       </Card>
       <Card title={t('plans')} gap="xs">
         <List>
@@ -66,7 +67,7 @@ export function SubscriptionView({
             {requests.map((request) => (
               <ListRow
                 key={request.id}
-                icon={Printer}
+
                 title={`${request.reference} · ${format.money(request.amount, request.currency)}`}
                 subtitle={[
                   request.planName,
@@ -80,7 +81,7 @@ export function SubscriptionView({
                     <Pill tone="warning" label={t('waiting')} />
                   )
                 }
-                onPress={() => onPrint(request)}
+                onPress={() => onOpen(request)}
               />
             ))}
           </List>
