@@ -16,6 +16,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useSend } from '../../../store/queries';
 import { useBalancesText } from '../text/balances';
 import { usePaymentText } from '../text/payments';
+import { Fact } from './figures/Fact';
 
 export function SenderPayoutCard({
   sender,
@@ -30,9 +31,10 @@ export function SenderPayoutCard({
   const send = useSend();
   // Held while the question is open, so that money collected meanwhile is not settled with it.
   const [settling, setSettling] = useState<Payout[]>();
-  const amount = addUp(settling ?? [])
-    .map((sum) => format.money(sum.amount, sum.currency))
-    .join(' + ');
+  const totalOf = (some: Payout[]) =>
+    addUp(some)
+      .map((sum) => format.money(sum.amount, sum.currency))
+      .join(' + ');
 
   const settle = (settled: Payout[]) =>
     send(paymentsApi.payOver, {
@@ -65,11 +67,12 @@ export function SenderPayoutCard({
           />
         ))}
       </List>
+      {payouts.length > 1 && <Fact label={t('total')} value={totalOf(payouts)} />}
       <Button icon={Check} label={t('settle')} onPress={() => setSettling(payouts)} />
       {settling && (
         <Confirm
           tone="calm"
-          title={t('settleTitle', { amount, name: sender.name })}
+          title={t('settleTitle', { amount: totalOf(settling), name: sender.name })}
           body={t('settleBody')}
           confirmLabel={t('settle')}
           onConfirm={() => settle(settling)}
