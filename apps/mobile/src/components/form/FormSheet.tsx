@@ -11,6 +11,7 @@ interface Props<Typed extends FieldValues, Valid> {
   title: string;
   form: SchemaForm<Typed, Valid>;
   submitLabel?: string;
+  destructive?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export function FormSheet<Typed extends FieldValues, Valid>({
   title,
   form,
   submitLabel,
+  destructive,
   onClose,
   children,
 }: Props<Typed, Valid>) {
@@ -33,7 +35,12 @@ export function FormSheet<Typed extends FieldValues, Valid>({
       footer={
         <>
           <FormError form={form} />
-          <Button main label={submitLabel ?? common('save')} onPress={form.submit} />
+          <Button
+            main
+            tone={destructive ? 'urgent' : 'calm'}
+            label={submitLabel ?? common('save')}
+            onPress={form.submit}
+          />
         </>
       }
     >

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ComponentType } from 'react';
@@ -31,7 +32,8 @@ export function RecordsScreen<Saved extends { id: string }>({
   describe,
   Editor,
 }: Props<Saved>) {
-  const [editing, setEditing] = useState<{ record?: Saved }>();
+  const { add } = useLocalSearchParams();
+  const [editing, setEditing] = useState<{ record?: Saved } | undefined>(add ? {} : undefined);
   return (
     <Screen
       title={title}

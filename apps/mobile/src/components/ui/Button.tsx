@@ -45,11 +45,12 @@ export function Button({
         styles.button,
         !plain && { backgroundColor: tones[tone].fill },
         main && styles.main,
+        main && tone === 'urgent' && { backgroundColor: colors.dangerDark },
         iconOnly && styles.iconOnly,
         grow && styles.grow,
       ]}
     >
-      {main && (
+      {main && tone !== 'urgent' && (
         <LinearGradient
           colors={actionGradient}
           start={[0, 0]}

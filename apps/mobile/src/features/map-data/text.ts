@@ -4,7 +4,7 @@ export const useMapDataText = defineText('mapData', {
   en: {
     title: 'Map data',
     askOperator:
-      'Whoever runs your Drumbun server can add every postcode, village and street from free public data. Ask them through Help.',
+      'Whoever runs your Drumbun server can add every postcode, village and street from free public data.',
     detailed: 'Detailed',
     approximate: 'Approximate',
     updated: 'Imported {{date}}',
@@ -28,7 +28,7 @@ export const useMapDataText = defineText('mapData', {
   ro: {
     title: 'Date de hartă',
     askOperator:
-      'Cine administrează serverul Drumbun poate adăuga toate codurile poștale, satele și străzile din date publice gratuite. Scrie-i din Ajutor.',
+      'Cine administrează serverul Drumbun poate adăuga toate codurile poștale, satele și străzile din date publice gratuite.',
     detailed: 'Detaliate',
     approximate: 'Aproximative',
     updated: 'Importate pe {{date}}',

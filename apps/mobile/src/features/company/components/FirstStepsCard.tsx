@@ -24,8 +24,8 @@ import { useCompanyText } from '../text';
 
 const STEPS = [
   { name: 'logo', icon: Palette, href: '/settings/company' },
-  { name: 'depot', icon: Warehouse, href: '/settings/depots' },
-  { name: 'driver', icon: UserPlus, href: '/settings/people' },
+  { name: 'depot', icon: Warehouse, href: '/settings/depots?add=1' },
+  { name: 'driver', icon: UserPlus, href: '/settings/people?add=1' },
   { name: 'order', icon: Package, href: '/orders/new' },
   { name: 'route', icon: Route, href: '/routes/new' },
 ] as const;

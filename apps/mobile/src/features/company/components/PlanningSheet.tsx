@@ -8,11 +8,9 @@ import { Row } from '../../../components/ui/Layout';
 import { NumberField } from '../../../components/ui/NumberField';
 import { SelectField } from '../../../components/ui/SelectField';
 import { useSettingsForm, type SettingsSheetProps } from '../hooks/useSettingsForm';
+import { useZones } from '../hooks/useZones';
 import { useCompanyText } from '../text';
 
-const CAPITALS =
-  'Bucharest Chisinau London Dublin Lisbon Madrid Paris Brussels Amsterdam Berlin Vienna Rome Budapest Warsaw Sofia Athens';
-const ZONES = CAPITALS.split(' ').map((capital) => `Europe/${capital}`);
 const DAYTIME = { from: '07:00', to: '22:00' };
 
 export function PlanningSheet({ company, onClose }: SettingsSheetProps) {
@@ -20,7 +18,7 @@ export function PlanningSheet({ company, onClose }: SettingsSheetProps) {
   const { timeZone, serviceMinutes, doorHours } = company;
   const form = useSettingsForm({ timeZone, serviceMinutes, doorHours }, onClose);
   const anyHour = !useWatch({ control: form.control, name: 'doorHours' });
-  const zones = [...new Set([timeZone, ...ZONES])].map((zone) => ({ value: zone, label: zone }));
+  const zones = useZones(timeZone).options;
 
   return (
     <FormSheet title={t('planning')} form={form} onClose={onClose}>

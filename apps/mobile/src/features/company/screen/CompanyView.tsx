@@ -9,6 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useCommonText } from '../../../i18n/common';
 import { useFormat } from '../../../i18n/useFormat';
 import { BrandPreview } from '../components/BrandPreview';
+import { useZones } from '../hooks/useZones';
 import { useCompanyText } from '../text';
 
 interface Props {
@@ -22,6 +23,7 @@ export function CompanyView({ company, onEdit, onChooseLogo, onRemoveLogo }: Pro
   const t = useCompanyText();
   const common = useCommonText();
   const format = useFormat();
+  const zone = useZones(company.timeZone).name;
   const { doorHours } = company;
 
   const fact = (label: string, value: string | null) => (
@@ -58,7 +60,7 @@ export function CompanyView({ company, onEdit, onChooseLogo, onRemoveLogo }: Pro
         title={t('planning')}
         action={<Button label={common('edit')} onPress={() => onEdit('planning')} />}
       >
-        {fact(t('timeZone'), company.timeZone)}
+        {fact(t('timeZone'), zone)}
         {fact(t('serviceMinutes'), format.duration(company.serviceMinutes))}
         {fact(t('doorHours'), doorHours ? `${doorHours.from}–${doorHours.to}` : t('anyHour'))}
       </Card>

@@ -19,7 +19,13 @@ export function CustomerSheet({ task, submitLabel, onSubmit, onClose }: Props) {
     onSubmit(phone).then(onClose),
   );
   return (
-    <FormSheet title={t(task)} form={form} submitLabel={submitLabel} onClose={onClose}>
+    <FormSheet
+      destructive={task === 'eraseCustomer'}
+      title={t(task)}
+      form={form}
+      submitLabel={submitLabel}
+      onClose={onClose}
+    >
       <Banner tone={task === 'eraseCustomer' ? 'warning' : 'quiet'} text={t(`${task}Hint`)} />
       <Bound form={form} name="phone">
         {(field) => <TextField {...field} label={t('phone')} inputMode="tel" />}

@@ -20,6 +20,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }) {
   });
   return (
     <FormSheet
+      destructive
       title={t('deleteCompany')}
       form={form}
       submitLabel={t('deleteCompany')}

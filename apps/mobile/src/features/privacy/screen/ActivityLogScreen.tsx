@@ -19,7 +19,8 @@ export function ActivityLogScreen() {
           items.length === 0 ? (
             <EmptyState drawing="done" title={t('logEmpty')} body={t('logEmptyBody')} />
           ) : (
-            <Card>
+            // Its rows hold nothing to focus, and a keyboard must still scroll it.
+            <Card tabIndex={0}>
               <List>
                 {items.map((entry) => (
                   <LogRow key={entry.id} entry={entry} />
