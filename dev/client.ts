@@ -7,6 +7,8 @@ import {
 
 type Request<C extends Contract> = Partial<RequestOf<C>> & { file?: Blob };
 
+export type Outgoing = { method: string; headers: Record<string, string>; body: string | FormData };
+
 /** Calls the API by contract, as one user: for seeding, tests and benchmarks. */
 export class Client {
   url: string;
@@ -20,11 +22,11 @@ export class Client {
   /** The HTTP answer, whatever its status. */
   send<C extends Contract>(contract: C, request: Request<C> = {}): Promise<Response> {
     const { body, file, ...address } = request as { params?: object; body?: object; file?: Blob };
-    const headers = new Headers(
-      this.accessToken ? { Authorization: `Bearer ${this.accessToken}` } : {},
-    );
-    if (body && !file) headers.set('Content-Type', 'application/json');
-    return fetch(this.url + pathOf(contract, address), {
+    const headers = {
+      ...(this.accessToken && { Authorization: `Bearer ${this.accessToken}` }),
+      ...(body && !file && { 'Content-Type': 'application/json' }),
+    };
+    return this.transmit(contract, this.url + pathOf(contract, address), {
       method: contract.method,
       headers,
       body: file ? multipart(file, body) : JSON.stringify(body),
@@ -44,6 +46,10 @@ export class Client {
     }
     if (contract.response !== 'raw') contract.response.parse(data);
     return data;
+  }
+
+  protected transmit(_: Contract, url: string, outgoing: Outgoing) {
+    return fetch(url, outgoing);
   }
 }
 
