@@ -3,7 +3,6 @@ import { availableParallelism } from 'node:os';
 // Nest and a few others ship only ES modules, which Jest has to compile like our own code.
 const ES_MODULES = [
   '@nestjs',
-  'jose',
   'get-port',
   'nodemailer',
   'kdbush',

@@ -1,9 +1,10 @@
-import { subtle, type webcrypto } from 'node:crypto';
+import { createSecretKey, type KeyObject } from 'node:crypto';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { Injectable } from '@nestjs/common';
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
-import { jwtVerify, SignJWT } from 'jose';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import jwt from 'jsonwebtoken';
 import { Clock } from './clock.ts';
 import { Config } from './config.ts';
 
@@ -20,42 +21,28 @@ type Purpose = keyof Claims;
 /** Signed tokens. One made for one purpose is worthless for any other. */
 @Injectable()
 export class Tokens {
-  /** Given any other kind of key, jose would import it again for every token. */
-  private readonly key: Promise<webcrypto.CryptoKey>;
+  /** Given plain text, the library would try it as a public key first, for every token. */
+  private readonly key: KeyObject;
 
   constructor(
     config: Config,
     private readonly clock: Clock,
   ) {
-    this.key = subtle.importKey(
-      'raw',
-      Buffer.from(config.env.AUTH_SECRET),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    );
+    this.key = createSecretKey(Buffer.from(config.env.AUTH_SECRET));
   }
 
-  async sign<P extends Purpose>(
-    purpose: P,
-    claims: Claims[P],
-    lifetime: Duration,
-  ): Promise<string> {
-    return new SignJWT(claims)
-      .setProtectedHeader({ alg: 'HS256' })
-      .setAudience(purpose)
-      .setExpirationTime(add(this.clock.now(), lifetime))
-      .sign(await this.key);
+  sign<P extends Purpose>(purpose: P, claims: Claims[P], lifetime: Duration): string {
+    const exp = getUnixTime(add(this.clock.now(), lifetime));
+    return jwt.sign({ ...claims, exp }, this.key, { audience: purpose, noTimestamp: true });
   }
 
-  async verify<P extends Purpose>(purpose: P, token: string): Promise<Claims[P]> {
+  verify<P extends Purpose>(purpose: P, token: string): Claims[P] {
     try {
-      const { payload } = await jwtVerify<Claims[P]>(token, await this.key, {
+      return jwt.verify(token, this.key, {
         algorithms: ['HS256'],
         audience: purpose,
-        currentDate: this.clock.now(),
-      });
-      return payload;
+        clockTimestamp: getUnixTime(this.clock.now()),
+      }) as Claims[P];
     } catch {
       throw new AppError(
         purpose === 'access' || purpose === 'refresh' ? 'UNAUTHENTICATED' : 'LINK_EXPIRED',

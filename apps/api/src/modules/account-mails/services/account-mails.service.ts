@@ -51,7 +51,7 @@ export class AccountMailsService {
 
     if (kind === 'confirmation') {
       if ((await this.company.get()).confirmed) return null;
-      return page('confirm', await this.tokens.sign('confirmation', { companyId }, { days: 30 }));
+      return page('confirm', this.tokens.sign('confirmation', { companyId }, { days: 30 }));
     }
     if (kind === 'deletion') {
       const requestedAt = await this.company.deletionRequestedAt();
@@ -59,7 +59,7 @@ export class AccountMailsService {
         requestedAt &&
         page(
           'restore',
-          await this.tokens.sign(
+          this.tokens.sign(
             'restoration',
             { companyId, requestedAt },
             { days: DELETION_GRACE_DAYS },
@@ -70,11 +70,7 @@ export class AccountMailsService {
     const claims = { companyId, userId, stamp: await this.passwords.stampOf(userId) };
     return page(
       'password',
-      await this.tokens.sign(
-        'password',
-        claims,
-        kind === 'invitation' ? { days: 7 } : { hours: 2 },
-      ),
+      this.tokens.sign('password', claims, kind === 'invitation' ? { days: 7 } : { hours: 2 }),
     );
   }
 

@@ -27,7 +27,7 @@ export class LinksService {
   ) {}
 
   async confirmEmail(token: string) {
-    await this.confirm((await this.tokens.verify('confirmation', token)).companyId);
+    await this.confirm(this.tokens.verify('confirmation', token).companyId);
   }
 
   confirm(companyId: string) {
@@ -47,7 +47,7 @@ export class LinksService {
   }
 
   async choosePassword(token: string, password: string) {
-    const { companyId, userId, stamp } = await this.tokens.verify('password', token);
+    const { companyId, userId, stamp } = this.tokens.verify('password', token);
     return this.db.transactionFor(companyId, async () => {
       const user = (await this.users.listForChange()).find(({ id }) => id === userId);
       if (!user?.active || stamp !== (await this.passwords.stampOf(userId)))
@@ -60,7 +60,7 @@ export class LinksService {
   }
 
   async cancelDeletion(token: string) {
-    const { companyId, requestedAt } = await this.tokens.verify('restoration', token);
+    const { companyId, requestedAt } = this.tokens.verify('restoration', token);
     await this.db.transactionFor(companyId, async () => {
       // A mail that went out late holds a link that outlives the grace period.
       const isTooLate = await this.company.isPastRestoring();

@@ -35,14 +35,14 @@ export class SessionsService {
 
   /** Asks the database each time, so that a deactivation or a new role applies at once. */
   async identify(accessToken: string): Promise<Caller> {
-    const { companyId, sessionId } = await this.tokens.verify('access', accessToken);
+    const { companyId, sessionId } = this.tokens.verify('access', accessToken);
     const caller = await this.repository.findCaller(companyId, sessionId);
     if (!caller) throw new AppError('UNAUTHENTICATED');
     return caller;
   }
 
   async refresh(refreshToken: string): Promise<Session> {
-    const { companyId, sessionId, generation } = await this.tokens.verify('refresh', refreshToken);
+    const { companyId, sessionId, generation } = this.tokens.verify('refresh', refreshToken);
     // Refused only after the transaction, which has to commit a revocation.
     const session = await this.db.transactionFor(companyId, () =>
       this.advance(sessionId, generation),
@@ -52,7 +52,7 @@ export class SessionsService {
   }
 
   async close(refreshToken: string) {
-    const { companyId, sessionId } = await this.tokens.verify('refresh', refreshToken);
+    const { companyId, sessionId } = this.tokens.verify('refresh', refreshToken);
     await this.db.transactionFor(companyId, () => this.repository.remove(sessionId));
   }
 
@@ -92,8 +92,8 @@ export class SessionsService {
     userId,
   }: SessionRow): Promise<Session> {
     return {
-      accessToken: await this.tokens.sign('access', { companyId, sessionId }, ACCESS_LIFETIME),
-      refreshToken: await this.tokens.sign(
+      accessToken: this.tokens.sign('access', { companyId, sessionId }, ACCESS_LIFETIME),
+      refreshToken: this.tokens.sign(
         'refresh',
         { companyId, sessionId, generation },
         REFRESH_LIFETIME,
