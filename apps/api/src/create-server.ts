@@ -1,7 +1,7 @@
 import 'reflect-metadata';
 import { fileURLToPath } from 'node:url';
 import { NestFactory } from '@nestjs/core';
-import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
+import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import cookieParser from 'cookie-parser';
 import express from 'express';
@@ -10,6 +10,7 @@ import { AppModule } from './app.module.ts';
 import { CommonModule, type Ports } from './common/common.module.ts';
 import type { Config } from './common/config.ts';
 import { openDatabase } from './common/database/open-database.ts';
+import { QuickExpressAdapter } from './common/http/express-adapter.ts';
 import { Log } from './common/log.ts';
 
 const HELP_CLIPS = fileURLToPath(new URL('../assets/clips', import.meta.url));
@@ -19,7 +20,7 @@ export async function createServer(config: Config, ports: Ports): Promise<NestEx
   const pool = await openDatabase(config.env.DATABASE_URL);
   const app = await NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [CommonModule.with(config, pool, ports)] },
-    new ExpressAdapter(),
+    new QuickExpressAdapter(),
     { logger: ['error', 'warn'], bodyParser: false, rawBody: true, abortOnError: false },
   );
   const directives = {
