@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { TOPICS, type Topic } from '@drumbun/shared/contracts/endpoint';
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import { Client } from 'pg';
 import { filter, map, Subject, type Observable } from 'rxjs';
 import { Config } from './config.ts';
@@ -33,9 +32,7 @@ export class Changes implements OnModuleInit, OnModuleDestroy {
   /** Heard once the transaction commits. Endpoints announce their contract's `changes` unasked. */
   async announce(topics: readonly Topic[]) {
     const change: Change = { companyId: this.db.companyId, topics };
-    await this.db.transaction(() =>
-      this.db.tx.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(change)})`),
-    );
+    await this.db.transaction(async () => this.db.notify(CHANNEL, JSON.stringify(change)));
   }
 
   watch(companyId: string): Observable<readonly Topic[]> {

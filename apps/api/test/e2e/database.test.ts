@@ -1,10 +1,16 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { signUpCompany } from '../../../../test/support/company.ts';
+import { createOrder } from '../../../../test/support/orders.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { asJson } from '../../src/common/database/as-json.ts';
 import { Database } from '../../src/common/database/database.ts';
+import { prepared } from '../../src/common/database/prepared.ts';
+import { companies } from '../../src/schema/companies.ts';
+import { orderEvents, orders } from '../../src/schema/orders.ts';
 
 const server = serverForFile();
 const names = sql`select name from companies`;
+const companyNames = prepared((tx) => tx.select({ name: companies.name }).from(companies));
 
 test('a connection goes back to the pool with no company in scope and no failed work', async () => {
   const { id } = await signUpCompany(server);
@@ -19,9 +25,33 @@ test('a connection goes back to the pool with no company in scope and no failed 
   await expect(abandoned).rejects.toThrow('Abandoned');
   expect(await seenByNextUser()).toEqual([]);
 
-  expect(await db.readFor(id, names)).toEqual([{ name: 'Bucovina Express' }]);
+  const read = () => companyNames(db.tx, {});
+  expect(await db.readAtOnce(id, read)).toEqual([{ name: 'Bucovina Express' }]);
   expect(await seenByNextUser()).toEqual([]);
+  await expect(db.readAtOnce(id, () => read().then(read))).rejects.toThrow('No transaction');
+});
 
-  const text = String.raw`O'Neil \'; select 1; --`;
-  expect(await db.readFor(id, sql`select ${text} as text`)).toEqual([{ text }]);
+test('work that outlives its failed transaction cannot reach the connection', async () => {
+  const { id } = await signUpCompany(server);
+  const db = server.app.get(Database);
+  let straggler;
+  const failed = db.transactionFor(id, () => {
+    straggler = db.tx.execute(names).then(() => db.tx.execute(names));
+    return Promise.all([Promise.reject(new Error('Refused')), straggler]);
+  });
+  await expect(failed).rejects.toThrow('Refused');
+  await expect(straggler).rejects.toThrow('No transaction');
+});
+
+test('a row selected as JSON equals the row that Drizzle reads', async () => {
+  const company = await signUpCompany(server);
+  await createOrder(company.admin, { notes: 'Sună "înainte" \\ 🙂' });
+  const db = server.app.get(Database);
+  for (const table of [companies, orders, orderEvents]) {
+    const columns = getTableColumns(table);
+    const [{ plain, json }] = await db.transactionFor(company.id, () =>
+      db.tx.select({ plain: columns, json: asJson(columns) }).from(table),
+    );
+    expect(json).toEqual(plain);
+  }
 });

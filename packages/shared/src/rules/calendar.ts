@@ -1,10 +1,11 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { tz, tzOffset } from '@date-fns/tz';
 import { parseISO } from 'date-fns/parseISO';
 
 /** The calendar day, as YYYY-MM-DD, that a moment falls on in a time zone. */
-export const dayIn = (timeZone: string, moment: Date | string) =>
-  format(moment, 'yyyy-MM-dd', { in: tz(timeZone) });
+export function dayIn(timeZone: string, moment: Date | string) {
+  const date = new Date(moment);
+  return new Date(+date + tzOffset(timeZone, date) * 60_000).toISOString().slice(0, 10);
+}
 
 /** The ISO moment at which a zone's clocks show this day and time. */
 export const momentAt = (timeZone: string, day: string, time = '00:00') =>

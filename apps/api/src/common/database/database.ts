@@ -1,8 +1,8 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { escapeLiteral, Pool, type PoolClient, type QueryResult } from 'pg';
+import { escapeLiteral, Pool, type PoolClient } from 'pg';
 import { Log } from '../log.ts';
 
 const builders = new WeakMap<Pool | PoolClient, NodePgDatabase>();
@@ -13,12 +13,27 @@ function queriesOn(client: Pool | PoolClient) {
   return builder;
 }
 
-const enter = (companyId: string) => `set local app.company_id = ${escapeLiteral(companyId)}`;
+const begin = (companyId: string, mode: string) =>
+  `begin ${mode}; set local app.company_id = ${escapeLiteral(companyId)}`;
+
+interface Scope {
+  companyId: string;
+  open?: { tx: NodePgDatabase; atCommit: Set<string> };
+}
+
+const scopeOn = (
+  connection: PoolClient,
+  companyId: string,
+  atCommit = new Set<string>(),
+): Scope => ({
+  companyId,
+  open: { tx: queriesOn(connection), atCommit },
+});
 
 /** Runs every query for one company: row security hides all other rows, so queries need no filter. */
 @Injectable()
 export class Database implements OnApplicationShutdown {
-  private readonly scope = new AsyncLocalStorage<{ companyId: string; tx?: NodePgDatabase }>();
+  private readonly scope = new AsyncLocalStorage<Scope>();
   private readonly root: NodePgDatabase;
 
   constructor(
@@ -40,14 +55,12 @@ export class Database implements OnApplicationShutdown {
   }
 
   get tx(): NodePgDatabase {
-    const tx = this.scope.getStore()?.tx;
-    if (!tx) throw new Error('No transaction is open');
-    return tx;
+    return this.open.tx;
   }
 
   /** For tables that belong to no company: the open transaction if there is one, else the pool. */
   get unscoped(): NodePgDatabase {
-    return this.scope.getStore()?.tx ?? this.root;
+    return this.scope.getStore()?.open?.tx ?? this.root;
   }
 
   /** Puts a company in scope, for slow work that opens short transactions of its own. */
@@ -57,18 +70,22 @@ export class Database implements OnApplicationShutdown {
 
   /** Opens a transaction for the company in scope, or joins the one that is open. */
   async transaction<T>(work: () => Promise<T>, mode = ''): Promise<T> {
-    if (this.scope.getStore()?.tx) return work();
+    if (this.scope.getStore()?.open) return work();
     const { companyId } = this;
     const connection = await this.pool.connect();
-    const tx = queriesOn(connection);
+    const atCommit = new Set<string>();
+    const scope = scopeOn(connection, companyId, atCommit);
     try {
-      // In one round trip, which Drizzle's own transaction cannot do.
-      await tx.execute(`begin ${mode}; ${enter(companyId)}`);
-      const result = await this.scope.run({ companyId, tx }, work);
-      await tx.execute('commit');
+      // Opening travels with the first query, which Drizzle's own transaction cannot do.
+      const [, result] = await Promise.all([
+        connection.query(begin(companyId, mode)),
+        this.scope.run(scope, async () => work()),
+        // Work left running by a failure must not reach a connection that is now someone else's.
+      ]).finally(() => (scope.open = undefined));
+      await connection.query([...atCommit, 'commit'].join(';'));
       return result;
     } catch (error) {
-      await tx.execute('rollback');
+      await connection.query('rollback');
       throw error;
     } finally {
       connection.release();
@@ -84,13 +101,24 @@ export class Database implements OnApplicationShutdown {
     return this.forCompany(companyId, () => this.transaction(work));
   }
 
-  /** One read in one round trip, where a transaction takes three. It joins one that is open. */
-  async readFor<Row>(companyId: string, query: SQL): Promise<Row[]> {
-    if (this.scope.getStore()?.tx) return (await this.tx.execute(query)).rows as Row[];
-    // Statements sent together share a transaction, but can take no parameters.
-    const both = sql`${sql.raw(enter(companyId))}; ${query}`.inlineParams();
-    const [, { rows }] = (await this.root.execute(both)) as unknown as [unknown, QueryResult];
-    return rows;
+  /**
+   * Reads in one round trip, where a transaction takes two. So `read` must make all its queries,
+   * prepared ones, before it first waits. It joins a transaction that is open.
+   */
+  async readAtOnce<T>(companyId: string, read: () => Promise<T>): Promise<T> {
+    if (this.scope.getStore()?.open) return read();
+    const connection = await this.pool.connect();
+    const scope = scopeOn(connection, companyId);
+    const opening = connection.query(begin(companyId, 'read only'));
+    const reading = this.scope.run(scope, async () => read());
+    scope.open = undefined;
+    const closing = connection.query('commit').finally(() => connection.release());
+    return (await Promise.all([reading, opening, closing]))[0];
+  }
+
+  /** Heard by the channel's listeners once the open transaction commits. */
+  notify(channel: string, payload: string) {
+    this.open.atCommit.add(`notify ${channel}, ${escapeLiteral(payload)}`);
   }
 
   /** Waits for, and then holds back, the company's other transactions that take this turn. */
@@ -102,5 +130,11 @@ export class Database implements OnApplicationShutdown {
 
   onApplicationShutdown() {
     return this.pool.end();
+  }
+
+  private get open() {
+    const open = this.scope.getStore()?.open;
+    if (!open) throw new Error('No transaction is open');
+    return open;
   }
 }

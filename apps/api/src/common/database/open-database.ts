@@ -4,6 +4,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
 import { Client, Pool } from 'pg';
 import { SetupError } from '../config.ts';
+import { BatchingClient } from './batching-client.ts';
 
 const MIGRATIONS = fileURLToPath(new URL('../../../migrations', import.meta.url));
 const PLAIN_ROLE = 'drumbun_app';
@@ -59,6 +60,7 @@ export async function openDatabase(connectionString: string): Promise<Pool> {
     const role = skipsRowSecurity ? PLAIN_ROLE : 'none';
     return new Pool({
       connectionString,
+      Client: BatchingClient,
       // At the default page cost, meant for spinning disks, a report reads every company's rows.
       options: `-c role=${role} -c jit=off -c random_page_cost=1.1 -c timezone=UTC`,
       max: 20,

@@ -29,21 +29,25 @@ const daysIn = memoize((language: Language) =>
   ),
 );
 
+const dialCodeOf = memoize((phone: string) => formatPhone(phone).match(/^\+\d{1,3}/)?.[0] ?? '', {
+  getCacheKey: (phone) => phone.slice(0, '+123'.length),
+});
+
 const STOPS_COUNTED_DOWN = 9;
 
 /** The van's next call at either customer's door. `stopsBefore` is null until the route starts. */
 export type NextVisit = Pick<Stop, 'kind' | 'eta' | 'timeZone'> & { stopsBefore: number | null };
 
-interface Parcel {
-  order: Order;
-  events: OrderEvent[];
-  visit?: NextVisit;
-  company: Company;
+export interface Parcel {
+  order: Pick<Order, 'awb' | 'status' | 'tab' | 'holder' | 'returning' | Side>;
+  events: Pick<OrderEvent, 'id' | 'type' | 'at' | 'data'>[];
+  visit: NextVisit | null;
 }
 
 /** All that the public page is given, and so all that it can ever show. */
 export function trackingView(
-  { order, events, visit, company }: Parcel,
+  { order, events, visit }: Parcel,
+  company: Company,
   language: Language,
   now: Date,
 ) {
@@ -106,13 +110,12 @@ function windowView(
   };
 }
 
-function endView(order: Order, side: Side, language: Language) {
+function endView(order: Parcel['order'], side: Side, language: Language) {
   const { country, phone } = order[side];
-  const [dialCode] = formatPhone(phone).match(/^\+\d{1,3}/) ?? [''];
   return {
     label: TRACKING_WORDS[language][side],
     town: localityOf(order[side]),
     country: countriesIn(language).of(country),
-    phone: `${dialCode} ••• ••• ${phone.slice(-3)}`,
+    phone: `${dialCodeOf(phone)} ••• ••• ${phone.slice(-3)}`,
   };
 }

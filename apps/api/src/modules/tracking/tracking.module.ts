@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { CompanyModule } from '../company/company.module.ts';
-import { OrdersModule } from '../orders/orders.module.ts';
 import { TrackingRepository } from './services/tracking.repository.ts';
 import { TrackingService } from './services/tracking.service.ts';
 import { TrackingController } from './tracking.controller.ts';
 
 @Module({
-  imports: [CompanyModule, OrdersModule],
+  imports: [CompanyModule],
   controllers: [TrackingController],
   providers: [TrackingRepository, TrackingService],
 })

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, ne } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { companies } from '../../../schema/companies.ts';
@@ -12,6 +13,15 @@ const mayWork = and(
   eq(companies.id, users.companyId),
   eq(users.active, true),
   isNull(companies.deletionRequestedAt),
+);
+
+const userOfSession = prepared((tx, { sessionId }: Given<{ sessionId: string }>) =>
+  tx
+    .select({ userId: users.id, role: users.role })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .innerJoin(companies, mayWork)
+    .where(eq(sessions.id, sessionId)),
 );
 
 @Injectable()
@@ -28,11 +38,8 @@ export class SessionsRepository {
   }
 
   async findCaller(companyId: string, sessionId: string): Promise<Caller | undefined> {
-    const [user] = await this.db.readFor<Pick<Caller, 'userId' | 'role'>>(
-      companyId,
-      sql`select users.id as "userId", users.role from sessions
-        join users on users.id = sessions.user_id join companies on ${mayWork}
-        where sessions.id = ${sessionId}`,
+    const [user] = await this.db.readAtOnce(companyId, () =>
+      userOfSession(this.db.tx, { sessionId }),
     );
     return user && { ...user, companyId, sessionId };
   }

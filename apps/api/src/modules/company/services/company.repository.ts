@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, getTableColumns, isNull, lte, sql } from 'drizzle-orm';
+import { asJson, orNull, unwrap } from '../../../common/database/as-json.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
@@ -18,7 +19,7 @@ const companyWithRate = prepared((tx, { now }: Given<{ now: string }>) => {
     .limit(1)
     .as('rate');
   return tx
-    .select({ ...getTableColumns(companies), commissionPct: rate.pct })
+    .select({ json: asJson({ ...getTableColumns(companies), commissionPct: orNull(rate.pct) }) })
     .from(companies)
     .leftJoinLateral(rate, sql`true`);
 });
@@ -44,6 +45,6 @@ export class CompanyRepository {
   }
 
   async withCommissionAt(now: string) {
-    return found(await companyWithRate(this.db.tx, { now }));
+    return found(unwrap(await companyWithRate(this.db.tx, { now })));
   }
 }

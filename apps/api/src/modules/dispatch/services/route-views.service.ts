@@ -40,7 +40,11 @@ export class RouteViews {
   }
 
   async forOffice(route: RouteState): Promise<Route> {
-    return { ...(await this.whole(route)), conflicts: await this.conflicts.unresolvedOn(route.id) };
+    const [whole, conflicts] = await Promise.all([
+      this.whole(route),
+      this.conflicts.unresolvedOn(route.id),
+    ]);
+    return { ...whole, conflicts };
   }
 
   /** The route as it stands once this work on it is done. */
@@ -49,12 +53,11 @@ export class RouteViews {
   }
 
   async mine({ userId }: Caller): Promise<Route[]> {
-    const mine: Route[] = [];
-    for (const id of await this.repository.unclosedIdsOf(userId, MAX_ROUTES_ON_PHONE)) {
-      const route = await this.routes.find(id);
-      if (route?.driverId === userId) mine.push(await this.forDriver(route));
-    }
-    return mine;
+    const ids = await this.repository.unclosedIdsOf(userId, MAX_ROUTES_ON_PHONE);
+    const mine = (await this.routes.getRemaining(ids)).filter(
+      ({ driverId }) => driverId === userId,
+    );
+    return Promise.all(mine.map((route) => this.forDriver(route)));
   }
 
   /** For someone who has just been allowed to act on it. */

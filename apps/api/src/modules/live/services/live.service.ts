@@ -6,8 +6,8 @@ import { CompanyService } from '../../company/services/company.service.ts';
 import { OrderWatchRepository } from './order-watch.repository.ts';
 import { RouteWatchRepository } from './route-watch.repository.ts';
 
-const as = <Kind extends Concern['kind'], Row>(kind: Kind, rows: Row[]) =>
-  rows.map((row) => ({ kind, ...row }));
+const as = async <Kind extends Concern['kind'], Row>(kind: Kind, rows: PromiseLike<Row[]>) =>
+  (await rows).map((row) => ({ kind, ...row }));
 
 @Injectable()
 export class LiveService {
@@ -25,16 +25,20 @@ export class LiveService {
   async attention(): Promise<Concern[]> {
     const now = this.clock.now();
     const { setbacksSince, lastEvening } = thresholdsAt(now, (await this.company.get()).timeZone);
-    return [
-      ...as('conflict', await this.routes.conflicts()),
-      ...as('failure', await this.orders.failures()),
-      ...as('missing_pieces', await this.orders.missingPieces(setbacksSince)),
-      ...as('late', await this.routes.late(now.toISOString())),
-      ...as('silent_van', silentOnes(await this.routes.vans(), now)),
-      ...as('unlocated', await this.orders.unlocated('sender')),
-      ...as('unlocated', await this.orders.unlocated('recipient')),
-      ...as('failed_message', await this.orders.failedMessages(setbacksSince)),
-      ...as('open_route', await this.routes.leftOpen(lastEvening)),
-    ];
+    const concerns = await Promise.all([
+      as('conflict', this.routes.conflicts()),
+      as('failure', this.orders.failures()),
+      as('missing_pieces', this.orders.missingPieces(setbacksSince)),
+      as('late', this.routes.late(now.toISOString())),
+      as(
+        'silent_van',
+        this.routes.vans().then((vans) => silentOnes(vans, now)),
+      ),
+      as('unlocated', this.orders.unlocated('sender')),
+      as('unlocated', this.orders.unlocated('recipient')),
+      as('failed_message', this.orders.failedMessages(setbacksSince)),
+      as('open_route', this.routes.leftOpen(lastEvening)),
+    ]);
+    return concerns.flat();
   }
 }

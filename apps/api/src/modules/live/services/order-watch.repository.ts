@@ -34,6 +34,46 @@ const failedOrders = prepared((tx) => {
     .limit(MOST_OF_A_KIND);
 });
 
+const unlocatedOn = (side: Side) =>
+  prepared((tx) => {
+    const isDestination = eq(orders.returning, side === 'sender');
+    return tx
+      .select({ ...onOrder, at: orders.createdAt, party: orders[side] })
+      .from(orders)
+      .where(
+        and(
+          isNull(orders.endedAt),
+          sql`${orders[side]} ->> 'lat' is null`,
+          sql`(${isDestination} or ${orders.holder} ->> 'kind' = ${side})`,
+        ),
+      )
+      .orderBy(desc(orders.createdAt))
+      .limit(MOST_OF_A_KIND / 2);
+  });
+const UNLOCATED = { sender: unlocatedOn('sender'), recipient: unlocatedOn('recipient') };
+
+const shortOrders = prepared((tx, { since }: Given<{ since: string }>) => {
+  const { id, at, arrival, data, orderId, receivedAt } = orderEvents;
+  const later = alias(orderEvents, 'later');
+  const laterChecks = tx
+    .select({ id: later.id })
+    .from(later)
+    .where(
+      and(
+        eq(later.orderId, orderId),
+        sql`${later.data} ? 'checkpoint'`,
+        sql`(${later.at}, ${later.arrival}) > (${at}, ${arrival})`,
+      ),
+    );
+  return tx
+    .select({ ...onOrder, id, at, count: sql<number>`jsonb_array_length(${data} -> 'pieces')` })
+    .from(orderEvents)
+    .innerJoin(orders, eq(orders.id, orderId))
+    .where(and(reportsMissingPieces, gte(receivedAt, since), notExists(laterChecks)))
+    .orderBy(desc(receivedAt))
+    .limit(MOST_OF_A_KIND);
+});
+
 const messagesFailed = prepared((tx, { since }: Given<{ since: string }>) => {
   const { id, side, channel, createdAt: at } = notifications;
   return tx
@@ -56,19 +96,7 @@ export class OrderWatchRepository {
 
   /** Addresses on this side that a van has yet to call at, and that are not on the map. */
   async unlocated(side: Side) {
-    const isDestination = eq(orders.returning, side === 'sender');
-    const rows = await this.db.tx
-      .select({ ...onOrder, at: orders.createdAt, party: orders[side] })
-      .from(orders)
-      .where(
-        and(
-          isNull(orders.endedAt),
-          sql`${orders[side]} ->> 'lat' is null`,
-          sql`(${isDestination} or ${orders.holder} ->> 'kind' = ${side})`,
-        ),
-      )
-      .orderBy(desc(orders.createdAt))
-      .limit(MOST_OF_A_KIND / 2);
+    const rows = await UNLOCATED[side](this.db.tx, {});
     return rows.map(({ party, ...row }) => ({
       ...row,
       id: `${row.orderId} ${side}`,
@@ -79,25 +107,7 @@ export class OrderWatchRepository {
 
   /** Orders whose latest check came up short. */
   missingPieces(since: string) {
-    const { id, at, arrival, data, orderId, receivedAt } = orderEvents;
-    const later = alias(orderEvents, 'later');
-    const laterChecks = this.db.tx
-      .select({ id: later.id })
-      .from(later)
-      .where(
-        and(
-          eq(later.orderId, orderId),
-          sql`${later.data} ? 'checkpoint'`,
-          sql`(${later.at}, ${later.arrival}) > (${at}, ${arrival})`,
-        ),
-      );
-    return this.db.tx
-      .select({ ...onOrder, id, at, count: sql<number>`jsonb_array_length(${data} -> 'pieces')` })
-      .from(orderEvents)
-      .innerJoin(orders, eq(orders.id, orderId))
-      .where(and(reportsMissingPieces, gte(receivedAt, since), notExists(laterChecks)))
-      .orderBy(desc(receivedAt))
-      .limit(MOST_OF_A_KIND);
+    return shortOrders(this.db.tx, { since });
   }
 
   failedMessages(since: string) {

@@ -64,8 +64,10 @@ export class ComposerService {
   }
 
   private async readersOf(order: Order) {
-    const company = await this.company.get();
-    const known = await this.contacts.preferencesOf([order.sender.phone, order.recipient.phone]);
+    const [company, known] = await Promise.all([
+      this.company.get(),
+      this.contacts.preferencesOf([order.sender.phone, order.recipient.phone]),
+    ]);
     const readerOf = ({ side, event, stop }: LogEntry) => {
       const { language = company.language, whatsappUpdates = true } =
         known.get(order[side].phone) ?? {};

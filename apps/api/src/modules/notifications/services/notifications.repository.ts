@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { notifications } from '../../../schema/notifications.ts';
 import { stops } from '../../../schema/routes.ts';
 
@@ -8,6 +9,27 @@ type NewRow = typeof notifications.$inferInsert;
 
 /** A logged message, with the stop that it tells of as that now stands. */
 export type LogEntry = Awaited<ReturnType<NotificationsRepository['ofOrder']>>[number];
+
+function entries(tx: Database['tx']) {
+  const { kind, state, eta, timeZone, departedAt, voidedAt } = stops;
+  return tx
+    .select({
+      ...getTableColumns(notifications),
+      stop: { kind, state, eta, timeZone, departedAt, voidedAt },
+    })
+    .from(notifications)
+    .leftJoin(stops, eq(stops.id, notifications.stopId));
+}
+
+const entriesOfOrder = prepared((tx, { orderId }: Given<{ orderId: string }>) =>
+  entries(tx)
+    .where(eq(notifications.orderId, orderId))
+    .orderBy(notifications.createdAt, desc(notifications.channel), desc(notifications.side)),
+);
+
+const lockedEntry = prepared((tx, { id }: Given<{ id: string }>) =>
+  entries(tx).where(eq(notifications.id, id)).for('update', { of: notifications }),
+);
 
 @Injectable()
 export class NotificationsRepository {
@@ -19,15 +41,11 @@ export class NotificationsRepository {
   }
 
   ofOrder(orderId: string) {
-    return this.entries()
-      .where(eq(notifications.orderId, orderId))
-      .orderBy(notifications.createdAt, desc(notifications.channel), desc(notifications.side));
+    return entriesOfOrder(this.db.tx, { orderId });
   }
 
   async lock(id: string): Promise<LogEntry | undefined> {
-    const [entry] = await this.entries()
-      .where(eq(notifications.id, id))
-      .for('update', { of: notifications });
+    const [entry] = await lockedEntry(this.db.tx, { id });
     return entry;
   }
 
@@ -40,16 +58,5 @@ export class NotificationsRepository {
       .select()
       .from(notifications)
       .where(and(eq(notifications.status, 'queued'), lt(notifications.dueAt, moment)));
-  }
-
-  private entries() {
-    const { kind, state, eta, timeZone, departedAt, voidedAt } = stops;
-    return this.db.tx
-      .select({
-        ...getTableColumns(notifications),
-        stop: { kind, state, eta, timeZone, departedAt, voidedAt },
-      })
-      .from(notifications)
-      .leftJoin(stops, eq(stops.id, notifications.stopId));
   }
 }

@@ -1,8 +1,7 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import type { OrderDetail, OrderWithHistory } from '@drumbun/shared/contracts/orders';
 import { Injectable } from '@nestjs/common';
-import { groupBy } from 'es-toolkit';
-import { found } from '../../../common/database/rows.ts';
+import { allKeyed, groupBy } from 'es-toolkit';
 import type { Caller } from '../../../common/http/caller.ts';
 import { NotificationsService } from '../../notifications/services/notifications.service.ts';
 import { ContactsService } from '../../orders/services/contacts.service.ts';
@@ -24,8 +23,10 @@ export class OrderDetailsService {
     private readonly notifications: NotificationsService,
   ) {}
 
-  async withHistory(ids: readonly string[]): Promise<OrderWithHistory[]> {
-    return ids.length === 0 ? [] : this.addHistory(await this.orders.getMany(ids));
+  async withHistory(ids: string[]): Promise<OrderWithHistory[]> {
+    if (ids.length === 0) return [];
+    const [orders, addHistory] = await Promise.all([this.orders.getMany(ids), this.historyOf(ids)]);
+    return orders.map(addHistory);
   }
 
   async detail(caller: Caller, idOrAwb: string): Promise<OrderDetail> {
@@ -34,24 +35,26 @@ export class OrderDetailsService {
 
   /** For an order that the caller has just been allowed to change. */
   async detailOf(caller: Caller, order: Order): Promise<OrderDetail> {
-    return {
-      ...found(await this.addHistory([order])),
-      notifications: await this.notifications.ofOrder(order),
-      contacts: await this.contacts.ofOrder(order),
-      routes: await this.orders.routesOf(caller, order.id),
-    };
+    const { addHistory, ...links } = await allKeyed({
+      addHistory: this.historyOf([order.id]),
+      notifications: this.notifications.ofOrder(order),
+      contacts: this.contacts.ofOrder(order),
+      routes: this.orders.routesOf(caller, order.id),
+    });
+    return { ...addHistory(order), ...links };
   }
 
-  private async addHistory(orders: Order[]): Promise<OrderWithHistory[]> {
-    const ids = orders.map(({ id }) => id);
-    const events = byOrder(await this.orders.eventsOf(ids));
-    const photos = byOrder(await this.photos.ofOrders(ids));
-    const payments = byOrder(await this.payments.ofOrders(ids));
-    return orders.map((order) => ({
+  private async historyOf(ids: string[]) {
+    const { events, photos, payments } = await allKeyed({
+      events: this.orders.eventsOf(ids).then(byOrder),
+      photos: this.photos.ofOrders(ids).then(byOrder),
+      payments: this.payments.ofOrders(ids).then(byOrder),
+    });
+    return (order: Order): OrderWithHistory => ({
       ...order,
       events: events[order.id] ?? [],
       photos: photos[order.id] ?? [],
       payments: payments[order.id] ?? [],
-    }));
+    });
   }
 }

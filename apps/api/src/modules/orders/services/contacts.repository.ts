@@ -4,17 +4,22 @@ import { eq, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { insertMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { contacts } from '../../../schema/orders.ts';
+
+const contactsByPhone = prepared((tx, { phones }: Given<{ phones: readonly string[] }>) =>
+  tx
+    .select()
+    .from(contacts)
+    .where(sql`${contacts.phone} = any(${phones})`),
+);
 
 @Injectable()
 export class ContactsRepository {
   constructor(private readonly db: Database) {}
 
   async byPhone(phones: readonly string[]): Promise<Map<string, ContactPreferences>> {
-    const rows = await this.db.tx
-      .select()
-      .from(contacts)
-      .where(sql`${contacts.phone} = any(${sql.param(phones)})`);
+    const rows = await contactsByPhone(this.db.tx, { phones });
     return new Map(rows.map(({ companyId, phone, ...preferences }) => [phone, preferences]));
   }
 

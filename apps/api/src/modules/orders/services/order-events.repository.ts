@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { OrderEvent } from '@drumbun/shared/contracts/order-events';
 import { Injectable } from '@nestjs/common';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { asJson, orNull, unwrap } from '../../../common/database/as-json.ts';
 import { insertMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
@@ -15,7 +16,7 @@ const { companyId, arrival, ...eventColumns } = getTableColumns(orderEvents);
 
 const eventsOfOrders = prepared((tx, { orderIds }: Given<{ orderIds: readonly string[] }>) =>
   tx
-    .select({ ...eventColumns, userName: users.name })
+    .select({ json: asJson({ ...eventColumns, userName: orNull(users.name) }) })
     .from(orderEvents)
     .leftJoin(users, eq(users.id, orderEvents.userId))
     .where(sql`${orderEvents.orderId} = any(${orderIds})`)
@@ -28,7 +29,7 @@ export class OrderEventsRepository {
 
   /** In the order they happened. */
   async ofOrders(orderIds: readonly string[]): Promise<OrderEvent[]> {
-    return eventsOfOrders(this.db.tx, { orderIds });
+    return unwrap(await eventsOfOrders(this.db.tx, { orderIds }));
   }
 
   /** An event whose id is already stored is left as it is. */

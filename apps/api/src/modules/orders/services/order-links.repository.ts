@@ -10,8 +10,12 @@ import { routes, stops } from '../../../schema/routes.ts';
 import { isClaim } from '../../../schema/stop-claims.ts';
 import { users } from '../../../schema/users.ts';
 
-const recordedIn = ({ start, end }: Span) =>
+const recordedIn = ({ start, end }: Span | Given<Span>) =>
   and(gte(payments.recordedAt, start), lt(payments.recordedAt, end));
+
+const paymentCount = prepared((tx, span: Given<Span>) =>
+  tx.select({ count: count() }).from(payments).where(recordedIn(span)),
+);
 
 const routesOfOrder = prepared((tx, { orderId }: Given<{ orderId: string }>) =>
   tx
@@ -44,8 +48,7 @@ export class OrderLinksRepository {
   }
 
   async countPayments(span: Span): Promise<number> {
-    return found(await this.db.tx.select({ count: count() }).from(payments).where(recordedIn(span)))
-      .count;
+    return found(await paymentCount(this.db.tx, span)).count;
   }
 
   async newestPaidNumbers(span: Span, below: number, limit: number): Promise<number[]> {

@@ -1,6 +1,7 @@
 import type { OrderPage, OrderQuery } from '@drumbun/shared/contracts/orders';
 import { dayIn, spanOf } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
+import { allKeyed, memoize } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { searchFor, type Search } from '../../../domain/orders/search-terms.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
@@ -11,6 +12,11 @@ import { OrdersRepository } from './orders.repository.ts';
 
 const PAGE_SIZE = 50;
 const ABOVE_EVERY_NUMBER = 2 ** 31 - 1;
+
+// Finding a zone's midnights takes a tenth of a page's time.
+const spansIn = memoize((timeZone: string) =>
+  memoize((day: string) => spanOf(timeZone, { from: day, to: day })),
+);
 
 /** Lists and searches orders, newest first. */
 @Injectable()
@@ -25,21 +31,23 @@ export class OrderListService {
   ) {}
 
   async page({ tab, q, cursor }: OrderQuery): Promise<OrderPage> {
-    const today = await this.today();
+    const today = this.today();
     const range = [cursor ? Number(cursor) : ABOVE_EVERY_NUMBER, PAGE_SIZE + 1] as const;
-    const newestNumbers = () => {
+    const newestNumbers = async () => {
       if (q) return this.search.newestNumbers(searchFor(q), ...range);
-      if (tab === 'financial') return this.links.newestPaidNumbers(today, ...range);
+      if (tab === 'financial') return this.links.newestPaidNumbers(await today, ...range);
       return this.repository.newestNumbers(tab, ...range);
     };
 
-    const numbers = await newestNumbers();
+    const [span, numbers] = await Promise.all([today, newestNumbers()]);
+    const { items, counts, financial } = await allKeyed({
+      items: this.repository.findBy('number', numbers.slice(0, PAGE_SIZE)),
+      counts: this.tallies.counts(),
+      financial: this.links.countPayments(span),
+    });
     return {
-      items: await this.repository.findBy('number', numbers.slice(0, PAGE_SIZE)),
-      counts: {
-        ...(await this.tallies.counts()),
-        financial: await this.links.countPayments(today),
-      },
+      items,
+      counts: { ...counts, financial },
       nextCursor: numbers.length > PAGE_SIZE ? String(numbers[PAGE_SIZE - 1]) : null,
     };
   }
@@ -51,7 +59,6 @@ export class OrderListService {
 
   private async today() {
     const { timeZone } = await this.company.get();
-    const today = dayIn(timeZone, this.clock.now());
-    return spanOf(timeZone, { from: today, to: today });
+    return spansIn(timeZone)(dayIn(timeZone, this.clock.now()));
   }
 }

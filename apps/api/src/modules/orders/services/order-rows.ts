@@ -1,21 +1,30 @@
 import type { Order } from '@drumbun/shared/contracts/order';
 import { fromMinor, toMinor } from '@drumbun/shared/rules/money';
-import type { orders } from '../../../schema/orders.ts';
+import { getTableColumns } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { orders } from '../../../schema/orders.ts';
 
 export type StoredOrder = Omit<Order, 'trackingUrl'>;
 
-export function fromRow(row: typeof orders.$inferSelect): StoredOrder {
-  const { number, credited, firstPaidAt, endedAt, codMinor, priceMinor, tariff, ...same } = row;
-  return {
-    ...same,
-    codAmount: fromMinor(codMinor),
-    price: fromMinor(priceMinor),
-    tariff: tariff && {
-      perKg: fromMinor(tariff.perKgMinor),
-      minimum: fromMinor(tariff.minimumMinor),
-    },
-  };
-}
+const { number, credited, firstPaidAt, endedAt, codMinor, priceMinor, ...shown } =
+  getTableColumns(orders);
+
+/** Under an order's own names, though amounts are still in minor units. */
+export const orderColumns = { ...shown, codAmount: codMinor, price: priceMinor };
+
+export const fromRow = (
+  row: SelectResultFields<typeof orderColumns>,
+  publicUrl: string,
+): Order => ({
+  ...row,
+  codAmount: fromMinor(row.codAmount),
+  price: fromMinor(row.price),
+  tariff: row.tariff && {
+    perKg: fromMinor(row.tariff.perKgMinor),
+    minimum: fromMinor(row.tariff.minimumMinor),
+  },
+  trackingUrl: `${publicUrl}/t/${row.trackingToken}`,
+});
 
 export const toRow = ({ codAmount, price, tariff, ...same }: StoredOrder) => ({
   codMinor: toMinor(codAmount),

@@ -1,28 +1,45 @@
 import type { Order, OrderTab } from '@drumbun/shared/contracts/order';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, lt, sql, type Column } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type Column, type Placeholder } from 'drizzle-orm';
 import { Config } from '../../../common/config.ts';
+import { asJson } from '../../../common/database/as-json.ts';
 import { insertMany, updateMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { orders } from '../../../schema/orders.ts';
-import { fromRow, toRow, type StoredOrder } from './order-rows.ts';
+import { fromRow, orderColumns, toRow, type StoredOrder } from './order-rows.ts';
 
 type Row = typeof orders.$inferSelect;
+const ordersWith = (tx: Database['tx'], column: Column, values: Placeholder) =>
+  tx
+    .select({ json: asJson(orderColumns) })
+    .from(orders)
+    .where(sql`${column} = any(${values})`);
+
 const ordersBy = (column: Column) =>
   prepared((tx, { values }: Given<{ values: readonly unknown[] }>) =>
-    tx
-      .select()
-      .from(orders)
-      .where(sql`${column} = any(${values})`),
+    ordersWith(tx, column, values).orderBy(desc(orders.number)),
   );
 const ORDERS_BY = {
   id: ordersBy(orders.id),
   number: ordersBy(orders.number),
   awb: ordersBy(orders.awb),
-  trackingToken: ordersBy(orders.trackingToken),
 };
 type Key = keyof typeof ORDERS_BY;
+
+const lockedOrders = prepared((tx, { ids }: Given<{ ids: readonly string[] }>) =>
+  ordersWith(tx, orders.id, ids).orderBy(orders.id).for('no key update'),
+);
+
+const numbersOfTab = prepared(
+  (tx, { tab, below, limit }: Given<{ tab: OrderTab | null; below: number; limit: number }>) =>
+    tx
+      .select({ number: orders.number })
+      .from(orders)
+      .where(and(sql`(${tab}::text is null or ${orders.tab} = ${tab})`, lt(orders.number, below)))
+      .orderBy(desc(orders.number))
+      .limit(limit),
+);
 
 @Injectable()
 export class OrdersRepository {
@@ -33,30 +50,17 @@ export class OrdersRepository {
 
   async findBy<K extends Key>(key: K, values: readonly Row[K][]): Promise<Order[]> {
     if (values.length === 0) return [];
-    const rows = await ORDERS_BY[key](this.db.tx, { values });
-    return this.present(rows.sort((a, b) => b.number - a.number));
+    return this.present(await ORDERS_BY[key](this.db.tx, { values }));
   }
 
   /** Always in the order of their ids, so that two transactions cannot each wait for the other. */
   async lock(ids: readonly string[]): Promise<Order[]> {
     if (ids.length === 0) return [];
-    return this.present(
-      await this.db.tx
-        .select()
-        .from(orders)
-        .where(sql`${orders.id} = any(${sql.param(ids)})`)
-        .orderBy(orders.id)
-        .for('no key update'),
-    );
+    return this.present(await lockedOrders(this.db.tx, { ids }));
   }
 
   async newestNumbers(tab: OrderTab | undefined, below: number, limit: number) {
-    const rows = await this.db.tx
-      .select({ number: orders.number })
-      .from(orders)
-      .where(and(tab && eq(orders.tab, tab), lt(orders.number, below)))
-      .orderBy(desc(orders.number))
-      .limit(limit);
+    const rows = await numbersOfTab(this.db.tx, { tab: tab ?? null, below, limit });
     return rows.map((row) => row.number);
   }
 
@@ -78,11 +82,7 @@ export class OrdersRepository {
     return updateMany(this.db.tx, orders, changes);
   }
 
-  private present(rows: Row[]): Order[] {
-    const { PUBLIC_URL } = this.config.env;
-    return rows.map((row) => ({
-      ...fromRow(row),
-      trackingUrl: `${PUBLIC_URL}/t/${row.trackingToken}`,
-    }));
+  private present(rows: Awaited<ReturnType<typeof lockedOrders>>): Order[] {
+    return rows.map(({ json }) => fromRow(json, this.config.env.PUBLIC_URL));
   }
 }

@@ -3,6 +3,7 @@ import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
 import { eq, getTableColumns, inArray, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { asJson, orNull, unwrap } from '../../../common/database/as-json.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { payments } from '../../../schema/payments.ts';
@@ -15,10 +16,12 @@ const paymentsBy = (column: Column) =>
   prepared((tx, { ids }: Given<{ ids: string[] }>) =>
     tx
       .select({
-        ...columns,
-        takenByName: users.name,
-        driverName: drivers.name,
-        reversed: sql<boolean>`(select count(*) > 0 from ${payments} reversal where reversal.reverses_id = ${payments.id})`,
+        json: asJson({
+          ...columns,
+          takenByName: users.name,
+          driverName: orNull(drivers.name),
+          reversed: sql<boolean>`(select count(*) > 0 from ${payments} reversal where reversal.reverses_id = ${payments.id})`,
+        }),
       })
       .from(payments)
       .innerJoin(users, eq(users.id, payments.takenById))
@@ -61,7 +64,7 @@ export class PaymentsRepository {
   }
 
   private async select(query: typeof paymentsById, ids: string[]): Promise<Payment[]> {
-    const rows = await query(this.db.tx, { ids });
+    const rows = unwrap(await query(this.db.tx, { ids }));
     return rows.map(
       ({
         carriageMinor,

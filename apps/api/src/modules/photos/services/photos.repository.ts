@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, getTableColumns, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
+import { prepared, type Given } from '../../../common/database/prepared.ts';
 import { found } from '../../../common/database/rows.ts';
 import { orders } from '../../../schema/orders.ts';
 import { photos } from '../../../schema/photos.ts';
@@ -10,21 +11,35 @@ const { companyId, ...photoColumns } = getTableColumns(photos);
 
 export type StoredPhoto = Awaited<ReturnType<PhotosRepository['get']>>;
 
+const photosWhere = (tx: Database['tx'], condition: SQL | undefined) =>
+  tx
+    .select({ ...photoColumns, orderEndedAt: orders.endedAt })
+    .from(photos)
+    .innerJoin(orders, eq(orders.id, photos.orderId))
+    .where(condition)
+    .orderBy(photos.takenAt);
+
+const keptPhotos = prepared(
+  (tx, { orderIds, purgeLine }: Given<{ orderIds: string[]; purgeLine: string }>) => {
+    const kept = or(isNull(orders.endedAt), gt(orders.endedAt, purgeLine));
+    return photosWhere(tx, and(sql`${photos.orderId} = any(${orderIds})`, kept));
+  },
+);
+
 @Injectable()
 export class PhotosRepository {
   constructor(private readonly db: Database) {}
 
   async get(id: string) {
-    return found(await this.photosWhere(eq(photos.id, id)));
+    return found(await photosWhere(this.db.tx, eq(photos.id, id)));
   }
 
   keptFor(orderIds: string[], purgeLine: string) {
-    const kept = or(isNull(orders.endedAt), gt(orders.endedAt, purgeLine));
-    return this.photosWhere(and(inArray(photos.orderId, orderIds), kept));
+    return keptPhotos(this.db.tx, { orderIds, purgeLine });
   }
 
   expired(purgeLine: string, limit: number) {
-    return this.photosWhere(lte(orders.endedAt, purgeLine)).limit(limit);
+    return photosWhere(this.db.tx, lte(orders.endedAt, purgeLine)).limit(limit);
   }
 
   async hasParcelPhoto(stopId: string) {
@@ -48,15 +63,6 @@ export class PhotosRepository {
 
   async remove(ids: string[]) {
     await this.db.tx.delete(photos).where(inArray(photos.id, ids));
-  }
-
-  private photosWhere(condition: SQL | undefined) {
-    return this.db.tx
-      .select({ ...photoColumns, orderEndedAt: orders.endedAt })
-      .from(photos)
-      .innerJoin(orders, eq(orders.id, photos.orderId))
-      .where(condition)
-      .orderBy(photos.takenAt);
   }
 
   private stopsWhere(condition: SQL) {

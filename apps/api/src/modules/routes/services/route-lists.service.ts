@@ -18,9 +18,11 @@ export class RouteListsService {
   ) {}
 
   async page({ status, cursor }: { status?: RouteStatus; cursor?: string }) {
-    const rows = await this.routes.newest(PAGE_SIZE + 1, { status, below: Number(cursor ?? 0) });
+    const [rows, counted] = await Promise.all([
+      this.routes.newest(PAGE_SIZE + 1, { status, below: Number(cursor ?? 0) }),
+      this.routes.countByStatus(),
+    ]);
     const items = rows.slice(0, PAGE_SIZE).map(toSummary);
-    const counted = await this.routes.countByStatus();
     const countOf = (each: RouteStatus) => counted.find((row) => row.status === each)?.count ?? 0;
     return {
       items,

@@ -2,7 +2,7 @@ import type { RouteRequest } from '@drumbun/shared/contracts/routes';
 import { AppError } from '@drumbun/shared/errors/app-error';
 import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { Injectable } from '@nestjs/common';
-import { keyBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, keyBy, uniq, uniqBy } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { CountersRepository } from '../../../common/database/counters.repository.ts';
 import type { RouteState, RouteStop } from '../../../domain/routes/route-state.ts';
@@ -25,13 +25,12 @@ export class RoutesService {
 
   /** Discarded or not. */
   async find(id: string): Promise<RouteState | undefined> {
-    const route = await this.repository.find(id);
+    const [route, rows] = await Promise.all([this.repository.find(id), this.stops.ofRoute(id)]);
     if (!route) return undefined;
-    const rows = await this.stops.ofRoute(id);
     const orders = rows.map(({ order }) => order);
     return {
       ...route,
-      stops: rows.map(({ order, ...stop }) => stop),
+      stops: rows.map(({ stop }) => stop),
       orders: uniqBy(orders, idOf),
     };
   }
@@ -44,12 +43,8 @@ export class RoutesService {
 
   /** Those of them that have not been discarded. */
   async getRemaining(ids: string[]): Promise<RouteState[]> {
-    const remaining: RouteState[] = [];
-    for (const id of ids) {
-      const route = await this.find(id);
-      if (route && !route.discardedAt) remaining.push(route);
-    }
-    return remaining;
+    const routes = await Promise.all(ids.map((id) => this.find(id)));
+    return compact(routes).filter((route) => !route.discardedAt);
   }
 
   async lock(id: string): Promise<RouteState> {

@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { differenceBy, isEqual, keyBy, partition } from 'es-toolkit';
+import { asJson, orNull } from '../../../common/database/as-json.ts';
 import { insertMany, updateMany } from '../../../common/database/bulk.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
@@ -37,10 +38,12 @@ const turnOf = ({ id, seq, eta }: RouteStop) => ({ id, seq, eta });
 const selectStops = (tx: Database['tx']) =>
   tx
     .select({
-      ...stopColumns,
-      depotName: depots.name,
-      partnerName: partners.name,
-      order: { id: orders.id, status: orders.status, holder: orders.holder },
+      stop: asJson({
+        ...stopColumns,
+        depotName: orNull(depots.name),
+        partnerName: orNull(partners.name),
+      }),
+      order: asJson({ id: orders.id, status: orders.status, holder: orders.holder }),
     })
     .from(stops)
     .innerJoin(orders, eq(orders.id, stops.orderId))
@@ -53,6 +56,10 @@ const stopsOfRoute = prepared((tx, { routeId }: Given<{ routeId: string }>) =>
     .orderBy(stops.seq),
 );
 
+const stopsById = prepared((tx, { ids }: Given<{ ids: string[] }>) =>
+  selectStops(tx).where(sql`${stops.id} = any(${ids})`),
+);
+
 @Injectable()
 export class StopsRepository {
   constructor(private readonly db: Database) {}
@@ -63,13 +70,12 @@ export class StopsRepository {
 
   /** Voided or not. */
   async get(id: string): Promise<RouteStop> {
-    const { order, ...stop } = found(await selectStops(this.db.tx).where(eq(stops.id, id)));
-    return stop;
+    return found(await this.among([id]));
   }
 
   /** Voided or not. */
-  among(ids: string[]): Promise<RouteStop[]> {
-    return selectStops(this.db.tx).where(inArray(stops.id, ids));
+  async among(ids: string[]): Promise<RouteStop[]> {
+    return (await stopsById(this.db.tx, { ids })).map(({ stop }) => stop);
   }
 
   async standingOf(id: string) {
@@ -86,7 +92,7 @@ export class StopsRepository {
       )
       .orderBy(desc(voidedAt))
       .limit(1);
-    return rows.map(({ order, ...stop }) => stop);
+    return rows.map(({ stop }) => stop);
   }
 
   /** The routes that have an open stop for any of these orders. */

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { asJson, unwrap } from '../../../common/database/as-json.ts';
 import { Database } from '../../../common/database/database.ts';
 import { prepared, type Given } from '../../../common/database/prepared.ts';
-import type { NextVisit } from '../../../domain/tracking/tracking-view.ts';
+import type { NextVisit, Parcel } from '../../../domain/tracking/tracking-view.ts';
 import { companies } from '../../../schema/companies.ts';
-import { orders } from '../../../schema/orders.ts';
+import { orderEvents, orders } from '../../../schema/orders.ts';
 import { routes, stops } from '../../../schema/routes.ts';
 import { isClaim } from '../../../schema/stop-claims.ts';
 
@@ -14,41 +15,54 @@ const openDoorStop = and(
   isNull(stops.partnerId),
 );
 
-const trackedOrder = prepared((tx, { trackingToken }: Given<{ trackingToken: string }>) =>
-  tx
-    .select({ id: orders.id })
-    .from(orders)
-    .innerJoin(companies, isNull(companies.deletionRequestedAt))
-    .where(eq(orders.trackingToken, trackingToken)),
-);
-
-const firstVisit = prepared((tx, { orderId }: Given<{ orderId: string }>) => {
+/** A draft's times promise nothing, so only a route that has a driver counts. */
+function nextVisit(tx: Database['tx']) {
   const { kind, eta, timeZone, routeId, seq } = stops;
   const visit = tx
     .select({ kind, eta, timeZone, routeId, seq, status: routes.status })
     .from(stops)
     .innerJoin(routes, eq(routes.id, routeId))
     .where(
-      and(eq(stops.orderId, orderId), openDoorStop, inArray(routes.status, ['assigned', 'active'])),
+      and(
+        eq(stops.orderId, orders.id),
+        openDoorStop,
+        inArray(routes.status, ['assigned', 'active']),
+      ),
     )
     .orderBy(seq)
     .limit(1)
     .as('visit');
   const before = tx
-    .select({ count: count().as('stops_before') })
+    .select({ count: count() })
     .from(stops)
-    .where(and(eq(routeId, visit.routeId), lt(seq, visit.seq), openDoorStop))
-    .as('before');
+    .where(and(eq(routeId, visit.routeId), lt(seq, visit.seq), openDoorStop));
+  const json = asJson({
+    kind: visit.kind,
+    eta: visit.eta,
+    timeZone: visit.timeZone,
+    stopsBefore: sql`case when ${visit.status} = 'active' then ${before} end`,
+  });
+  return sql<NextVisit | null>`${tx.select({ json }).from(visit)}`;
+}
+
+function events(tx: Database['tx']) {
+  const { id, type, at, data, arrival, orderId } = orderEvents;
+  const history = tx
+    .select({ json: asJson({ id, type, at, data }) })
+    .from(orderEvents)
+    .where(eq(orderId, orders.id))
+    .orderBy(at, arrival);
+  return sql<Parcel['events']>`array${history}`;
+}
+
+const parcelByToken = prepared((tx, { trackingToken }: Given<{ trackingToken: string }>) => {
+  const { awb, status, tab, holder, returning, sender, recipient } = orders;
+  const order = { awb, status, tab, holder, returning, sender, recipient };
   return tx
-    .select({
-      kind: visit.kind,
-      eta: visit.eta,
-      timeZone: visit.timeZone,
-      routeStatus: visit.status,
-      stopsBefore: before.count,
-    })
-    .from(visit)
-    .crossJoinLateral(before);
+    .select({ json: asJson({ order, events: events(tx), visit: nextVisit(tx) }) })
+    .from(orders)
+    .innerJoin(companies, isNull(companies.deletionRequestedAt))
+    .where(eq(orders.trackingToken, trackingToken));
 });
 
 @Injectable()
@@ -56,16 +70,7 @@ export class TrackingRepository {
   constructor(private readonly db: Database) {}
 
   /** A company's links end the moment it asks to be deleted. */
-  async orderIdOf(trackingToken: string): Promise<string | undefined> {
-    const [order] = await trackedOrder(this.db.tx, { trackingToken });
-    return order?.id;
-  }
-
-  /** A draft's times promise nothing, so only a route that has a driver counts. */
-  async nextVisit(orderId: string): Promise<NextVisit | undefined> {
-    const [visit] = await firstVisit(this.db.tx, { orderId });
-    return (
-      visit && { ...visit, stopsBefore: visit.routeStatus === 'active' ? visit.stopsBefore : null }
-    );
+  async find(trackingToken: string): Promise<Parcel | undefined> {
+    return unwrap(await parcelByToken(this.db.tx, { trackingToken }))[0];
   }
 }

@@ -6,14 +6,12 @@ import { DirectoryRepository } from '../../../common/database/directory.reposito
 import { render } from '../../../common/templates.ts';
 import { missingView, trackingView } from '../../../domain/tracking/tracking-view.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
-import { OrdersService } from '../../orders/services/orders.service.ts';
 import { TrackingRepository } from './tracking.repository.ts';
 
 @Injectable()
 export class TrackingService {
   constructor(
     private readonly repository: TrackingRepository,
-    private readonly orders: OrdersService,
     private readonly company: CompanyService,
     private readonly directory: DirectoryRepository,
     private readonly db: Database,
@@ -22,19 +20,15 @@ export class TrackingService {
 
   async page(token: string, language: Language) {
     const companyId = await this.directory.companyOf('tracking', token);
-    const parcel = companyId && (await this.db.transactionFor(companyId, () => this.find(token)));
-    const view = parcel ? trackingView(parcel, language, this.clock.now()) : missingView(language);
-    return { status: parcel ? 200 : 404, html: render('tracking/page', view) };
-  }
-
-  private async find(token: string) {
-    const orderId = await this.repository.orderIdOf(token);
-    if (!orderId) return null;
+    const [parcel, company] = companyId
+      ? await this.db.readAtOnce(companyId, () =>
+          Promise.all([this.repository.find(token), this.company.get()]),
+        )
+      : [];
+    const view = parcel && company && trackingView(parcel, company, language, this.clock.now());
     return {
-      order: await this.orders.get(orderId),
-      events: await this.orders.eventsOf([orderId]),
-      visit: await this.repository.nextVisit(orderId),
-      company: await this.company.get(),
+      status: view ? 200 : 404,
+      html: render('tracking/page', view ?? missingView(language)),
     };
   }
 }
