@@ -9,6 +9,9 @@ import { spooledDownload } from '../../../common/http/spooled-download.ts';
 import { photoKey } from '../../photos/services/photos.service.ts';
 import type { ExportedTable } from './company-tables.repository.ts';
 
+/** Each chunk is a trip to the compressing thread, too dear to make for every row. */
+const CHUNK_LENGTH = 256 * 1024;
+
 @Injectable()
 export class ArchiveService {
   constructor(
@@ -47,11 +50,13 @@ export class ArchiveService {
 }
 
 async function* jsonArray(rows: ExportedTable['rows']) {
-  let separator = '';
-  yield '[';
+  let [text, separator] = ['[', ''];
   for await (const row of rows) {
-    yield `${separator}\n${JSON.stringify(row)}`;
+    text += `${separator}\n${row}`;
     separator = ',';
+    if (text.length < CHUNK_LENGTH) continue;
+    yield text;
+    text = '';
   }
-  yield '\n]\n';
+  yield `${text}\n]\n`;
 }

@@ -8,7 +8,7 @@ import { SessionsService } from '../../auth/services/sessions.service.ts';
 import { CompanyService } from '../../company/services/company.service.ts';
 import { PasswordsService } from '../../users/services/passwords.service.ts';
 import { ArchiveService } from './archive.service.ts';
-import { CompanyTablesRepository } from './company-tables.repository.ts';
+import { CompanyTablesRepository, tableOf } from './company-tables.repository.ts';
 
 @Injectable()
 export class CompanyDataService {
@@ -27,7 +27,7 @@ export class CompanyDataService {
   async export(caller: Caller) {
     await this.audit.record(caller, 'company_exported');
     return this.db.snapshot(async () => {
-      const logo = { name: 'logo', rows: [{ dataUrl: await this.company.logoDataUrl() }] };
+      const logo = tableOf('logo', [{ dataUrl: await this.company.logoDataUrl() }]);
       return this.archive.download(
         [...(await this.tables.ofCompany()), logo],
         await this.tables.photoIds(),

@@ -9,8 +9,14 @@ const WITHHELD_COLUMNS = ['password_hash', 'push_token', 'tracking_token', 'show
 
 export interface ExportedTable {
   name: string;
-  rows: Iterable<unknown> | AsyncIterable<unknown>;
+  /** Each row as JSON. */
+  rows: Iterable<string> | AsyncIterable<string>;
 }
+
+export const tableOf = (name: string, records: object[]): ExportedTable => ({
+  name,
+  rows: records.map((record) => JSON.stringify(record)),
+});
 
 /** Takes its list of tables from the database, so that a new table cannot be left out. */
 @Injectable()
@@ -48,7 +54,7 @@ export class CompanyTablesRepository {
 
   private table(name: string, condition: SQL): ExportedTable {
     const { tx } = this.db;
-    const record = sql`to_jsonb(stored) - ${sql.param(WITHHELD_COLUMNS)}::text[]`;
+    const record = sql<string>`(to_jsonb(stored) - ${sql.param(WITHHELD_COLUMNS)}::text[])::text`;
     const query = sql`select ${record} as record from ${sql.identifier(name)} as stored where ${condition}`;
     async function* rows() {
       for await (const row of streamRows(tx, { record }, () => query)) yield row.record;

@@ -17,7 +17,7 @@ import { OrdersService } from '../../orders/services/orders.service.ts';
 import { photoKey } from '../../photos/services/photos.service.ts';
 import { PlacesService } from '../../places/services/places.service.ts';
 import { ArchiveService } from './archive.service.ts';
-import { CompanyTablesRepository } from './company-tables.repository.ts';
+import { CompanyTablesRepository, tableOf } from './company-tables.repository.ts';
 import { CustomerTracesRepository } from './customer-traces.repository.ts';
 
 @Injectable()
@@ -39,14 +39,11 @@ export class CustomerDataService {
     const ids = await this.orderIdsOf(phone);
     await this.audit.record(caller, 'customer_exported');
     const tables = [
-      {
-        name: 'contact',
-        rows: [{ phone, ...(await this.contacts.preferencesOf([phone])).get(phone) }],
-      },
-      {
-        name: 'orders',
-        rows: (await this.orders.getMany(ids)).map((order) => forCustomer(phone, order)),
-      },
+      tableOf('contact', [{ phone, ...(await this.contacts.preferencesOf([phone])).get(phone) }]),
+      tableOf(
+        'orders',
+        (await this.orders.getMany(ids)).map((order) => forCustomer(phone, order)),
+      ),
       ...(await this.tables.ofOrders(ids)),
     ];
     return this.archive.download(tables, await this.tables.photoIds(ids));
