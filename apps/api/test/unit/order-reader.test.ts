@@ -8,6 +8,10 @@ test.each(messages)('reads message $#', ({ text, expected }) => {
   expect({ text, ...fieldsReadFrom(text) }).toEqual({ text, ...expected });
 });
 
+test.each(['\r\n', '\r', '\u2028'])('lines may end in %j', (ending) => {
+  for (const { text } of messages) expect(read(text.replaceAll('\n', ending))).toEqual(read(text));
+});
+
 test('reads emails, map links, contents and who pays how', () => {
   expect(
     read(`de la Ana Pop Ana.Pop@example.com 0740000101 https://maps.google.com/?q=47.926,25.648

@@ -43,7 +43,8 @@ export class Message {
   constructor(pasted: string) {
     const tidy = pasted
       .normalize('NFC')
-      .replace(/\p{Cf}|\p{Variation_Selector}|\r/gu, '')
+      .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+      .replace(/\p{Cf}|\p{Variation_Selector}/gu, '')
       .replace(/[^\S\n]/g, (space) => (space === '\t' ? ', ' : ' '))
       .replace(/\p{Pd}/gu, '-')
       .replace(/[‘’]/g, "'");
