@@ -4,21 +4,20 @@ import { dayPlansApi } from '@drumbun/shared/contracts/day-plans';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { delay, range, sumBy } from 'es-toolkit';
-import { hire, signUpCompany } from '../../../../test/support/company.ts';
 import { addVans } from '../../../../test/support/day-plans.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { draftRoute, SUCEAVA } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import { addDepot, expectSound, ids, later, on, unroutedIds } from '../support/route-checks.ts';
 
 const MORNING = '2031-03-04T07:00:00.000Z';
 
 const server = serverForFile();
-let company, office, depot, vans;
+const { company, office, relief } = crewForFile(server);
+let depot, vans;
 
 beforeAll(async () => {
-  company = await signUpCompany(server);
-  office = company.dispatcher;
   depot = await addDepot(office, 'Burdujeni', SUCEAVA);
   vans = await addVans(office, 3, 200);
   vans[0].driverId = company.driver.user.id;
@@ -64,7 +63,6 @@ test('work is shared among all vans, an order is moved, and all are assigned or 
   });
   expect(await company.driver.call(routesApi.mine)).toEqual([]);
 
-  const relief = await hire(company.admin, 'driver', 'Ilie Popa');
   const drivers = [{ routeId: second.id, driverId: relief.user.id }];
   await office.call(dayPlansApi.assign, on(plan, { drivers }));
   expect((await dayOf(plan)).routes).toMatchObject([

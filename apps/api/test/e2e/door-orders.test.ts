@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { doorOrdersApi } from '@drumbun/shared/contracts/door-orders';
-import { paymentsApi } from '@drumbun/shared/contracts/payments';
 import { routesApi } from '@drumbun/shared/contracts/routes';
-import { hire, signUpCompany } from '../../../../test/support/company.ts';
+import { pay } from '../../../../test/support/money.ts';
 import { createOrder, createOrders, orderBody } from '../../../../test/support/orders.ts';
 import { uploadPhoto } from '../../../../test/support/photos.ts';
 import { act, assignedRoute, getRoute, SUCEAVA } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import {
   addDepot,
   ids,
@@ -18,13 +18,7 @@ import {
 } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver, relief;
-
-beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-  relief = await hire(company.admin, 'driver', 'Ilie Popa');
-});
+const { company, office, driver, relief } = crewForFile(server);
 
 const parcelForLuton = () => ({
   order: orderBody({ id: randomUUID(), price: 60 }),
@@ -38,12 +32,7 @@ async function sync(route, taken) {
   const order = await driver.call(doorOrdersApi.take, on(route, taken));
   await uploadPhoto(driver, taken.pickup.id);
   await act(driver, taken.pickup, 'picked_up');
-  await driver.call(paymentsApi.record, {
-    body: {
-      ...{ id: randomUUID(), orderId: order.id, stopId: taken.pickup.id },
-      ...{ amount: 60, currency: 'RON', method: 'cash', recordedAt: taken.at },
-    },
-  });
+  await pay(driver, order, { stopId: taken.pickup.id, amount: 60, recordedAt: taken.at });
   return order;
 }
 

@@ -11,15 +11,12 @@ import {
   stopOf,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import { expectSound, ids, on, orderNow, unroutedIds } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver;
+const { company, office, driver } = crewForFile(server);
 
-beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-});
 afterEach(() => jest.restoreAllMocks());
 
 test('a solution is thrown away if the driver acts while it is being found', async () => {

@@ -1,7 +1,6 @@
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
-import { hire, signUpCompany } from '../../../../test/support/company.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import {
   act,
@@ -11,16 +10,11 @@ import {
   getRoute,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import { ids, later, localOrder, on, orderNow, TOWNS } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver, relief;
-
-beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-  relief = await hire(company.admin, 'driver', 'Ilie Popa');
-});
+const { company, office, driver, relief } = crewForFile(server);
 
 describe('a driver who was offline', () => {
   const conflictsOn = async (route) =>

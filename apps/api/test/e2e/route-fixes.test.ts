@@ -1,27 +1,23 @@
 import { fixesApi } from '@drumbun/shared/contracts/fixes';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { range } from 'es-toolkit';
-import { signUpCompany } from '../../../../test/support/company.ts';
 import { createOrder } from '../../../../test/support/orders.ts';
 import { assignedRoute, completeStop, getRoute, stopOf } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import { expectSound, later, localOrder, minutes, on, TOWNS } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver;
-
 const START = '2031-03-04T06:00:00.000Z';
+beforeAll(() => server.clock.set(START));
+const { company, office, driver } = crewForFile(server);
+
 const at = (minute) => later(START, minute);
 const north = ({ lat, lon }, metres) => ({ lat: lat + metres / 111_200, lon });
 const report = (route, fixes) =>
   driver.call(fixesApi.record, { body: { routeId: route.id, fixes } });
 
-beforeAll(async () => {
-  server.clock.set(START);
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-  await server.sql('update companies set door_hours = null');
-});
+beforeAll(() => server.sql('update companies set door_hours = null'));
 beforeEach(() => server.clock.set(START));
 
 test.each(['as they happen', 'before the tap', 'newest first, after the tap'])(

@@ -3,7 +3,6 @@ import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { partnersApi } from '@drumbun/shared/contracts/partners';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
-import { signUpCompany } from '../../../../test/support/company.ts';
 import { pay } from '../../../../test/support/money.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { uploadPhoto } from '../../../../test/support/photos.ts';
@@ -18,6 +17,7 @@ import {
   SUCEAVA,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import {
   addDepot,
   expectSound,
@@ -29,12 +29,10 @@ import {
 } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver, suceava, luton;
+const { company, office, driver } = crewForFile(server);
+let suceava, luton;
 
 beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-  await server.sql('update companies set confirmed_at = created_at');
   suceava = await addDepot(office, 'Suceava', SUCEAVA);
   luton = await addDepot(office, 'Luton', { lat: 51.89, lon: -0.44 });
 });

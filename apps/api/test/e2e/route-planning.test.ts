@@ -3,7 +3,6 @@ import { vansApi } from '@drumbun/shared/contracts/fleet';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { sumBy } from 'es-toolkit';
-import { signUpCompany } from '../../../../test/support/company.ts';
 import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import {
   assignedRoute,
@@ -14,6 +13,7 @@ import {
   SUCEAVA,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import {
   addDepot,
   expectSound,
@@ -28,12 +28,8 @@ import {
 const server = serverForFile({ env: { LOG_LEVEL: 'silent' } });
 const { radauti, falticeni, botosani, humor, siret, pascani } = TOWNS;
 const MORNING = '2031-03-04T06:00:00.000Z';
-let company, office, driver;
+const { company, office, driver } = crewForFile(server);
 
-beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
-});
 afterEach(() => jest.restoreAllMocks());
 
 test('acceptance 3: six orders become numbered stops, each pickup before its delivery', async () => {

@@ -6,7 +6,6 @@ import { routesApi } from '@drumbun/shared/contracts/routes';
 import { stopsApi } from '@drumbun/shared/contracts/stops';
 import { intersection } from 'es-toolkit';
 import fc from 'fast-check';
-import { signUpCompany } from '../../../../test/support/company.ts';
 import {
   act,
   assignedRoute,
@@ -15,6 +14,7 @@ import {
   SUCEAVA,
 } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
+import { crewForFile } from '../support/crew-for-file.ts';
 import {
   addDepot,
   expectSound,
@@ -26,11 +26,10 @@ import {
 } from '../support/route-checks.ts';
 
 const server = serverForFile();
-let company, office, driver, depot, partner;
+const { company, office, driver } = crewForFile(server);
+let depot, partner;
 
 beforeAll(async () => {
-  company = await signUpCompany(server);
-  ({ dispatcher: office, driver } = company);
   depot = await addDepot(office, 'Suceava', SUCEAVA);
   const body = { name: 'Moldova Curier', contactPhone: '0740 000 900' };
   partner = await company.admin.call(partnersApi.create, { body });
