@@ -55,3 +55,20 @@ test('a row selected as JSON equals the row that Drizzle reads', async () => {
     expect(json).toEqual(plain);
   }
 });
+
+test('reads alongside a snapshot see its moment, however many ask at once', async () => {
+  const { id } = await signUpCompany(server);
+  const db = server.app.get(Database);
+  const inSnapshot = (work) => db.forCompany(id, () => db.snapshot(work));
+  const readAlongside = () => db.alongside(() => companyNames(db.tx, {}));
+
+  const seen = await inSnapshot(async () => {
+    await db.tx.execute(names);
+    await server.sql(`update companies set name = 'Renamed' where id = $1`, [id]);
+    return readAlongside();
+  });
+  expect(seen).toEqual([{ name: 'Bucovina Express' }]);
+
+  const moreThanThePool = Array.from({ length: 50 }, () => inSnapshot(readAlongside));
+  expect(await Promise.all(moreThanThePool)).toEqual(Array(50).fill([{ name: 'Renamed' }]));
+});

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { escapeLiteral, Pool, type PoolClient } from 'pg';
 import { Log } from '../log.ts';
+import { found } from './rows.ts';
 
 const builders = new WeakMap<Pool | PoolClient, NodePgDatabase>();
 
@@ -15,6 +16,8 @@ function queriesOn(client: Pool | PoolClient) {
 
 const begin = (companyId: string, mode: string) =>
   `begin ${mode}; set local app.company_id = ${escapeLiteral(companyId)}`;
+
+const SNAPSHOT = 'isolation level repeatable read, read only';
 
 interface Scope {
   companyId: string;
@@ -94,7 +97,21 @@ export class Database implements OnApplicationShutdown {
 
   /** A transaction whose reads all see one moment, so that a report's parts agree. */
   snapshot<T>(work: () => Promise<T>): Promise<T> {
-    return this.transaction(work, 'isolation level repeatable read, read only');
+    return this.transaction(work, SNAPSHOT);
+  }
+
+  /** Reads the open snapshot on a second connection, and so on a second core. */
+  async alongside<T>(work: () => Promise<T>): Promise<T> {
+    const { rows } = await this.tx.execute<{ id: string }>('select pg_export_snapshot() as id');
+    const { totalCount, idleCount, waitingCount, options } = this.pool;
+    // Waiting for a connection while holding one could leave every request waiting.
+    if (totalCount - idleCount + waitingCount >= options.max) return work();
+    return this.forCompany(this.companyId, () =>
+      this.snapshot(async () => {
+        await this.tx.execute(`set transaction snapshot ${escapeLiteral(found(rows).id)}`);
+        return work();
+      }),
+    );
   }
 
   transactionFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {

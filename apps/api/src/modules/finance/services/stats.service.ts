@@ -5,7 +5,7 @@ import { pctOn } from '@drumbun/shared/rules/commission';
 import { sumsOf } from '@drumbun/shared/rules/ledger';
 import { fromMinor } from '@drumbun/shared/rules/money';
 import { Injectable } from '@nestjs/common';
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { allKeyed, groupBy, sortBy, uniq } from 'es-toolkit';
 import { Clock } from '../../../common/clock.ts';
 import { Database } from '../../../common/database/database.ts';
 import type { Caller } from '../../../common/http/caller.ts';
@@ -63,10 +63,16 @@ export class StatsService {
   private async gather({ from, to }: Period): Promise<Stats> {
     const { timeZone } = await this.company.get();
     const span = spanOf(timeZone, { from, to });
-    const books = await this.books(span, timeZone);
-    const days = await this.totals.byDay(span, timeZone);
-    const routes = await this.work.routes(span);
-    const collected = groupBy(await this.totals.byRoute(span), (row) => row.routeId);
+    const [{ routes, collected }, days, books] = await Promise.all([
+      this.db.alongside(() =>
+        allKeyed({
+          routes: this.work.routes(span).execute(),
+          collected: this.totals.byRoute(span).then((rows) => groupBy(rows, (row) => row.routeId)),
+        }),
+      ),
+      this.totals.byDay(span, timeZone),
+      this.books(span, timeZone),
+    ]);
     const collectors = await this.collectorsAmong([...Object.values(books).flat(), ...routes]);
     const names = new Map(collectors.map(({ driverId, driverName }) => [driverId, driverName]));
 
