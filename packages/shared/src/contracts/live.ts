@@ -62,6 +62,7 @@ export const liveApi = {
     path: '/live/attention',
     access: OFFICE,
     response: z.array(concern),
-    reads: ['routes', 'orders', 'notifications', 'positions'],
+    // Not positions: what they and the clock change is asked for on a timer.
+    reads: ['routes', 'orders'],
   },
 } as const satisfies Contracts;

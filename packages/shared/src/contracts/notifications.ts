@@ -30,7 +30,7 @@ export const notificationsApi = {
     access: OFFICE,
     params: byId,
     response: nothing,
-    changes: ['notifications'],
+    changes: ['notifications', 'orders'],
   },
   verifyWebhook: {
     summary: "WhatsApp's check that the webhook is ours",

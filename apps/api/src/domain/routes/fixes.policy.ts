@@ -1,7 +1,7 @@
 import type { Fix } from '@drumbun/shared/contracts/fixes';
 import { distanceKm, pointOf } from '@drumbun/shared/rules/geo';
 import { isEqual, pick } from 'es-toolkit';
-import { isSamePlace } from './presence.calculator.ts';
+import { awaitsDeparture, isSamePlace } from './presence.calculator.ts';
 import type { RouteState, RouteStop } from './route-state.ts';
 import { isBefore, minutesBetween } from './time.ts';
 
@@ -22,7 +22,7 @@ export function mayChangeRoute({ position, last, next }: Watch, oldest: Fix, new
   const movedKm = distanceKm(position, newest);
   const nextPoint = next && pointOf(next);
   const isBacklog = [position.at, last?.actedAt].some((at) => at && isBefore(oldest.at, at));
-  const isLeaving = last?.seenLeaving === false && movedKm > JITTER_KM;
+  const isLeaving = movedKm > JITTER_KM && !!last && awaitsDeparture(last, oldest.at);
   const arrivesOrPasses =
     !!nextPoint && isSamePlace(newest, nextPoint) !== (next.state === 'arrived');
   const isCheckDue =

@@ -46,6 +46,12 @@ export function staysOf(route: RouteState): Stay[] {
     });
 }
 
+/** Whether a fix from this time could still show the van leaving a settled stop. */
+export const awaitsDeparture = (
+  { actedAt, seenLeaving }: Pick<RouteStop, 'actedAt' | 'seenLeaving'>,
+  at: string,
+) => !seenLeaving && !!actedAt && minutesBetween(actedAt, at) <= LONGEST_STAY_MIN.afterTap;
+
 /** Takes arrival and departure from the fixes, oldest first, that lie around each stay's tap. */
 export function withStays(route: RouteState, stays: Stay[], fixes: Fix[]): RouteState {
   const timesByStop = new Map(stays.map((stay) => [stay.stop.id, timesOf(stay, fixes)]));

@@ -54,10 +54,13 @@ export class ActOnStop {
     stop: RouteStop,
     action: StopAction,
   ): Promise<Conflict['kind'] | null> {
-    const order = await this.orders.get(stop.orderId);
+    const [order, isRepeat] = await Promise.all([
+      this.orders.get(stop.orderId),
+      this.stops.hasRecorded(action.id),
+    ]);
     const report = { by: caller, route, stop, order, action };
     const seen = asReported(report);
-    if (await this.stops.hasRecorded(action.id)) return null;
+    if (isRepeat) return null;
     await this.requirePhoto(seen.stop, action);
 
     const isPlanned = route.stops.includes(stop) && isOpen(stop);

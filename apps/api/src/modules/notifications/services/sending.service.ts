@@ -88,9 +88,11 @@ export class SendingService {
     });
   }
 
-  private async change({ id }: LogEntry, changes: Partial<Progress>) {
+  private async change({ id, status }: LogEntry, changes: Partial<Progress>) {
     await this.repository.update(id, changes);
     await this.changes.announce(['notifications']);
+    // Only a failure concerns more than the order's own screen.
+    if ([status, changes.status].includes('failed')) await this.changes.announce(['orders']);
   }
 
   private async rescue() {
