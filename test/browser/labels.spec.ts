@@ -72,8 +72,10 @@ test('a van is unloaded against its list with a desk scanner @desk', async ({ pa
   expect(sheets['RO → GB']).toMatchObject([{ Waybill: whole.awb }, { Waybill: short.awb }]);
 
   await choose(page, 'Scan to unload');
+  await expect(page.getByLabel('Label code')).toBeFocused();
+  await scan(page, `${whole.awb}-1`);
   await page.getByRole('group', { name: short.awb }).getByLabel('Piece 1').click();
-  await scan(page, `${whole.awb}-1`, `${whole.awb}-2`, `${whole.awb}-2`);
+  await scan(page, `${whole.awb}-2`, `${whole.awb}-2`);
   await expect(page.getByText('Piece 2 is already scanned')).toBeVisible();
   await scan(page, `${stranger.awb}-1`);
   await expect(page.getByRole('alert').first()).toContainText('Wrong parcel');

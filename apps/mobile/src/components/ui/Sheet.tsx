@@ -20,11 +20,17 @@ interface Props {
 
 const CoverOuterSheet = createContext<((covered: boolean) => void) | null>(null);
 
+const Shown = createContext(true);
+
+/** False until the sheet holds the focus. Before that, one beneath it takes any focus back. */
+export const useSheetShown = () => use(Shown);
+
 /** A dialog, open while it is rendered: under the thumb on a phone, centred on a desk. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const common = useCommonText();
   const isDesk = useIsDesk();
   const { bottom } = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
   // Only the topmost sheet is a dialog; one beneath it is hidden from screen readers.
   const [covered, setCovered] = useState(false);
   const coverOuter = use(CoverOuterSheet);
@@ -43,6 +49,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         // On a phone the covering sheet is this one's child.
         aria-hidden={covered && Platform.OS === 'web'}
         animationType={useReducedMotion() ? 'none' : 'fade'}
+        onShow={() => setShown(true)}
         onRequestClose={onClose}
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isDesk && styles.centred]}>
@@ -68,7 +75,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
               />
             </Row>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
+              <Shown value={shown}>{children}</Shown>
             </ScrollView>
             {footer && (
               <Column gap="sm" style={styles.footer}>

@@ -10,7 +10,7 @@ export const useScanText = defineText('scanning', {
     'check.pickup': 'Scan to pick up',
     'check.delivery': 'Scan to hand over',
     code: 'Label code',
-    codeHint: 'Scan, or type the code and press Enter',
+    codeHint: 'Scan or type the code',
     useCamera: 'Use the camera',
     stopCamera: 'Turn the camera off',
     torchOn: 'Turn the torch on',

@@ -44,6 +44,7 @@ export function PieceCheckSheet(props: Props) {
   const [refused, setRefused] = useState<string[]>([]);
   const [question, setQuestion] = useState<'missing' | 'startOver'>();
 
+  const dueFirst = [...expected].sort((a, b) => Number(!!a.optional) - Number(!!b.optional));
   const tally = tallyOf(expected, seen);
   const found = tally.flatMap((line) => line.found).length;
   const total = found + tally.flatMap((line) => line.missing).length;
@@ -104,7 +105,7 @@ export function PieceCheckSheet(props: Props) {
           />
         </Row>
         <List>
-          {expected.map(({ order, optional }) => (
+          {dueFirst.map(({ order, optional }) => (
             <PiecesRow
               key={order.id}
               {...{ order, optional }}

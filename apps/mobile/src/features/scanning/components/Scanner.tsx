@@ -1,9 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useImperativeHandle, useRef, useState, type Ref, Suspense } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+  Suspense,
+} from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
+import { useSheetShown } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
 import { useServices } from '../../../services/Services';
 import { useIsDesk } from '../../../theme/useIsDesk';
@@ -33,9 +42,11 @@ export function Scanner({ onScan, ref }: Props) {
   const [answer, setAnswer] = useState<Answer>();
   const input = useRef<TextInput & { focus(inBrowser: { preventScroll: boolean }): void }>(null);
   const lastSeen = useRef(new Map<string, number>());
-  useImperativeHandle(ref, () => ({
-    listen: () => void (byCamera || input.current?.focus({ preventScroll: true })),
-  }));
+  const listen = () => void (byCamera || input.current?.focus({ preventScroll: true }));
+  useImperativeHandle(ref, () => ({ listen }));
+  const shown = useSheetShown();
+  const onShown = useEffectEvent(listen);
+  useEffect(() => void (shown && onShown()), [shown]);
 
   async function scan(code: string) {
     const next = await onScan(code);
