@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { DRUMBUN_LETTERHEAD } from '../../../common/email.ts';
 import type { Caller } from '../../../common/http/caller.ts';
 import { render } from '../../../common/templates.ts';
 import { PAYMENT_REQUEST_WORDS } from '../../../domain/accounts/payment-request-words.ts';
@@ -39,6 +40,11 @@ export class RequestPageService {
       signatures: [],
       note: words.note,
     });
-    return printPage(letterhead, { title: words.title, subtitle: reference, body });
+    // The operator issues it, so it does not carry the payer's branding.
+    const company = { ...letterhead.company, ...DRUMBUN_LETTERHEAD, phone: null };
+    return printPage(
+      { ...letterhead, company, logo: null },
+      { title: words.title, subtitle: reference, body },
+    );
   }
 }
