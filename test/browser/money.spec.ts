@@ -1,24 +1,29 @@
 import { commissionApi } from '@drumbun/shared/contracts/commission';
 import { pay, spend } from '../support/money.ts';
 import { createOrder } from '../support/orders.ts';
-import { assignedRoute, completeStops } from '../support/routes.ts';
+import { assignedRoute, completeStop, completeStops } from '../support/routes.ts';
 import { press } from './support/buttons.ts';
 import { expect, openAs, test } from './support/fixtures.ts';
 import { printedText } from './support/pdf.ts';
 
 test("acceptance 6: a driver's 150 RON shows at once under their cash", async ({
   page,
+  browser,
   company,
 }) => {
   const { dispatcher, driver } = company;
   const order = await createOrder(dispatcher);
-  await assignedRoute(company, [order]);
+  await completeStop(driver, (await assignedRoute(company, [order])).stops[0]);
   await openAs(page, dispatcher, '/orders');
   await page.getByRole('tab', { name: 'Financial' }).click();
   await page.getByRole('tab', { name: '7 days' }).click();
   await expect(page.getByText('No payments in this period')).toBeVisible();
 
-  await pay(driver, order, { amount: 150, currency: 'RON', method: 'cash' });
+  const phone = await browser.newPage({ viewport: { width: 390, height: 844 } });
+  await openAs(phone, driver);
+  await press(phone, 'Record payment');
+  await expect(phone.getByLabel('Amount')).toHaveValue('150');
+  await press(phone, 'Save');
 
   const rows = page.getByRole('row').or(page.getByRole('group'));
   await press(rows.filter({ hasText: driver.user.name }), /150\sRON/);
@@ -28,6 +33,17 @@ test("acceptance 6: a driver's 150 RON shows at once under their cash", async ({
   );
   await press(page, 'Receipt');
   expect(await printedText(page)).toMatch(/150.00 RON.*Ion Pop.*Vasile Țurcanu.*Cash/);
+  await phone.close();
+});
+
+test('a total opens only its own share of each payment @phone', async ({ page, company }) => {
+  const order = await createOrder(company.admin, { price: 40, payer: 'recipient' });
+  await pay(company.admin, order, { amount: 190, paidBy: 'recipient' });
+
+  await openAs(page, company.admin, '/money/payouts');
+  await press(page, /^150\sRON$/);
+
+  await expect(page.getByRole('dialog')).toContainText(/150\sRONof 190\sRON/);
 });
 
 test("an order's money is followed from its tariff to the handover @desk", async ({
