@@ -47,7 +47,10 @@ export function CashBagsScreen() {
                     held={bag.held}
                     filter={{ routeId, driverId }}
                   />
-                  <CountButton routeId={routeId} />
+                  <CountButton
+                    routeId={routeId}
+                    title={`${bag.driverName} · ${common('routeNumber', { number: bag.routeNumber })}`}
+                  />
                 </Card>
               ))}
             </>

@@ -23,6 +23,8 @@ export const useMoneyText = defineText('money', {
     payments_other: '{{count}} payments',
     noPayments: 'No payments in this period',
     noPaymentsBody: 'They appear here the moment a driver or the office records one.',
+    commissionNote:
+      'Commission is earned on delivery, so it can include money collected before this period.',
     byDriver: 'By driver',
     title: 'Financial & stats',
     summary: 'Summary',
@@ -65,6 +67,8 @@ export const useMoneyText = defineText('money', {
     payments_other: '{{count}} de plăți',
     noPayments: 'Nicio plată în această perioadă',
     noPaymentsBody: 'Plățile apar aici imediat ce le înregistrează un șofer sau biroul.',
+    commissionNote:
+      'Comisionul se câștigă la livrare, deci poate cuprinde și bani încasați înaintea perioadei.',
     byDriver: 'Pe șoferi',
     title: 'Financiar și statistici',
     summary: 'Sumar',

@@ -7,7 +7,7 @@ import { useCashText } from '../../text/cash';
 import { CountSheet } from './CountSheet';
 
 /** Takes in a route's cash without closing it, or what synced after it closed. */
-export function CountButton({ routeId }: { routeId: string }) {
+export function CountButton({ routeId, title }: { routeId: string; title?: string }) {
   const t = useCashText();
   const send = useSend();
   const [counting, setCounting] = useState(false);
@@ -17,6 +17,7 @@ export function CountButton({ routeId }: { routeId: string }) {
       {counting && (
         <CountSheet
           routeId={routeId}
+          title={title}
           onCounted={(counted) =>
             send(cashApi.handOver, { params: { id: routeId }, body: { counted } })
           }

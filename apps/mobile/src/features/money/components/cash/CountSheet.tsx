@@ -15,6 +15,7 @@ const counts = z.partialRecord(currency, amount);
 
 interface Props {
   routeId: string;
+  title?: string;
   /** What the count is for, if it does more than take in the cash. */
   purpose?: string;
   onCounted(counted: CountedCash): Promise<unknown>;
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** The handover: what is expected against what is counted, in each currency. */
-export function CountSheet({ routeId, purpose, onCounted, onClose }: Props) {
+export function CountSheet({ routeId, title, purpose, onCounted, onClose }: Props) {
   const t = useCashText();
   const cash = useRead(cashApi.ofRoute, { params: { id: routeId } });
 
@@ -38,7 +39,12 @@ export function CountSheet({ routeId, purpose, onCounted, onClose }: Props) {
   });
 
   return (
-    <FormSheet title={purpose ?? t('title')} submitLabel={purpose} form={form} onClose={onClose}>
+    <FormSheet
+      title={title ?? purpose ?? t('title')}
+      submitLabel={purpose}
+      form={form}
+      onClose={onClose}
+    >
       <Loaded query={cash}>
         {({ held }) =>
           held.length === 0 ? (

@@ -1,7 +1,9 @@
 import type { Period } from '@drumbun/shared/contracts/period';
 import type { DriverStats } from '@drumbun/shared/contracts/stats';
 import { Card } from '../../../../components/ui/Card';
+import { Text } from '../../../../components/ui/Text';
 import { useMoneyColumns, useWorkColumns } from '../../hooks/useColumns';
+import { figureOf } from '../../model/sums';
 import { useMoneyText } from '../../text/overview';
 import { FigureTable } from '../figures/FigureTable';
 
@@ -22,6 +24,11 @@ export function DriversCard({ drivers, period }: { drivers: DriverStats[]; perio
         subject={{ header: t('driver'), cell: nameOf }}
         columns={[...money, ...work]}
       />
+      {drivers.some((driver) => figureOf(driver.money, 'commission').length > 0) && (
+        <Text variant="small" muted>
+          {t('commissionNote')}
+        </Text>
+      )}
     </Card>
   );
 }
