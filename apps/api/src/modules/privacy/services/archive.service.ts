@@ -11,6 +11,8 @@ import type { ExportedTable } from './company-tables.repository.ts';
 
 /** Each chunk is a trip to the compressing thread, too dear to make for every row. */
 const CHUNK_LENGTH = 256 * 1024;
+/** Twice as quick as zlib's default, for a sixth more bytes. */
+const JSON_COMPRESSION = 3;
 
 @Injectable()
 export class ArchiveService {
@@ -23,16 +25,16 @@ export class ArchiveService {
   download(tables: ExportedTable[], photoIds: string[]) {
     const zip = new ZipFile();
     const zipped = zip.outputStream as Readable;
-    const add = (path: string, content: AsyncIterable<string | Buffer>, compress: boolean) =>
+    const add = (path: string, content: AsyncIterable<string | Buffer>, compressionLevel: number) =>
       zip.addReadStream(
         Readable.from(content, { objectMode: false }).on('error', (error) => zipped.destroy(error)),
         path,
-        { compress },
+        { compressionLevel },
       );
 
-    for (const { name, rows } of tables) add(`${name}.json`, jsonArray(rows), true);
+    for (const { name, rows } of tables) add(`${name}.json`, jsonArray(rows), JSON_COMPRESSION);
     for (const id of photoIds)
-      add(`photos/${id}.jpg`, this.contentOf(photoKey(this.db.companyId, id)), false);
+      add(`photos/${id}.jpg`, this.contentOf(photoKey(this.db.companyId, id)), 0);
     zip.end();
     return spooledDownload('drumbun-export.zip', 'application/zip', (output) =>
       pipeline(zipped, output),
