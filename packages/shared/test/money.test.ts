@@ -41,6 +41,15 @@ test('every ban of a payment is carriage or cash on delivery, and no sender is c
   );
 });
 
+test('a payment in another currency takes nothing off the debt, unless it says what it covers', () => {
+  const order = { ...open, price: 0, codAmount: 60, payer: 'sender' };
+  const owedAfter = (offer) =>
+    owedBy(order, [entryFor(order, [], 'recipient', offer)], 'recipient');
+
+  expect(owedAfter(cash(50, { currency: 'RON' }))).toBe(60);
+  expect(owedAfter(cash(50, { currency: 'RON', covers: 9 }))).toBe(51);
+});
+
 test('part payments that add up to the debt clear it unquestioned, and one ban more is questioned', () => {
   fc.assert(
     fc.property(order, side, fc.nat(100), (order, side, percent) => {

@@ -32,6 +32,7 @@ test.each([
   ['assigned released', 'new', 'pickup', 'sender'],
   ['assigned assigned:B released', 'assigned', 'pickup', 'sender'],
   ['assigned pickup_failed assigned:B released:B', 'failed', 'pickup', 'sender'],
+  ['pickup_failed assigned', 'failed', 'pickup', 'sender'],
   ['picked_up:B pickup_failed', 'picked_up', 'in_transit', 'van'],
   ['picked_up moved_on out_for_delivery', 'in_transit', 'delivery', 'van'],
   ['picked_up out_for_delivery released', 'picked_up', 'in_transit', 'van'],

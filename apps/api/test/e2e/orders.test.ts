@@ -34,6 +34,16 @@ describe('entering', () => {
     ]);
   });
 
+  test('an order that is sent again uses up no waybill number', async () => {
+    const { dispatcher } = await signUpCompany(server);
+    const first = await createOrder(dispatcher);
+
+    expect(await createOrder(dispatcher, { id: first.id })).toEqual(first);
+
+    const serialOf = ({ awb }) => Number(awb.replace(/\D/g, ''));
+    expect(serialOf(await createOrder(dispatcher))).toBe(serialOf(first) + 1);
+  });
+
   test('an address is kept as typed: pinned, looked up, or flagged', async () => {
     const { dispatcher } = await signUpCompany(server);
     const order = await createOrder(dispatcher, {

@@ -60,6 +60,15 @@ test('a payment is split, stored once, and questioned when it is more than is ow
   });
 });
 
+test('of several full payments that arrive together, all but one are questioned', async () => {
+  const { dispatcher } = await signUpCompany(server);
+  const order = await createOrder(dispatcher);
+
+  await Promise.allSettled(Array.from({ length: 8 }, () => pay(dispatcher, order)));
+
+  expect((await dispatcher.call(ordersApi.get, { params: order })).payments).toHaveLength(1);
+});
+
 test('a debt falls due at the door, ages, and follows payments and reversals', async () => {
   const { dispatcher, driver, order, route } = await orderOnRoute(await signUpCompany(server), {
     price: 50,

@@ -80,6 +80,7 @@ test('acceptance 10: 25 hours after delivery the photos are gone and the history
   expect(await files()).toHaveLength(2);
 
   server.clock.advance(2 * 60);
+  expect((await dispatcher.send(photosApi.file, { params: before.photos[0] })).status).toBe(404);
   await server.runSweep('purge-photos');
 
   const [kept] = (await detailOf(onTheVan)).photos;
