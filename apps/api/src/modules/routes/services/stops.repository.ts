@@ -27,7 +27,9 @@ import { isClaim } from '../../../schema/stop-claims.ts';
 const { companyId, ...storedColumns } = getTableColumns(stops);
 const { voidedAt, ...stopColumns } = storedColumns;
 
+// Setting the id would lock out a payment that points to the stop, while that holds the order.
 const overwrite = Object.keys(storedColumns)
+  .filter((key) => key !== 'id')
   .map(toSnakeCase)
   .map((column) => `${column} = excluded.${column}`);
 const OR_UPDATE = sql.raw(`on conflict (company_id, id) do update set ${overwrite.join()}`);
