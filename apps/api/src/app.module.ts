@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { OverloadGuard } from './common/http/overload.guard.ts';
 import { AccountModule } from './modules/account/account.module.ts';
 import { AuthModule } from './modules/auth/auth.module.ts';
 import { DayPlansModule } from './modules/day-plans/day-plans.module.ts';
@@ -43,5 +45,7 @@ import { TrackingModule } from './modules/tracking/tracking.module.ts';
     SystemModule,
     TrackingModule,
   ],
+  // Here, so that it comes before the guard that asks the database.
+  providers: [{ provide: APP_GUARD, useClass: OverloadGuard }],
 })
 export class AppModule {}

@@ -25,6 +25,11 @@ export const commonErrors = {
     en: 'Something went wrong on our side. Try again.',
     ro: 'Ceva nu a mers la noi. Încearcă din nou.',
   },
+  BUSY: {
+    status: 503,
+    en: 'The server is very busy. Try again in a moment.',
+    ro: 'Serverul este foarte ocupat. Încearcă din nou în câteva clipe.',
+  },
   UNREACHABLE: {
     status: 503,
     en: 'The server cannot be reached. Check your connection.',

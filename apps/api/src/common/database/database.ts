@@ -17,6 +17,9 @@ function queriesOn(client: Pool | PoolClient) {
 const begin = (companyId: string, mode: string) =>
   `begin ${mode}; set local app.company_id = ${escapeLiteral(companyId)}`;
 
+/** About two seconds of work. */
+export const LONGEST_QUEUE = 500;
+
 const SNAPSHOT = 'isolation level repeatable read, read only';
 
 interface Scope {
@@ -64,6 +67,11 @@ export class Database implements OnApplicationShutdown {
   /** For tables that belong to no company: the open transaction if there is one, else the pool. */
   get unscoped(): NodePgDatabase {
     return this.scope.getStore()?.open?.tx ?? this.root;
+  }
+
+  /** So many wait for a connection that one more would only make them all late. */
+  get isSwamped() {
+    return this.pool.waitingCount >= LONGEST_QUEUE;
   }
 
   /** Puts a company in scope, for slow work that opens short transactions of its own. */
