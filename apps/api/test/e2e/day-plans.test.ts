@@ -86,6 +86,16 @@ test.each([
   expect(await unroutedIds(office)).toEqual(expect.arrayContaining(ids(orders)));
 });
 
+test('with more for England than the vans carry, every van goes, and only once', async () => {
+  const orders = await createOrders(office, 8, { parcels: [{ count: 1, weightKg: 90 }] });
+  const plan = await finish(await start(orders, { goal: 'fewest-vans', toDepotId: null }));
+
+  expect(plan.routes).toHaveLength(3);
+  for (const { stops } of plan.routes)
+    expect(stops.map(({ kind }) => kind).join()).not.toContain('delivery,pickup');
+  await discard(plan);
+});
+
 test('what cannot be met is named, and so is an order that was taken meanwhile', async () => {
   const [fine, cancelled, taken] = await createOrders(office, 3);
   const late = await createOrder(office, {

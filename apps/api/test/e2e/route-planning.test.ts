@@ -3,7 +3,7 @@ import { vansApi } from '@drumbun/shared/contracts/fleet';
 import { ordersApi } from '@drumbun/shared/contracts/orders';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { sumBy } from 'es-toolkit';
-import { createOrder, createOrders } from '../../../../test/support/orders.ts';
+import { createOrder, createOrders, orderBody } from '../../../../test/support/orders.ts';
 import {
   assignedRoute,
   completeStops,
@@ -109,6 +109,26 @@ test('a dragged order survives additions and edits, and a reshuffle saves what i
   const reshuffled = await office.call(routesApi.reshuffle, on(draft));
   expect(savedKm).toBeGreaterThan(50);
   expect(reshuffled.totalKm).toBeCloseTo(dragged.totalKm - savedKm);
+});
+
+test('a van is not sent back from England for a second load: it is named as overloaded', async () => {
+  const van = await office.call(vansApi.create, { body: { plate: 'SV 02 DRB', capacityKg: 70 } });
+  const outbound = await createOrders(office, 3);
+  const { sender, recipient } = orderBody();
+  const homebound = await createOrder(office, {
+    sender: { ...recipient, county: null },
+    recipient: { ...sender, postcode: null },
+  });
+
+  const { stops } = await draftRoute(office, [...outbound, homebound], { vanId: van.id });
+
+  const zones = stops.map(({ timeZone }) => timeZone);
+  expect(zones.filter((zone, index) => zone !== zones[index - 1])).toEqual([
+    'Europe/Bucharest',
+    'Europe/London',
+    'Europe/Bucharest',
+  ]);
+  expect(stops.slice(0, 3).map(({ problems }) => problems)).toEqual([[], [], ['overweight']]);
 });
 
 test('requested times and the van’s size shape the plan, and what cannot be met is named', async () => {

@@ -5,8 +5,8 @@ import { MAX_ROUTE_STOPS } from '@drumbun/shared/contracts/route';
 import { isCollection } from '@drumbun/shared/rules/stops';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { Work } from '../routes/errands.calculator.ts';
+import { roomForOneTrip, stopsForOneTrip } from '../routes/one-trip.policy.ts';
 import { orderIdsOf, type RouteStop } from '../routes/route-state.ts';
-import { stopsForOneTrip } from './one-trip.policy.ts';
 
 /** One van's part of the day. `visits` lacks the stops that the optimiser could not place. */
 export interface Share {
@@ -15,21 +15,26 @@ export interface Share {
   visits: RouteStop[];
 }
 
-export const fleetProblemOf = (
+export function fleetProblemOf(
   work: Work,
   vans: Van[],
   { goal, maxHours }: DayPlan['request'],
-): Problem => ({
-  ...work.problem,
-  stops: stopsForOneTrip(work),
-  goal,
-  vans: vans.map(({ capacityKg }) => ({
-    ...work.van,
-    capacity: capacityKg,
-    maxStops: MAX_ROUTE_STOPS,
-    finishBy: maxHours ? maxHours * 60 : undefined,
-  })),
-});
+): Problem {
+  const capacities = vans.map(({ capacityKg }) => capacityKg);
+  const stretched = roomForOneTrip(work, capacities);
+  return {
+    ...work.problem,
+    stops: stopsForOneTrip(work),
+    // No van stays at home while another is overloaded.
+    goal: stretched ? 'share-work' : goal,
+    vans: (stretched ?? capacities).map((capacity) => ({
+      ...work.van,
+      capacity,
+      maxStops: MAX_ROUTE_STOPS,
+      finishBy: maxHours ? maxHours * 60 : undefined,
+    })),
+  };
+}
 
 /** Every order gets a van: one with no place on the map joins the working van with most room. */
 export function sharesOf(stops: RouteStop[], solved: Omit<Share, 'orderIds'>[]): Share[] {

@@ -1,7 +1,8 @@
 import type { Problem } from '@drumbun/optimiser/problem';
 import { isOpen } from '@drumbun/shared/rules/stops';
-import { sum } from 'es-toolkit';
+import { compact, sum } from 'es-toolkit';
 import type { Errands, Work } from './errands.calculator.ts';
+import { roomForOneTrip } from './one-trip.policy.ts';
 import { cargoOf, regulatedCrew, vanPoint, type RouteState } from './route-state.ts';
 
 export const errandsOf = (route: RouteState, now: string): Errands => ({
@@ -13,18 +14,22 @@ export const errandsOf = (route: RouteState, now: string): Errands => ({
 });
 
 /** One route's work for its own van, which keeps the stops that are already placed in order. */
-export function problemOf(route: RouteState, { problem, van, stops }: Work): Problem {
+export function problemOf(route: RouteState, work: Work): Problem {
+  const { problem, van, stops } = work;
   const toPlace = new Set(route.toPlace);
   const carriedThrough = cargoOf(route);
   for (const { orderId } of stops) carriedThrough.delete(orderId);
+  const load = sum([...carriedThrough.values()]);
+  const capacities = compact([route.capacityKg]);
+  const [capacity] = roomForOneTrip(work, capacities, load) ?? capacities;
 
   return {
     ...problem,
     vans: [
       {
         ...van,
-        capacity: route.capacityKg ?? undefined,
-        load: sum([...carriedThrough.values()]),
+        capacity,
+        load,
         keep: stops.flatMap(({ id }, index) => (toPlace.has(id) ? [] : index)),
       },
     ],
