@@ -3,7 +3,7 @@ import { Column } from '../components/ui/Layout';
 import { Logo } from '../components/ui/Logo';
 import { Text } from '../components/ui/Text';
 import { useCompany, useUser } from '../store/session';
-import { colors, space } from '../theme/theme';
+import { colors, layout, space } from '../theme/theme';
 import { SectionLinks } from './SectionLinks';
 
 export function SideRail() {
@@ -29,7 +29,7 @@ export function SideRail() {
 
 const styles = StyleSheet.create({
   rail: {
-    width: 204,
+    width: layout.rail,
     gap: space.xxl,
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,

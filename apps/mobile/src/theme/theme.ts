@@ -58,5 +58,8 @@ export const layout = {
   control: 48,
   mainAction: 56,
   tabBar: 66,
+  rail: 204,
+  /** Beside a map, on a desk. */
+  panel: 460,
   column: 760,
 } as const;

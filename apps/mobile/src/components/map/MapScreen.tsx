@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n/common';
 import { goBack } from '../../navigation/goBack';
-import { colors, space } from '../../theme/theme';
+import { colors, layout, space } from '../../theme/theme';
 import { useIsDesk } from '../../theme/useIsDesk';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   desk: { flex: 1, flexDirection: 'row' },
   panel: {
-    width: 460,
+    width: layout.panel,
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { toastSlice } from '../../store/toast';
-import { radius, shadows, space } from '../../theme/theme';
 import { Banner } from './Banner';
+import { ToastFrame } from './ToastFrame';
 
 const SHOWN_MS = 4500;
 
@@ -12,7 +10,6 @@ const SHOWN_MS = 4500;
 export function ToastHost({ failuresOnly }: { failuresOnly?: boolean }) {
   const toast = useSelector(toastSlice.selectors.current);
   const dispatch = useDispatch();
-  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -22,20 +19,8 @@ export function ToastHost({ failuresOnly }: { failuresOnly?: boolean }) {
 
   if (!toast || (failuresOnly && toast.tone !== 'urgent')) return null;
   return (
-    <View style={[styles.toast, { top: top + space.md }]}>
+    <ToastFrame seeThrough>
       <Banner {...toast} />
-    </View>
+    </ToastFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  toast: {
-    ...shadows.floating,
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: 440,
-    borderRadius: radius.md,
-    pointerEvents: 'none',
-  },
-});

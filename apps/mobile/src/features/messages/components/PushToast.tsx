@@ -6,11 +6,11 @@ import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/ui/Button';
 import { Column, Row } from '../../../components/ui/Layout';
 import { ListRow } from '../../../components/ui/List';
-import { colors, radius, shadows, space, type Tone } from '../../../theme/theme';
+import { ToastFrame } from '../../../components/ui/ToastFrame';
+import { space, type Tone } from '../../../theme/theme';
 import { useMessagesText } from '../text/threads';
 
 const LOOKS: Record<Push['kind'], { icon: LucideIcon; tone: Tone }> = {
@@ -31,27 +31,22 @@ interface Props {
 
 export function PushToast({ push: { kind, title, body }, onOpen, onClose }: Props) {
   const t = useMessagesText();
-  const { top } = useSafeAreaInsets();
   return (
-    <Row role="status" gap="none" style={[styles.toast, { top: top + space.sm }]}>
-      <Column grow>
-        <ListRow {...LOOKS[kind]} title={title} subtitle={body} trailing={false} onPress={onOpen} />
-      </Column>
-      <Button plain iconOnly tone="quiet" icon={X} label={t('dismiss')} onPress={onClose} />
-    </Row>
+    <ToastFrame>
+      <Row role="status" gap="none" style={styles.toast}>
+        <Column grow>
+          <ListRow
+            {...LOOKS[kind]}
+            title={title}
+            subtitle={body}
+            trailing={false}
+            onPress={onOpen}
+          />
+        </Column>
+        <Button plain iconOnly tone="quiet" icon={X} label={t('dismiss')} onPress={onClose} />
+      </Row>
+    </ToastFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  toast: {
-    ...shadows.floating,
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '94%',
-    maxWidth: 440,
-    paddingLeft: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.lg,
-    backgroundColor: colors.surface,
-  },
-});
+const styles = StyleSheet.create({ toast: { paddingLeft: space.md } });
