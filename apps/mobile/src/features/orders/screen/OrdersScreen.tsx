@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useAddressState } from '../../../navigation/useAddressState';
 import { useIsDesk } from '../../../theme/useIsDesk';
 import { useOrderList } from '../hooks/useOrderList';
 import { OrdersView } from './OrdersView';
@@ -7,14 +7,14 @@ import { OrdersView } from './OrdersView';
 export function OrdersScreen() {
   const isDesk = useIsDesk();
   const list = useOrderList();
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [{ open = null }, setAddress] = useAddressState<'open'>();
 
   return (
     <OrdersView
       list={list}
-      openId={isDesk ? openId : null}
-      onOpen={isDesk ? setOpenId : (id) => router.push(`/orders/${id}`)}
-      onClose={() => setOpenId(null)}
+      openId={isDesk ? open : null}
+      onOpen={(id) => (isDesk ? setAddress({ open: id }) : router.push(`/orders/${id}`))}
+      onClose={() => setAddress({ open: undefined })}
       onImport={() => router.push('/orders/import')}
       onAdd={() => router.push('/orders/new')}
     />

@@ -1,8 +1,8 @@
-import type { RouteStatus, RouteSummary } from '@drumbun/shared/contracts/route';
+import { routeStatus, type RouteSummary } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useAddressState } from '../../../navigation/useAddressState';
 import { useReadPages } from '../../../store/queries';
 import { RoutesView } from './RoutesView';
 
@@ -10,14 +10,15 @@ const open = (route: RouteSummary) =>
   router.push(hasEnded(route) ? `/routes/${route.id}/history` : `/routes/${route.id}`);
 
 export function RoutesScreen() {
-  const [status, setStatus] = useState<RouteStatus>();
+  const [address, setAddress] = useAddressState<'status'>();
+  const status = routeStatus.safeParse(address.status).data;
   const routes = useReadPages(routesApi.list, { query: { status } });
   return (
     <RoutesView
       routes={routes}
       counts={routes.latest?.counts}
       status={status}
-      onStatus={setStatus}
+      onStatus={(next) => setAddress({ status: next })}
       onEndReached={routes.loadMore}
       onOpen={open}
       onPlanDay={() => router.push('/routes/plan')}
