@@ -98,4 +98,5 @@ test('more than 250 stops are refused before any solving, and claim nothing', as
 
   expect(solve).not.toHaveBeenCalled();
   expect(await unroutedIds(office)).toEqual(expect.arrayContaining(ids(orders)));
+  expect(await office.call(routesApi.unrouted, { query: { limit: 1 } })).toHaveLength(1);
 });

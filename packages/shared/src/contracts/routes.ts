@@ -5,6 +5,10 @@ import { EVERY_ROLE, OFFICE, type Contracts } from './endpoint.ts';
 import { order } from './order.ts';
 import { MAX_ROUTE_STOPS, route, routeStatus, routeSummary } from './route.ts';
 
+/** How many waiting orders are listed unless more are asked for, and at most. */
+export const USUAL_UNROUTED = 2000;
+export const MAX_UNROUTED = 10_000;
+
 const ids = z.array(id).min(1).max(MAX_ROUTE_STOPS);
 const depotOrPoint = point.extend({ id: id.nullish() });
 
@@ -78,10 +82,11 @@ export const routesApi = {
     reads: ['routes'],
   },
   unrouted: {
-    summary: 'Orders that still have somewhere to go and that no route claims',
+    summary: 'Orders that still have somewhere to go and that no route claims, newest first',
     method: 'GET',
     path: '/unrouted-orders',
     access: OFFICE,
+    query: z.object({ limit: z.coerce.number<number>().int().min(1).max(MAX_UNROUTED).optional() }),
     response: z.array(order),
     reads: ['orders'],
   },

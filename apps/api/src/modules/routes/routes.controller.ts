@@ -18,8 +18,8 @@ export class RoutesController {
   }
 
   @Endpoint(routesApi.unrouted)
-  unrouted() {
-    return this.lists.unroutedOrders();
+  unrouted(@Input() { query }: In<typeof routesApi.unrouted>) {
+    return this.lists.unroutedOrders(query.limit);
   }
 
   @Endpoint(stopsApi.resolveConflict)

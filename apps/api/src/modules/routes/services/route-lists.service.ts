@@ -1,4 +1,5 @@
 import { routeStatus, type RouteStatus } from '@drumbun/shared/contracts/route';
+import { USUAL_UNROUTED } from '@drumbun/shared/contracts/routes';
 import { Injectable } from '@nestjs/common';
 import { zipObject } from 'es-toolkit';
 import { OrdersService } from '../../orders/services/orders.service.ts';
@@ -7,7 +8,6 @@ import { StopsRepository } from './stops.repository.ts';
 import { toSummary } from './wire.ts';
 
 const PAGE_SIZE = 50;
-const MAX_UNROUTED_ORDERS = 2000;
 
 @Injectable()
 export class RouteListsService {
@@ -31,7 +31,7 @@ export class RouteListsService {
     };
   }
 
-  async unroutedOrders() {
-    return this.orders.getMany(await this.stops.unclaimedOrderIds(MAX_UNROUTED_ORDERS));
+  async unroutedOrders(limit = USUAL_UNROUTED) {
+    return this.orders.getMany(await this.stops.unclaimedOrderIds(limit));
   }
 }

@@ -12,13 +12,12 @@ import { useDrivers } from './useDrivers';
 /** What is to be planned. Until the dispatcher says otherwise, every van goes with its usual driver. */
 export function usePlanSetup() {
   const choice = useOrderChoice();
-  const { trip, changeTrip } = useTrip(choice);
+  const { trip, toDepotId, changeTrip, setToDepotId } = useTrip(choice);
   const depots = useRead(depotsApi.list, {}).data ?? [];
   const vans = useRead(vansApi.list, {}).data ?? [];
   const newestRoutes = useRead(routesApi.list, { query: {} }).data?.items ?? [];
   const drivers = useDrivers();
   const [fleetChanges, setFleetChanges] = useState<Partial<Fleet>>({});
-  const [toDepotId, setToDepotId] = useState<string | null>(null);
 
   const doors = doorPinsOf(choice.chosen, toDepotId, routeColor(0));
   const fleet: Fleet = {

@@ -6,7 +6,7 @@ import { useRead } from '../../../store/queries';
 import { heaviestLoad } from '../model/heaviestLoad';
 import { useBuilderText } from '../text';
 
-/** The optimiser keeps to the van's weight by sending it back for more, which no stop shows. */
+/** On a local round the van is sent back for a second load, which no stop shows. */
 export function LoadNotice({ route }: { route: Route }) {
   const t = useBuilderText();
   const format = useFormat();

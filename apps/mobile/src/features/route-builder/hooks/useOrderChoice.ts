@@ -1,5 +1,5 @@
 import type { Order } from '@drumbun/shared/contracts/order';
-import { routesApi } from '@drumbun/shared/contracts/routes';
+import { MAX_UNROUTED, routesApi, USUAL_UNROUTED } from '@drumbun/shared/contracts/routes';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { useRead } from '../../../store/queries';
@@ -9,12 +9,13 @@ export function useOrderChoice() {
   // Hundreds of ids come in the fragment, since a server refuses so long a query.
   const params = useLocalSearchParams<{ orderIds?: string; '#'?: string }>();
   const orderIds = params.orderIds ?? params['#'];
-  const unrouted = useRead(routesApi.unrouted, {});
+  const [limit, setLimit] = useState(USUAL_UNROUTED);
+  const unrouted = useRead(routesApi.unrouted, { query: { limit } });
   const [givenIds] = useState(() => new Set(orderIds?.split(',')));
   // Those that come ticked stand first, where they are seen.
   const data = useMemo(
-    () => unrouted.data?.slice().sort((a, b) => +givenIds.has(b.id) - +givenIds.has(a.id)),
-    [unrouted.data, givenIds],
+    () => unrouted.latest?.slice().sort((a, b) => +givenIds.has(b.id) - +givenIds.has(a.id)),
+    [unrouted.latest, givenIds],
   );
   const waiting = { ...unrouted, data };
   const [ids, setIds] = useState<ReadonlySet<string>>(givenIds);
@@ -31,7 +32,15 @@ export function useOrderChoice() {
     });
   }, []);
 
-  return { waiting, ids, chosen, tick };
+  return {
+    waiting,
+    ids,
+    chosen,
+    tick,
+    /** The limit that the list has reached, beyond which older orders may be waiting. */
+    cutAt: unrouted.data?.length === limit ? limit : undefined,
+    showOlder: limit < MAX_UNROUTED ? () => setLimit(MAX_UNROUTED) : undefined,
+  };
 }
 
 export type OrderChoice = ReturnType<typeof useOrderChoice>;

@@ -31,11 +31,10 @@ export function NewRouteScreen() {
   const format = useFormat();
   const send = useSend();
   const choice = useOrderChoice();
-  const { trip, awaitsDepots, changeTrip } = useTrip(choice);
+  const { trip, toDepotId, query, awaitsDepots, changeTrip, setToDepotId } = useTrip(choice);
   const vans = useRead(vansApi.list, {}).data;
   // Fixed, so that optimising again after a lost reply plans the same draft.
   const [routeId] = useState(newId);
-  const [toDepotId, setToDepotId] = useState<string | null>(null);
   const [editing, setEditing] = useState(false);
 
   const depot = trip?.depot;
@@ -50,7 +49,7 @@ export function NewRouteScreen() {
     t(`crew.${crew}`),
   ];
 
-  const planDay = () => router.replace(`/routes/plan#${orderIds.join()}`);
+  const planDay = () => router.replace(`/routes/plan?${query}#${orderIds.join()}`);
 
   async function optimise() {
     if (!trip) return setEditing(true);

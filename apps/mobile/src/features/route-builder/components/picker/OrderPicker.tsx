@@ -20,6 +20,7 @@ import type { OrderChoice } from '../../hooks/useOrderChoice';
 import { finderFor, type OrderFilter } from '../../model/orderFilter';
 import { useBuilderText } from '../../text';
 import { FilterButton } from './FilterButton';
+import { OlderOrders } from './OlderOrders';
 import { OrderOption } from './OrderOption';
 
 interface Props {
@@ -60,6 +61,7 @@ function Options({ orders, choice, children }: Props & { orders: Order[] }) {
   const header = (
     <Column gap="sm">
       {children}
+      <OlderOrders choice={choice} />
       <Row>
         <Column grow>
           <SearchField label={t('search')} value={search} onChange={setSearch} />
