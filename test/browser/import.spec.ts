@@ -40,7 +40,7 @@ test('a messy workbook is corrected in place, imported and routed @desk', async 
   await press(page, 'Weight (kg)');
   await page.getByRole('radio', { name: 'GBP' }).click();
   await expect(page.getByRole('group', { name: 'Ready' })).toContainText('1');
-  const badPhone = page.getByLabel('Row 6 · Tel');
+  const badPhone = page.getByLabel('Row 6 · Sender: phone');
   await expect(badPhone).toHaveValue('74000010');
   await badPhone.fill('0740 000 102');
   await press(page, 'Check again');

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/ui/TextField';
 import { errorText } from '../../../i18n/errors';
 import { useLanguage } from '../../../i18n/i18n';
 import type { ImportReview } from '../hooks/useImport';
+import { lacksCurrency } from '../model/errors';
 import { useImportText } from '../text';
 
 const SHOWN = 40;
@@ -17,12 +18,13 @@ export function BadRowsCard({
 }) {
   const t = useImportText();
   const language = useLanguage();
-  const { errors } = preview;
+  const errors = preview.errors.filter((error) => !lacksCurrency(error));
+  if (errors.length === 0) return null;
   return (
     <Card title={t('badRows')}>
       <Text muted>{t('badHint')}</Text>
       {errors.slice(0, SHOWN).map((error) => {
-        const { row, column, field, value } = error;
+        const { row, field, value } = error;
         const where = t('row', { row });
         if (!field)
           return (
@@ -35,7 +37,7 @@ export function BadRowsCard({
         return (
           <TextField
             key={`${row} ${field}`}
-            label={`${where} · ${column ?? importLabel(field, language)}`}
+            label={`${where} · ${importLabel(field, language)}`}
             value={typed}
             error={typed.trim() === value ? errorText(error) : undefined}
             onChange={(text) => fix(row, field, text)}

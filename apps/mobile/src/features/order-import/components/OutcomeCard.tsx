@@ -7,6 +7,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { newId } from '../../../services/newId';
 import { colors } from '../../../theme/theme';
 import type { ImportReview } from '../hooks/useImport';
+import { lacksCurrency } from '../model/errors';
 import { useImportText } from '../text';
 
 export function OutcomeCard({ review: { preview, options, change } }: { review: ImportReview }) {
@@ -34,9 +35,10 @@ export function OutcomeCard({ review: { preview, options, change } }: { review: 
           </Column>
         ))}
       </Row>
-      {(!!options.currency || errors.some(({ code }) => code === 'CURRENCY_UNKNOWN')) && (
+      {(!!options.currency || errors.some(lacksCurrency)) && (
         <CurrencyField
           label={t('currency')}
+          error={options.currency ? undefined : t('chooseCurrency')}
           value={options.currency}
           onChange={(currency) => change({ currency })}
         />

@@ -37,13 +37,15 @@ export function ImportView({ review, choose, saveTemplate }: ReturnType<typeof u
     <Button
       main
       disabled={created === 0}
-      label={t('run', { count: created })}
+      label={created > 0 ? t('run', { count: created }) : t('nothingReady')}
       onPress={review.run}
     />
   );
 
   return (
     <Screen
+      // The outcome appears at the top, far from the column that was just named.
+      key={String(isReadable)}
       title={t('title')}
       subtitle={review.file.name}
       back="/orders"
@@ -61,7 +63,7 @@ export function ImportView({ review, choose, saveTemplate }: ReturnType<typeof u
       )}
       {isReadable && <OutcomeCard review={review} />}
       <ColumnsCard review={review} needsAttention={!isReadable} />
-      {preview.errors.length > 0 && <BadRowsCard review={review} />}
+      <BadRowsCard review={review} />
       {created > 0 && <FirstOrdersCard orders={preview.firstOrders} />}
     </Screen>
   );
