@@ -40,6 +40,7 @@ test('the live map follows a van, and catches up after a dropped connection @pho
   await page.getByRole('tab', { name: 'Needs attention 1' }).click();
   await expect(page.getByRole('group', { name: 'Stop failed' })).toContainText('Nobody home');
   await button(page, 'Plan again').click();
+  await button(page, 'New route').click();
   await expect(page.getByRole('checkbox', { name: /→/ })).toBeChecked();
 });
 

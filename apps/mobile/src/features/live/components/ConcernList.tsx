@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Divider } from '../../../components/ui/Layout';
 import { useServices } from '../../../services/Services';
 import { useSend } from '../../../store/queries';
+import { WhichRouteSheet } from '../../order-detail/components/WhichRouteSheet';
 import { PinSheet } from '../../route-stop/components/PinSheet';
 import { useLiveText } from '../text';
 import { ConcernRow } from './ConcernRow';
@@ -21,13 +22,14 @@ export function ConcernList({ concerns }: { concerns: Concern[] }) {
   const { openLink } = useServices();
   const send = useSend();
   const [placing, setPlacing] = useState<{ orderId: string; side: Side }>();
+  const [planningId, setPlanningId] = useState<string>();
 
   function remedy(concern: Concern) {
     switch (concern.kind) {
       case 'conflict':
         return router.push(`/routes/${concern.routeId}/history`);
       case 'failure':
-        return router.push(`/routes/new?orderIds=${concern.orderId}`);
+        return setPlanningId(concern.orderId);
       case 'missing_pieces':
         return open(concern);
       case 'late':
@@ -58,6 +60,9 @@ export function ConcernList({ concerns }: { concerns: Concern[] }) {
           <ConcernRow concern={item} onOpen={() => open(item)} onRemedy={() => remedy(item)} />
         )}
       />
+      {planningId && (
+        <WhichRouteSheet orderId={planningId} onClose={() => setPlanningId(undefined)} />
+      )}
       {placing && (
         <PinSheet
           orderId={placing.orderId}

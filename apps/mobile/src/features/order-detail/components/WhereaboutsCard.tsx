@@ -5,6 +5,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
 import { OrderStatusPill } from '../../../components/StatusPill';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -19,12 +20,14 @@ import { useServices } from '../../../services/Services';
 import { OrderOutlook } from '../../orders/components/OrderOutlook';
 import { holderNameOf } from '../model/history';
 import { useOrderText } from '../text/order';
+import { WhichRouteSheet } from './WhichRouteSheet';
 
 export function WhereaboutsCard({ order }: { order: OrderDetail }) {
   const t = useOrderText();
   const common = useCommonText();
   const { openLink } = useServices();
   const { share } = useDocuments();
+  const [planning, setPlanning] = useState(false);
   const unplanned = canCancel(order) && !order.routes.some(({ pending }) => pending);
 
   return (
@@ -52,13 +55,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
             onPress={() => router.push(`/routes/${id}`)}
           />
         ))}
-        {unplanned && (
-          <ListRow
-            icon={Plus}
-            title={t('plan')}
-            onPress={() => router.push(`/routes/new?orderIds=${order.id}`)}
-          />
-        )}
+        {unplanned && <ListRow icon={Plus} title={t('plan')} onPress={() => setPlanning(true)} />}
       </List>
       <Row>
         <Button grow icon={Share2} label={t('share')} onPress={() => share(order.trackingUrl)} />
@@ -72,6 +69,7 @@ export function WhereaboutsCard({ order }: { order: OrderDetail }) {
       <Text variant="caption" muted selectable numberOfLines={1}>
         {order.trackingUrl}
       </Text>
+      {planning && <WhichRouteSheet orderId={order.id} onClose={() => setPlanning(false)} />}
     </Card>
   );
 }

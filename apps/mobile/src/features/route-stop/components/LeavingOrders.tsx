@@ -2,17 +2,15 @@ import type { Order } from '@drumbun/shared/contracts/order';
 import type { RouteSummary } from '@drumbun/shared/contracts/route';
 import { routesApi } from '@drumbun/shared/contracts/routes';
 import { useState } from 'react';
-import { RouteStatusPill } from '../../../components/StatusPill';
 import { Button } from '../../../components/ui/Button';
 import { Checkbox } from '../../../components/ui/Checkbox';
-import { List, ListRow } from '../../../components/ui/List';
+import { List } from '../../../components/ui/List';
 import { Loaded } from '../../../components/ui/Loaded';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
-import { useCommonText } from '../../../i18n/common';
-import { dotted } from '../../../i18n/dotted';
 import { useSend } from '../../../store/queries';
 import { useToast } from '../../../store/toast';
+import { OpenRouteRow } from '../../routes/components/OpenRouteRow';
 import { useOpenRoutes } from '../../routes/hooks/useOpenRoutes';
 import { useStopText } from '../text';
 
@@ -65,7 +63,6 @@ export function RemoveOrdersSheet({ routeId, orders, onDone, onClose }: Props) {
 
 export function MoveOrdersSheet({ routeId, orders, onDone, onClose }: Props) {
   const t = useStopText();
-  const common = useCommonText();
   const send = useSend();
   const toast = useToast();
   const routes = useOpenRoutes();
@@ -87,13 +84,7 @@ export function MoveOrdersSheet({ routeId, orders, onDone, onClose }: Props) {
             <List>
               {others.length === 0 && <Text muted>{t('noOtherRoutes')}</Text>}
               {others.map((route) => (
-                <ListRow
-                  key={route.id}
-                  title={common('routeNumber', { number: route.number })}
-                  subtitle={dotted([route.name, route.driverName])}
-                  trailing={<RouteStatusPill status={route.status} />}
-                  onPress={() => moveTo(route)}
-                />
+                <OpenRouteRow key={route.id} route={route} onPress={() => moveTo(route)} />
               ))}
             </List>
           )}
