@@ -11,7 +11,7 @@ import { useRead } from '../store/queries';
 import { sessionSlice, UserContext, useSessionUser } from '../store/session';
 import { useLiveUpdates } from '../store/useLiveUpdates';
 import { useIsDesk } from '../theme/useIsDesk';
-import { homeOf, sectionAt } from './sections';
+import { homeOf, isFirstScreen, sectionAt } from './sections';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 
@@ -41,7 +41,7 @@ function Shell({ user }: { user: User }) {
         <View role="main" style={styles.screens}>
           <Stack screenOptions={{ headerShown: false }} />
         </View>
-        {!isDesk && pathname === `/${section?.name}` && <TabBar />}
+        {!isDesk && isFirstScreen(pathname) && <TabBar />}
       </View>
       {section && !section.roles.includes(user.role) && <Redirect href={homeOf(user.role)} />}
       {isOthersPage(user.role, pathname) && <Redirect href="/settings" />}

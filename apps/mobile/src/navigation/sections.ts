@@ -29,4 +29,6 @@ const SECTIONS: Section[] = [
 export const sectionsFor = (role: Role) => SECTIONS.filter(({ roles }) => roles.includes(role));
 export const sectionAt = (pathname: string) =>
   SECTIONS.find(({ name }) => name === pathname.split('/')[1]);
+/** It shows the tab bar, and has no Back. */
+export const isFirstScreen = (pathname: string) => pathname === `/${sectionAt(pathname)?.name}`;
 export const homeOf = (role: Role) => (role === 'driver' ? '/my-route' : '/orders');

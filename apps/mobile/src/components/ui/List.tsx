@@ -31,6 +31,8 @@ interface RowProps {
   tone?: Tone;
   /** In place of the chevron that a tappable row has. */
   trailing?: ReactNode;
+  /** Cuts the title to one line and the subtitle to two. */
+  brief?: boolean;
   onPress?(): unknown;
 }
 
@@ -40,6 +42,7 @@ export function ListRow({
   icon: Icon,
   tone = 'calm',
   trailing,
+  brief,
   onPress,
 }: RowProps) {
   const { run, busy } = useAction(onPress);
@@ -51,9 +54,11 @@ export function ListRow({
         </View>
       )}
       <Column grow gap="none">
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={brief ? 1 : undefined}>
+          {title}
+        </Text>
         {!!subtitle && (
-          <Text variant="small" muted>
+          <Text variant="small" muted numberOfLines={brief ? 2 : undefined}>
             {subtitle}
           </Text>
         )}

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { colors, typography } from '../../theme/theme';
 
 interface Props extends TextProps {
@@ -22,7 +22,10 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color, textAlign: align }, grow && { flex: 1 }, style]}
+      style={[typography[variant], { color, textAlign: align }, grow && styles.grow, style]}
     />
   );
 }
+
+// A browser would otherwise keep the text as wide as its longest word.
+const styles = StyleSheet.create({ grow: { flex: 1, minWidth: 0 } });

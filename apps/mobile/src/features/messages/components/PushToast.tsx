@@ -36,6 +36,7 @@ export function PushToast({ push: { kind, title, body }, onOpen, onClose }: Prop
       <Row role="status" gap="none" style={styles.toast}>
         <Column grow>
           <ListRow
+            brief
             {...LOOKS[kind]}
             title={title}
             subtitle={body}

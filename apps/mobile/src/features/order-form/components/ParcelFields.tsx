@@ -37,7 +37,7 @@ export function ParcelFields({ form }: { form: OrderForm }) {
         <Button icon={Plus} label={t('addParcel')} onPress={() => append(BLANK_PARCEL)} />
       )}
       <Bound form={form} name="notes">
-        {(field) => <TextField {...field} label={t('notes')} />}
+        {(field) => <TextField {...field} multiline label={t('notes')} />}
       </Bound>
     </Card>
   );

@@ -37,9 +37,14 @@ export function OrderCard({ order, onPress }: { order: Order; onPress(): void })
         <Text variant="strong" numberOfLines={2}>
           {townOf(sender)} → {townOf(recipient)}
         </Text>
-        <Text variant="small" numberOfLines={2}>
-          {sender.name} → {recipient.name}
-        </Text>
+        <Row wrap gap="none" style={styles.names}>
+          <Text variant="small" numberOfLines={1}>
+            {sender.name}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            → {recipient.name}
+          </Text>
+        </Row>
         <Text variant="small" muted>
           {dotted(facts)}
         </Text>
@@ -50,6 +55,8 @@ export function OrderCard({ order, onPress }: { order: Order; onPress(): void })
 }
 
 const styles = StyleSheet.create({
+  // Each name is cut by itself, so that a long one does not hide the other.
+  names: { columnGap: space.xs },
   card: {
     marginBottom: space.sm,
     paddingVertical: space.md,
