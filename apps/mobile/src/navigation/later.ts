@@ -1,8 +1,14 @@
 import { lazy, type ComponentType } from 'react';
+import { DownloadFailedScreen } from './DownloadFailedScreen';
 
 /**
  * A screen that the console's first load leaves out. They all come in one download, because Metro
  * puts whatever two downloads share back into the first.
  */
 export const later = (name: keyof typeof import('./laterScreens')) =>
-  lazy<ComponentType>(async () => ({ default: (await import('./laterScreens'))[name] }));
+  lazy<ComponentType>(() =>
+    import('./laterScreens').then(
+      (screens) => ({ default: screens[name] }),
+      () => ({ default: DownloadFailedScreen }),
+    ),
+  );

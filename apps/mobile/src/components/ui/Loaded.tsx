@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useCommonText } from '../../i18n/common';
 import { errorText } from '../../i18n/errors';
 import type { Query } from '../../store/queries';
@@ -10,18 +10,24 @@ import { EmptyState } from './EmptyState';
 
 interface Props<Data> {
   query: Query<Data>;
+  /** For content that runs to the edges, which the notice of a failed refresh must not. */
+  inset?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** A read's loading, failed and offline states around its content. */
-export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+export function Loaded<Data>({ query: { data, error, refetch }, inset, children }: Props<Data>) {
   const common = useCommonText();
   const retry = { label: common('retry'), onPress: refetch };
 
   if (data !== undefined) {
     return (
       <>
-        {error && <Banner tone="warning" text={errorText(error)} action={retry} />}
+        {error && (
+          <View style={inset && styles.inset}>
+            <Banner tone="warning" text={errorText(error)} action={retry} />
+          </View>
+        )}
         {children(data)}
       </>
     );
@@ -35,7 +41,8 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
         style={styles.spinner}
       />
     );
-  if (error.code === 'NOT_FOUND') return <EmptyState drawing="road" title={errorText(error)} />;
+  if (error.code === 'NOT_FOUND')
+    return <EmptyState drawing="road" title={common('notFound')} body={common('notFoundBody')} />;
   return (
     <EmptyState drawing="offline" title={common('loadFailed')} body={errorText(error)}>
       <Button {...retry} />
@@ -43,4 +50,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxxl } });
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  spinner: { flexGrow: 1, padding: space.xxxl },
+});

@@ -30,7 +30,9 @@ export function SetupRows({ setup }: { setup: PlanSetup }) {
           icon={Warehouse}
           tone={trip ? 'calm' : 'warning'}
           title={trip?.depot.name ?? builder('firstDepot')}
-          subtitle={trip ? leaves : builder('firstDepotBody')}
+          subtitle={
+            trip ? dotted([leaves, builder(`crew.${trip.crew}`)]) : builder('firstDepotBody')
+          }
           onPress={() => setEditing('trip')}
         />
         <ListRow

@@ -65,7 +65,9 @@ export function DayPlanScreen() {
       footer={footer}
     >
       {isOpen ? (
-        <Loaded query={plan}>{stateOf}</Loaded>
+        <Loaded inset query={plan}>
+          {stateOf}
+        </Loaded>
       ) : (
         <PlanChoices setup={setup} onResume={open} />
       )}

@@ -49,7 +49,7 @@ export function LiveScreen() {
         actions={<Button icon={X} label={t('allVans')} onPress={() => follow(undefined)} />}
         map={map}
       >
-        <Loaded query={route}>
+        <Loaded inset query={route}>
           {(data) => <FollowedVan van={followed} route={data} now={now} />}
         </Loaded>
       </MapScreen>
@@ -62,11 +62,13 @@ export function LiveScreen() {
         <Chips tabs label={t('title')} options={tabs} value={tab} onChange={setTab} />
       </View>
       {tab === 'vans' ? (
-        <Loaded query={lists.vans}>
+        <Loaded inset query={lists.vans}>
           {() => <VanList vans={vans} now={now} onFollow={follow} />}
         </Loaded>
       ) : (
-        <Loaded query={lists.attention}>{(concerns) => <ConcernList concerns={concerns} />}</Loaded>
+        <Loaded inset query={lists.attention}>
+          {(concerns) => <ConcernList concerns={concerns} />}
+        </Loaded>
       )}
     </MapScreen>
   );

@@ -32,7 +32,7 @@ interface Props {
 export function OrderPicker(props: Props) {
   const t = useBuilderText();
   return (
-    <Loaded query={props.choice.waiting}>
+    <Loaded inset query={props.choice.waiting}>
       {(orders) =>
         orders.length > 0 ? (
           <Options orders={orders} {...props} />
