@@ -1,6 +1,6 @@
 import { orderEntryApi, pastedMessage } from '@drumbun/shared/contracts/order-entry';
 import { explainIssue } from '@drumbun/shared/errors/issues';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { get } from 'react-hook-form';
 import { errorText } from '../../../i18n/errors';
 import { useSend } from '../../../store/queries';
@@ -21,14 +21,17 @@ export function usePastedMessage(form: OrderForm) {
     unsure: string[];
   }>();
   const [error, setError] = useState<string>();
+  const asked = useRef(0);
 
   async function fillFrom(message: string) {
     const [issue] =
       pastedMessage.safeParse({ text: message }, { reportInput: true }).error?.issues ?? [];
     setError(issue && errorText(explainIssue(issue)));
     if (issue) return;
+    const turn = ++asked.current;
     try {
       const read = await send(orderEntryApi.parse, { body: { text: message } });
+      if (turn !== asked.current) return;
       // A second message replaces all that the first filled in, but not what was typed since.
       const typed = form.getValues();
       const before = filled ? keepingTyped(filled.after, typed, filled.before) : typed;
