@@ -114,6 +114,9 @@ test('an order is found, edited against a colleague, reversed and cancelled @des
   await page.getByRole('searchbox').fill('stefan');
   await expect(button(page, /^BUC/)).toHaveCount(1);
   await page.getByText(awb).click();
+  await expect(page).toHaveURL(/open=/);
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('stefan');
   await button(page, 'Edit').click();
   await page.getByLabel('Notes for the driver').fill('Blue gate');
   await admin.call(ordersApi.edit, { params: { id }, body: { codAmount: 200 } });

@@ -55,7 +55,7 @@ const DRAWINGS = {
 };
 export type DrawingName = keyof typeof DRAWINGS;
 
-export function Drawing({ name, size = 120 }: { name: DrawingName; size?: number }) {
+export function Drawing({ name, size = 120 }: { name: DrawingName; size?: number | '100%' }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 120 120">
       <Circle cx={60} cy={60} r={58} fill={colors.primarySoft} />

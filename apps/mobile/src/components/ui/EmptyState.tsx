@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/theme';
 import { Drawing, type DrawingName } from './Drawing';
 import { Column } from './Layout';
@@ -16,7 +16,9 @@ interface Props {
 export function EmptyState({ drawing, title, body, children }: Props) {
   return (
     <Column align="center" justify="center" style={styles.state}>
-      <Drawing name={drawing} />
+      <View style={styles.drawing}>
+        <Drawing name={drawing} size="100%" />
+      </View>
       <Text variant="subheading" align="center">
         {title}
       </Text>
@@ -31,5 +33,14 @@ export function EmptyState({ drawing, title, body, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 420, padding: space.xxl },
+  // Short of room, the drawing gives way, so that the words and the button stay in view.
+  drawing: { width: 120, height: 120, flexShrink: 1 },
+  state: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    padding: space.xxl,
+  },
 });

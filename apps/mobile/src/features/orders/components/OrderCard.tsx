@@ -37,7 +37,8 @@ export function OrderCard({ order, onPress }: { order: Order; onPress(): void })
         <Text variant="strong" numberOfLines={2}>
           {townOf(sender)} → {townOf(recipient)}
         </Text>
-        <Row wrap gap="none" style={styles.names}>
+        {/* Each name is cut by itself, so that a long one does not hide the other. */}
+        <Row wrap gap="xs">
           <Text variant="small" numberOfLines={1}>
             {sender.name}
           </Text>
@@ -55,8 +56,6 @@ export function OrderCard({ order, onPress }: { order: Order; onPress(): void })
 }
 
 const styles = StyleSheet.create({
-  // Each name is cut by itself, so that a long one does not hide the other.
-  names: { columnGap: space.xs },
   card: {
     marginBottom: space.sm,
     paddingVertical: space.md,
