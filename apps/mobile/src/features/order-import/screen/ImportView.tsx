@@ -37,7 +37,7 @@ export function ImportView({ review, choose, saveTemplate }: ReturnType<typeof u
     <Button
       main
       disabled={created === 0}
-      label={created > 0 ? t('run', { count: created }) : t('nothingReady')}
+      label={created > 0 ? t('run', { count: created }) : t('runNone')}
       onPress={review.run}
     />
   );
