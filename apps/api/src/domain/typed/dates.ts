@@ -1,5 +1,6 @@
 import { day as calendarDay } from '@drumbun/shared/contracts/common';
 import { AppError } from '@drumbun/shared/errors/app-error';
+import { plusDays } from '@drumbun/shared/rules/calendar';
 import { fold } from '@drumbun/shared/rules/text';
 
 export interface TypedDate {
@@ -22,7 +23,7 @@ const MONTHS = [
   'dec',
 ].map((starts) => new RegExp(`(?<![a-z])(?!marti\\b)(${starts})`));
 const TIME = /[ t,]+(\d{1,2}):(\d\d)(?::[\d.]+)? ?(am|pm)?$/;
-const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
+const EXCEL_EPOCH = '1899-12-30';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -42,8 +43,7 @@ export function dateIn(text: string, inDoubt = false): TypedDate {
 }
 
 function dayIn(text: string, inDoubt: boolean): string {
-  if (/^\d{5}$/.test(text))
-    return new Date(EXCEL_EPOCH + Number(text) * 86_400_000).toISOString().slice(0, 10);
+  if (/^\d{5}$/.test(text)) return plusDays(EXCEL_EPOCH, Number(text));
 
   const numbers = (text.replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1 $2 $3').match(/\d+/g) ?? []).map(
     Number,
