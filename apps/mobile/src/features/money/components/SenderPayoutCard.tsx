@@ -42,15 +42,10 @@ export function SenderPayoutCard({
     });
 
   return (
-    <Card
-      title={sender.name}
-      gap="xs"
-      action={
-        <Text variant="small" muted>
-          {formatPhone(sender.phone)}
-        </Text>
-      }
-    >
+    <Card title={sender.name} gap="xs">
+      <Text variant="small" muted>
+        {formatPhone(sender.phone)}
+      </Text>
       <List>
         {payouts.map(({ orderId, currency, ...payout }) => (
           <ListRow
