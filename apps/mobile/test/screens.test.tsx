@@ -199,6 +199,20 @@ test('a refused item says why, and does not hold up what follows', async () => {
   shows('Everything is sent');
 });
 
+test('refused items are dismissed together, and what still waits is kept', async () => {
+  const { api } = await openedAt(['load', anOrder('B1')], ['load', anOrder('B2')]);
+  api.refusals.action = 'FORBIDDEN';
+  await tap('Loaded');
+  await wait(PAST_UNDO);
+  api.isOnline = false;
+  await tap('Loaded');
+
+  await tap('See why', 'Dismiss all that were refused', 'Dismiss');
+
+  lacks('Refused');
+  expect(screen.getAllByText('Picked up')).toHaveLength(2);
+});
+
 test("a driver's unsent work waits through a sign-out, and goes only in their name", async () => {
   const { api, disk } = await openedAt(['delivery', anOrder('B1')]);
   async function switchTo({ email }) {

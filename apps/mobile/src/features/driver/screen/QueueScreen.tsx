@@ -10,7 +10,7 @@ export function QueueScreen() {
   const t = useQueueText();
   const { queue, keeper } = useOfflineWork();
   const all = useQueue();
-  const [dismissing, setDismissing] = useState<QueuedItem>();
+  const [dismissing, setDismissing] = useState<QueuedItem[]>();
   const items = ['rejected', 'waiting'].flatMap((shown) =>
     all.filter(({ state }) => state === shown),
   );
@@ -24,10 +24,10 @@ export function QueueScreen() {
       />
       {dismissing && (
         <Confirm
-          title={t('dismissTitle')}
-          body={t('dismissBody')}
+          title={t(dismissing.length > 1 ? 'dismissAllTitle' : 'dismissTitle')}
+          body={t(dismissing.length > 1 ? 'dismissAllBody' : 'dismissBody')}
           confirmLabel={t('dismiss')}
-          onConfirm={() => queue.discard([dismissing])}
+          onConfirm={() => queue.discard(dismissing)}
           onClose={() => setDismissing(undefined)}
         />
       )}

@@ -15,7 +15,7 @@ import { useQueueText } from '../text/queue';
 interface Props {
   items: QueuedItem[];
   onSend(): Promise<void>;
-  onDismiss(item: QueuedItem): void;
+  onDismiss(items: QueuedItem[]): void;
 }
 
 export function QueueView({ items, onSend, onDismiss }: Props) {
@@ -23,9 +23,14 @@ export function QueueView({ items, onSend, onDismiss }: Props) {
   const send = items.some(({ state }) => state === 'waiting') && (
     <Button main icon={CloudUpload} label={t('sendNow')} onPress={onSend} />
   );
+  const refused = items.filter(({ state }) => state === 'rejected');
+  const dismissAll = refused.length > 1 && (
+    <Button tone="urgent" label={t('dismissAll')} onPress={() => onDismiss(refused)} />
+  );
   return (
     <Screen title={t('title')} back="/my-route" scroll={false} footer={send}>
       <ConnectionNotice />
+      {dismissAll}
       {items.length === 0 ? (
         <EmptyState drawing="done" title={t('emptyTitle')} body={t('emptyBody')} />
       ) : (
@@ -36,7 +41,7 @@ export function QueueView({ items, onSend, onDismiss }: Props) {
             data={items}
             keyExtractor={({ id }) => id}
             ItemSeparatorComponent={Divider}
-            renderItem={({ item }) => <QueueRow item={item} onDismiss={() => onDismiss(item)} />}
+            renderItem={({ item }) => <QueueRow item={item} onDismiss={() => onDismiss([item])} />}
           />
         </Card>
       )}
