@@ -3,6 +3,7 @@ import { signUpCompany } from '../../../../test/support/company.ts';
 import { createOrder } from '../../../../test/support/orders.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 import { asJson } from '../../src/common/database/as-json.ts';
+import { CompanySizes } from '../../src/common/database/company-sizes.ts';
 import { Database } from '../../src/common/database/database.ts';
 import { prepared } from '../../src/common/database/prepared.ts';
 import { companies } from '../../src/schema/companies.ts';
@@ -41,6 +42,35 @@ test('work that outlives its failed transaction cannot reach the connection', as
   });
   await expect(failed).rejects.toThrow('Refused');
   await expect(straggler).rejects.toThrow('No transaction');
+});
+
+test('only companies of one size share a plan', async () => {
+  const [small, alike, large] = await Promise.all([1, 2, 3].map(() => signUpCompany(server)));
+  await server.sql(`insert into counters values ($1, 'orders', 50000)`, [large.id]);
+  const db = server.app.get(Database);
+  const sizes = new CompanySizes();
+  for (const { id } of [small, alike, large])
+    await db.transactionFor(id, () => sizes.keepFresh(id, db.tx));
+
+  expect([small, alike, large].map(({ id }) => sizes.of(id))).toEqual([
+    'small',
+    'small',
+    'orders 5',
+  ]);
+});
+
+test('a prepared query that was first sent into a failed transaction works afterwards', async () => {
+  const { id } = await signUpCompany(server);
+  const db = server.app.get(Database);
+  await db.readAtOnce(id, async () => {});
+  const query = prepared((tx) => tx.select({ id: companies.id }).from(companies));
+  const twice = () => Promise.all([query(db.tx, {}), query(db.tx, {})]);
+
+  const failed = db.transactionFor(id, () =>
+    Promise.all([db.tx.execute('select 1 / 0').execute(), twice()]),
+  );
+  await expect(failed).rejects.toMatchObject({ cause: { message: 'division by zero' } });
+  expect(await db.transactionFor(id, twice)).toEqual([[{ id }], [{ id }]]);
 });
 
 test('a row selected as JSON equals the row that Drizzle reads', async () => {

@@ -1,18 +1,11 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { escapeLiteral, Pool, type PoolClient } from 'pg';
+import { escapeLiteral, Pool } from 'pg';
 import { Log } from '../log.ts';
+import { CompanySizes } from './company-sizes.ts';
+import { queriesOn, type Queries } from './prepared.ts';
 import { found } from './rows.ts';
-
-const builders = new WeakMap<Pool | PoolClient, NodePgDatabase>();
-
-function queriesOn(client: Pool | PoolClient) {
-  const builder = builders.get(client) ?? drizzle(client, { casing: 'snake_case' });
-  builders.set(client, builder);
-  return builder;
-}
 
 const begin = (companyId: string, mode: string) =>
   `begin ${mode}; set local app.company_id = ${escapeLiteral(companyId)}`;
@@ -24,23 +17,15 @@ const SNAPSHOT = 'isolation level repeatable read, read only';
 
 interface Scope {
   companyId: string;
-  open?: { tx: NodePgDatabase; atCommit: Set<string> };
+  open?: { tx: Queries; atCommit: Set<string> };
 }
-
-const scopeOn = (
-  connection: PoolClient,
-  companyId: string,
-  atCommit = new Set<string>(),
-): Scope => ({
-  companyId,
-  open: { tx: queriesOn(connection), atCommit },
-});
 
 /** Runs every query for one company: row security hides all other rows, so queries need no filter. */
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly scope = new AsyncLocalStorage<Scope>();
-  private readonly root: NodePgDatabase;
+  private readonly sizes = new CompanySizes();
+  private readonly root: Queries;
 
   constructor(
     private readonly pool: Pool,
@@ -51,7 +36,7 @@ export class Database implements OnApplicationShutdown {
       client.on('error', (error) => log.fault('database connection', error)),
     );
     pool.on('error', () => undefined);
-    this.root = queriesOn(pool);
+    this.root = queriesOn(pool, 'no company');
   }
 
   get companyId(): string {
@@ -60,12 +45,12 @@ export class Database implements OnApplicationShutdown {
     return companyId;
   }
 
-  get tx(): NodePgDatabase {
+  get tx(): Queries {
     return this.open.tx;
   }
 
   /** For tables that belong to no company: the open transaction if there is one, else the pool. */
-  get unscoped(): NodePgDatabase {
+  get unscoped(): Queries {
     return this.scope.getStore()?.open?.tx ?? this.root;
   }
 
@@ -85,7 +70,8 @@ export class Database implements OnApplicationShutdown {
     const { companyId } = this;
     const connection = await this.pool.connect();
     const atCommit = new Set<string>();
-    const scope = scopeOn(connection, companyId, atCommit);
+    const tx = queriesOn(connection, this.sizes.of(companyId));
+    const scope: Scope = { companyId, open: { tx, atCommit } };
     try {
       // Opening travels with the first query, which Drizzle's own transaction cannot do.
       const [, result] = await Promise.all([
@@ -133,12 +119,14 @@ export class Database implements OnApplicationShutdown {
   async readAtOnce<T>(companyId: string, read: () => Promise<T>): Promise<T> {
     if (this.scope.getStore()?.open) return read();
     const connection = await this.pool.connect();
-    const scope = scopeOn(connection, companyId);
+    const tx = queriesOn(connection, this.sizes.of(companyId));
+    const scope: Scope = { companyId, open: { tx, atCommit: new Set() } };
     const opening = connection.query(begin(companyId, 'read only'));
     const reading = this.scope.run(scope, async () => read());
     scope.open = undefined;
+    const sizing = this.sizes.keepFresh(companyId, tx);
     const closing = connection.query('commit').finally(() => connection.release());
-    return (await Promise.all([reading, opening, closing]))[0];
+    return (await Promise.all([reading, opening, sizing, closing]))[0];
   }
 
   /** Heard by the channel's listeners once the open transaction commits. */
