@@ -24,6 +24,10 @@ import { TrackingModule } from './modules/tracking/tracking.module.ts';
 
 @Module({
   imports: [
+    // Express tries routes in this order, so the busiest come first.
+    TrackingModule,
+    PushesModule,
+    OrderDetailsModule,
     AccountModule,
     AuthModule,
     DayPlansModule,
@@ -35,15 +39,12 @@ import { TrackingModule } from './modules/tracking/tracking.module.ts';
     LiveModule,
     MessagesModule,
     NotificationsModule,
-    OrderDetailsModule,
     OrdersModule,
     PartnersModule,
     PhotosModule,
     PlacesModule,
     PrivacyModule,
-    PushesModule,
     SystemModule,
-    TrackingModule,
   ],
   // Here, so that it comes before the guard that asks the database.
   providers: [{ provide: APP_GUARD, useClass: OverloadGuard }],

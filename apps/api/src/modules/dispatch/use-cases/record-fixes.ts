@@ -39,7 +39,7 @@ export class RecordFixes {
     const [oldest, newest] = [batch[0], batch.at(-1)];
     if (!oldest || !newest || route.driverId !== caller.userId) return;
 
-    const checkedAt = mayChangeRoute(watch, oldest, newest) ? newest.at : undefined;
+    const checkedAt = mayChangeRoute(watch, oldest, newest) ? newest.at : null;
     await this.fixes.insertOnce(routeId, caller.userId, batch);
     await this.fixes.advancePosition(
       { ...newest, routeId, checkedAt },

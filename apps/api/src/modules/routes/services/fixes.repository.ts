@@ -45,6 +45,35 @@ const routeWatch = prepared((tx, { routeId }: Given<{ routeId: string }>) => {
     .where(eq(routes.id, routeId));
 });
 
+type Position = Fix & { routeId: string; checkedAt: string | null };
+
+const positionAdvance = prepared(
+  (
+    tx,
+    {
+      routeId,
+      lat,
+      lon,
+      at,
+      checkedAt,
+      impossibleAfter,
+    }: Given<Position & { impossibleAfter: string }>,
+  ) =>
+    tx
+      .insert(positions)
+      .values({ routeId, lat, lon, at, checkedAt })
+      .onConflictDoUpdate({
+        target: [positions.companyId, positions.routeId],
+        set: {
+          lat: sql`excluded.lat`,
+          lon: sql`excluded.lon`,
+          at: sql`excluded.at`,
+          checkedAt: sql`coalesce(excluded.checked_at, ${positions.checkedAt})`,
+        },
+        setWhere: or(lt(positions.at, at), gt(positions.at, impossibleAfter)),
+      }),
+);
+
 @Injectable()
 export class FixesRepository {
   constructor(private readonly db: Database) {}
@@ -64,15 +93,8 @@ export class FixesRepository {
   }
 
   /** Keeps the later fix, unless the stored one is after `impossibleAfter`: a wrong clock made it. */
-  async advancePosition(position: typeof positions.$inferInsert, impossibleAfter: string) {
-    await this.db.tx
-      .insert(positions)
-      .values(position)
-      .onConflictDoUpdate({
-        target: [positions.companyId, positions.routeId],
-        set: position,
-        setWhere: or(lt(positions.at, position.at), gt(positions.at, impossibleAfter)),
-      });
+  async advancePosition(position: Position, impossibleAfter: string) {
+    await positionAdvance(this.db.tx, { ...position, impossibleAfter });
   }
 
   during(routeId: string, period: Period): Promise<Fix[]> {
