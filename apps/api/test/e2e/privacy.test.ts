@@ -109,6 +109,17 @@ test('erasing a customer leaves no trace in any table, and leaves the money', as
   expect((await admin.call(routesApi.get, { params: route })).stops).toHaveLength(2);
 });
 
+test('erasing a customer spares one whose number only starts like theirs', async () => {
+  const { admin } = await signUpCompany(server);
+  for (const phone of ['+49 30 1234567', '+49 30 12345678'])
+    await admin.call(ordersApi.cancel, {
+      params: await createOrder(admin, { recipient: { phone } }),
+    });
+
+  const body = { phone: '+49 30 1234567' };
+  expect(await admin.call(privacyApi.eraseCustomer, { body })).toEqual({ orders: 1 });
+});
+
 test('deletion ends access and tracking at once, and the mailed link cancels it', async () => {
   const { admin, driver, order } = await companyWithDelivery();
   const stranger = new Client(server.url);

@@ -13,6 +13,7 @@ import {
 import { AuditRepository } from '../../audit/services/audit.repository.ts';
 import { ContactsService } from '../../orders/services/contacts.service.ts';
 import { OrderEditsService } from '../../orders/services/order-edits.service.ts';
+import { OrderListService } from '../../orders/services/order-list.service.ts';
 import { OrdersService } from '../../orders/services/orders.service.ts';
 import { photoKey } from '../../photos/services/photos.service.ts';
 import { PlacesService } from '../../places/services/places.service.ts';
@@ -27,6 +28,7 @@ export class CustomerDataService {
     private readonly tables: CompanyTablesRepository,
     private readonly archive: ArchiveService,
     private readonly orders: OrdersService,
+    private readonly orderList: OrderListService,
     private readonly edits: OrderEditsService,
     private readonly contacts: ContactsService,
     private readonly places: PlacesService,
@@ -79,7 +81,11 @@ export class CustomerDataService {
   }
 
   private async orderIdsOf(phone: string) {
-    const ids = await this.traces.orderIdsOf(phone);
+    // The search also finds longer numbers that start with this one.
+    const ids = (await this.orderList.newestMatching([[phone]], Number.MAX_SAFE_INTEGER))
+      .filter((order) => partiesWith(phone, order).length > 0)
+      .map(({ id }) => id)
+      .reverse();
     if (ids.length === 0) throw new AppError('UNKNOWN_CUSTOMER');
     return ids;
   }

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
 import { Database } from '../../../common/database/database.ts';
 import { ERASED } from '../../../domain/privacy/erasure.policy.ts';
-import { orders } from '../../../schema/orders.ts';
 
 /** A national number's last digits, which every spelling of it shares. */
 const SIGNIFICANT_DIGITS = 9;
@@ -11,15 +10,6 @@ const SIGNIFICANT_DIGITS = 9;
 @Injectable()
 export class CustomerTracesRepository {
   constructor(private readonly db: Database) {}
-
-  async orderIdsOf(phone: string): Promise<string[]> {
-    const rows = await this.db.tx
-      .select({ id: orders.id })
-      .from(orders)
-      .where(sql`${phone} in (sender->>'phone', recipient->>'phone')`)
-      .orderBy(orders.number);
-    return rows.map(({ id }) => id);
-  }
 
   async erase(phone: string, orderIds: string[], mentions: string[]) {
     const ofOrders = sql`order_id = any(${sql.param(orderIds)})`;
