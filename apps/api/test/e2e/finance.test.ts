@@ -10,6 +10,8 @@ import { createOrder, createOrders } from '../../../../test/support/orders.ts';
 import { act, assignedRoute, completeStop, getRoute } from '../../../../test/support/routes.ts';
 import { serverForFile } from '../../../../test/support/serve-file.ts';
 import { sheetsOf } from '../../../../test/support/workbooks.ts';
+import { Database } from '../../src/common/database/database.ts';
+import { ExportRowsRepository } from '../../src/modules/finance/services/export-rows.repository.ts';
 
 const server = serverForFile();
 const EVER = { from: '2000-01-01', to: '2099-12-31' };
@@ -116,4 +118,25 @@ test("the workbook holds real numbers and dates, and users' text stays text in i
   const receipt = await (await driver.send(statsApi.receipt, { params: payment })).text();
   expect(receipt).toContain('99.99 RON');
   expect(receipt).toContain('&lt;b&gt;&amp;');
+});
+
+test("a sheet is too long by the period's orders or payments, not by the company's", async () => {
+  const { id, admin } = await signUpCompany(server);
+  const [order] = await createOrders(admin, 2);
+  const exceeds = (rows, year) =>
+    server.app
+      .get(Database)
+      .transactionFor(id, () =>
+        server.app
+          .get(ExportRowsRepository)
+          .hasSheetLongerThan(rows, { start: '2000-01-01', end: `${year}-01-01` }),
+      );
+
+  expect([await exceeds(1, 2100), await exceeds(2, 2100), await exceeds(0, 2021)]).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  await pay(admin, order, { recordedAt: '2020-05-01T10:00:00Z' });
+  expect(await exceeds(0, 2021)).toBe(true);
 });

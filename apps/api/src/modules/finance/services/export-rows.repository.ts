@@ -1,6 +1,6 @@
 import type { Span } from '@drumbun/shared/rules/calendar';
 import { Injectable } from '@nestjs/common';
-import { eq, sql, type Column } from 'drizzle-orm';
+import { eq, gt, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../../common/database/database.ts';
 import { streamRows } from '../../../common/database/stream-rows.ts';
@@ -23,11 +23,12 @@ const placeOf = (party: Column) =>
 export class ExportRowsRepository {
   constructor(private readonly db: Database) {}
 
-  async longestSheet(span: Span): Promise<number> {
-    return Math.max(
-      await this.db.tx.$count(payments, within(payments.recordedAt, span)),
-      await this.db.tx.$count(orders, within(orders.createdAt, span)),
-    );
+  async hasSheetLongerThan(rows: number, span: Span): Promise<boolean> {
+    const { tx } = this.db;
+    if ((await tx.$count(payments, within(payments.recordedAt, span))) > rows) return true;
+    // No index counts a period's orders, and few companies have that many in all.
+    const hasSoMany = (await tx.$count(orders, gt(orders.number, rows))) > 0;
+    return hasSoMany && (await tx.$count(orders, within(orders.createdAt, span))) > rows;
   }
 
   payments(span: Span) {

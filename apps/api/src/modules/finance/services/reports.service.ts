@@ -45,7 +45,7 @@ export class ReportsService {
 
   private async workbook({ company, language }: Letterhead, { from, to }: Period) {
     const span = spanOf(company.timeZone, { from, to });
-    if ((await this.rows.longestSheet(span)) > MAX_SHEET_ROWS)
+    if (await this.rows.hasSheetLongerThan(MAX_SHEET_ROWS, span))
       throw new AppError('EXPORT_TOO_LARGE');
 
     const words = WORDS[language];
