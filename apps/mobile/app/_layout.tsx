@@ -1,1 +1,2 @@
 export { RootLayout as default } from '../src/navigation/RootLayout';
+export { WaitingScreen as SuspenseFallback } from '../src/navigation/WaitingScreen';

@@ -7,3 +7,22 @@
 svg {
   flex-shrink: 0;
 }
+
+/* Until the script has arrived. */
+body {
+  margin: 0;
+}
+
+#root:empty {
+  align-items: center;
+  justify-content: center;
+  background: linear-gradient(#e6fffb, #f6fffe 35%);
+}
+
+#root:empty::before {
+  content: 'Drumbun';
+  color: #0f766e;
+  font:
+    600 26px system-ui,
+    sans-serif;
+}

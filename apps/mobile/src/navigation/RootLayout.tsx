@@ -10,6 +10,7 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { i18n } from '../i18n/i18n';
 import { useSessionUser } from '../store/session';
 import { fonts } from '../theme/theme';
+import { WaitingScreen } from './WaitingScreen';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,7 +25,7 @@ export function RootLayout() {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  if (!ready) return null;
+  if (!ready) return <WaitingScreen />;
   return (
     <>
       <StatusBar style="dark" />

@@ -40,8 +40,11 @@ const baseQuery: BaseQueryFn<Read, unknown, Failure> = async ({ key, request }, 
       ),
     };
   } catch (error) {
-    if (error instanceof AppError) return { error: { code: error.code, details: error.details } };
-    throw error;
+    if (!(error instanceof AppError)) throw error;
+    const { code, details } = error;
+    // A link that was cut short names nothing, as an unknown one does.
+    const isBadLink = (details.fields as { path: string }[] | undefined)?.[0]?.path === 'id';
+    return { error: { code: isBadLink ? 'NOT_FOUND' : code, details } };
   }
 };
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommonText } from '../../i18n/common';
 import { errorText } from '../../i18n/errors';
 import type { Query } from '../../store/queries';
-import { colors, space } from '../../theme/theme';
+import { space } from '../../theme/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 interface Props<Data> {
   query: Query<Data>;
@@ -32,15 +33,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, inset, children 
       </>
     );
   }
-  if (!error)
-    return (
-      <ActivityIndicator
-        aria-label={common('loading')}
-        size="large"
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
+  if (!error) return <Spinner />;
   if (error.code === 'NOT_FOUND')
     return <EmptyState drawing="road" title={common('notFound')} body={common('notFoundBody')} />;
   return (
@@ -52,5 +45,4 @@ export function Loaded<Data>({ query: { data, error, refetch }, inset, children 
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  spinner: { flexGrow: 1, padding: space.xxxl },
 });

@@ -1,7 +1,7 @@
 import type { OrderTab } from '@drumbun/shared/contracts/order';
 import type { OrderPage } from '@drumbun/shared/contracts/orders';
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Loaded } from '../../../components/ui/Loaded';
 import { layout, space } from '../../../theme/theme';
@@ -26,7 +26,12 @@ export function OrderResults({ orders, tab, openId, onOpen }: Props) {
   return (
     <Loaded query={{ ...orders, data }}>
       {({ items, counts }) => {
-        if (items.length === 0) return <NoOrders tab={tab} counts={counts} />;
+        if (items.length === 0)
+          return (
+            <View style={[styles.fill, !isDesk && styles.clearOfButton]}>
+              <NoOrders tab={tab} counts={counts} />
+            </View>
+          );
         const rows = (
           <FlashList
             key={tab}
@@ -60,5 +65,6 @@ function NoOrders({ tab, counts }: Pick<Props, 'tab'> & Pick<OrderPage, 'counts'
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   clearOfButton: { paddingBottom: layout.mainAction + space.xxl },
 });
