@@ -43,7 +43,7 @@ export const messagesApi = {
     path: '/threads',
     access: EVERY_ROLE,
     response: z.array(thread),
-    reads: ['messages', 'routes'],
+    reads: ['messages'],
   },
   list: {
     summary: "A route's messages, in the order they arrived",

@@ -1,8 +1,10 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import { escapeLiteral, Pool } from 'pg';
+import { noop } from 'es-toolkit';
+import { escapeLiteral, Pool, type PoolClient } from 'pg';
 import { Log } from '../log.ts';
+import type { BatchingClient } from './batching-client.ts';
 import { CompanySizes } from './company-sizes.ts';
 import { queriesOn, type Queries } from './prepared.ts';
 import { found } from './rows.ts';
@@ -13,6 +15,7 @@ const begin = (companyId: string, mode: string) =>
 /** About two seconds of work. */
 export const LONGEST_QUEUE = 500;
 
+const READ_ONLY = 'read only';
 const SNAPSHOT = 'isolation level repeatable read, read only';
 
 interface Scope {
@@ -35,7 +38,7 @@ export class Database implements OnApplicationShutdown {
     pool.on('connect', (client) =>
       client.on('error', (error) => log.fault('database connection', error)),
     );
-    pool.on('error', () => undefined);
+    pool.on('error', noop);
     this.root = queriesOn(pool, 'no company');
   }
 
@@ -68,7 +71,7 @@ export class Database implements OnApplicationShutdown {
   async transaction<T>(work: () => Promise<T>, mode = ''): Promise<T> {
     if (this.scope.getStore()?.open) return work();
     const { companyId } = this;
-    const connection = await this.pool.connect();
+    const connection = (await this.pool.connect()) as PoolClient & BatchingClient;
     const atCommit = new Set<string>();
     const tx = queriesOn(connection, this.sizes.of(companyId));
     const scope: Scope = { companyId, open: { tx, atCommit } };
@@ -79,7 +82,10 @@ export class Database implements OnApplicationShutdown {
         this.scope.run(scope, async () => work()),
         // Work left running by a failure must not reach a connection that is now someone else's.
       ]).finally(() => (scope.open = undefined));
-      await connection.query([...atCommit, 'commit'].join(';'));
+      const commit = [...atCommit, 'commit'].join(';');
+      // With nothing to lose, a broken connection is left to its next user and the log.
+      if (mode === READ_ONLY) connection.queryLater(commit).catch(noop);
+      else await connection.query(commit);
       return result;
     } catch (error) {
       await connection.query('rollback');
@@ -112,6 +118,10 @@ export class Database implements OnApplicationShutdown {
     return this.forCompany(companyId, () => this.transaction(work));
   }
 
+  readFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {
+    return this.forCompany(companyId, () => this.transaction(work, READ_ONLY));
+  }
+
   /**
    * Reads in one round trip, where a transaction takes two. So `read` must make all its queries,
    * prepared ones, before it first waits. It joins a transaction that is open.
@@ -121,7 +131,7 @@ export class Database implements OnApplicationShutdown {
     const connection = await this.pool.connect();
     const tx = queriesOn(connection, this.sizes.of(companyId));
     const scope: Scope = { companyId, open: { tx, atCommit: new Set() } };
-    const opening = connection.query(begin(companyId, 'read only'));
+    const opening = connection.query(begin(companyId, READ_ONLY));
     const reading = this.scope.run(scope, async () => read());
     scope.open = undefined;
     const sizing = this.sizes.keepFresh(companyId, tx);

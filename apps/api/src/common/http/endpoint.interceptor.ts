@@ -33,9 +33,10 @@ export class EndpointInterceptor implements NestInterceptor {
     };
 
     if (!caller) return from(answer());
+    if (ownsTransactions(handler)) return from(this.db.forCompany(caller.companyId, answer));
     return from(
-      ownsTransactions(handler)
-        ? this.db.forCompany(caller.companyId, answer)
+      contract?.method === 'GET'
+        ? this.db.readFor(caller.companyId, answer)
         : this.db.transactionFor(caller.companyId, answer),
     );
   }

@@ -48,7 +48,7 @@ export function Endpoint<C extends Contract>(contract: C) {
   ) => bind(target, key, descriptor);
 }
 
-/** A signed-in call runs in one transaction. Slow ones (solving, streaming) opt out with this. */
+/** A signed-in call runs in one transaction, read-only for a GET. Slow ones opt out with this. */
 export const OwnTransactions = () => SetMetadata(OWN_TRANSACTIONS, true);
 
 export const contractOf = (handler: object) =>
@@ -75,7 +75,7 @@ export const Input = createParamDecorator((_: unknown, context: ExecutionContext
     const schema = contract?.[part];
     return [part, schema && validated(schema, given[part] ?? {})];
   });
-  return { ...Object.fromEntries(parts), file: request.file };
+  return { file: request.file, ...Object.fromEntries(parts) };
 });
 
 function validated(schema: z.ZodType, value: unknown) {

@@ -39,9 +39,9 @@ export const timedStops = (route: RouteState) =>
 export function withTimes(route: RouteState, now: string, progress: Progress): RouteState {
   const ahead = timedStops(route);
   const visits: Visit[] = ahead.map((stop, index) => ({
-    ...stop,
     serviceMin: isSameDepotVisit(stop, ahead[index + 1]) ? 0 : route.serviceMinutes,
     loadsKg: isCollection(stop) ? stop.weightKg : -stop.weightKg,
+    ...stop,
   }));
   if (route.end && route.endTravel && !route.endTravel.unreachable)
     visits.push({ ...route.end, ...NO_CALL, travel: route.endTravel });
@@ -89,7 +89,7 @@ function legsOf(route: RouteState, visits: Visit[], now: string, { remaining, tr
   return timings.map((timing, index) => {
     const whole = visits[index]?.travel ?? NO_TRAVEL;
     const leg = index === 0 && remaining ? withSpent(timing.leg, whole, spentMin) : timing.leg;
-    return { ...timing, leg, legKm: whole.km, legMin: minutesOf(leg) };
+    return { legKm: whole.km, legMin: minutesOf(leg), ...timing, leg };
   });
 }
 

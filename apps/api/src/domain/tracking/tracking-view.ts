@@ -72,7 +72,6 @@ export function trackingView(
   const town = waiting.timeZone && localityOf(waiting);
   const format = formatsFor(language, waiting.timeZone ?? company.timeZone);
   return {
-    ...outline,
     window: visit && windowView(visit, company, language, now),
     ends: [endView(order, 'sender', language), endView(order, 'recipient', language)],
     progress: progressOf(stage, events).map(({ milestone, state, at }) => ({
@@ -81,6 +80,7 @@ export function trackingView(
       time: at && format.dateTime(at),
     })),
     zoneNote: town && words.timesIn(town),
+    ...outline,
   };
 }
 

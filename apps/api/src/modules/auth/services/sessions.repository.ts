@@ -41,7 +41,7 @@ export class SessionsRepository {
     const [user] = await this.db.readAtOnce(companyId, () =>
       userOfSession(this.db.tx, { sessionId }),
     );
-    return user && { ...user, companyId, sessionId };
+    return user && { companyId, sessionId, ...user };
   }
 
   async lock(id: string): Promise<SessionRow | undefined> {

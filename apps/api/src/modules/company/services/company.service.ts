@@ -25,9 +25,9 @@ export class CompanyService {
     const { logoId, confirmedAt, deletionRequestedAt, ...company } =
       await this.repository.withCommissionAt(this.clock.nowIso());
     return {
-      ...company,
       logoUrl: logoId && `${this.config.env.PUBLIC_URL}/logos/${company.id}/${logoId}`,
       confirmed: confirmedAt !== null,
+      ...company,
       commissionPct: company.commissionPct ?? 0,
     };
   }

@@ -51,10 +51,10 @@ export class OrderDetailsService {
       payments: this.payments.ofOrders(ids).then(byOrder),
     });
     return (order: Order): OrderWithHistory => ({
-      ...order,
       events: events[order.id] ?? [],
       photos: photos[order.id] ?? [],
       payments: payments[order.id] ?? [],
+      ...order,
     });
   }
 }

@@ -16,6 +16,7 @@ export const fromRow = (
   row: SelectResultFields<typeof orderColumns>,
   publicUrl: string,
 ): Order => ({
+  trackingUrl: `${publicUrl}/t/${row.trackingToken}`,
   ...row,
   codAmount: fromMinor(row.codAmount),
   price: fromMinor(row.price),
@@ -23,7 +24,6 @@ export const fromRow = (
     perKg: fromMinor(row.tariff.perKgMinor),
     minimum: fromMinor(row.tariff.minimumMinor),
   },
-  trackingUrl: `${publicUrl}/t/${row.trackingToken}`,
 });
 
 export const toRow = ({ codAmount, price, tariff, ...same }: StoredOrder) => ({

@@ -74,7 +74,6 @@ export class PaymentsRepository {
         creditCurrency,
         ...row
       }) => ({
-        ...row,
         amount: fromMinor(carriageMinor + codMinor),
         carriage: fromMinor(carriageMinor),
         cod: fromMinor(codMinor),
@@ -83,6 +82,7 @@ export class PaymentsRepository {
           carriage: fromMinor(creditCarriageMinor),
           cod: fromMinor(creditCodMinor),
         },
+        ...row,
       }),
     );
   }

@@ -3,12 +3,15 @@ import { AppError } from '@drumbun/shared/errors/app-error';
 import { hasEnded } from '@drumbun/shared/rules/route-status';
 import { Injectable } from '@nestjs/common';
 import { compact, keyBy, uniq, uniqBy } from 'es-toolkit';
+import { Changes } from '../../../common/changes.ts';
 import { Clock } from '../../../common/clock.ts';
 import { CountersRepository } from '../../../common/database/counters.repository.ts';
 import type { RouteState, RouteStop } from '../../../domain/routes/route-state.ts';
 import { RoutesRepository } from './routes.repository.ts';
 import { StopsRepository } from './stops.repository.ts';
 import { TerminalsService } from './terminals.service.ts';
+
+const SHOWN_IN_THREADS = ['name', 'status', 'driverId'] as const;
 
 const idOf = ({ id }: { id: string }) => id;
 
@@ -20,6 +23,7 @@ export class RoutesService {
     private readonly stops: StopsRepository,
     private readonly terminals: TerminalsService,
     private readonly counters: CountersRepository,
+    private readonly changes: Changes,
     private readonly clock: Clock,
   ) {}
 
@@ -107,6 +111,9 @@ export class RoutesService {
     const route = { ...after, version: before.version + 1 };
     await this.repository.update(route);
     await this.stops.replace(before.stops, route.stops, this.clock.nowIso());
+    // Every screen lists the threads, which most changes to a route leave as they are.
+    if (SHOWN_IN_THREADS.some((field) => before[field] !== route[field]))
+      await this.changes.announce(['messages']);
     return route;
   }
 }
