@@ -118,6 +118,7 @@ export class Database implements OnApplicationShutdown {
     return this.forCompany(companyId, () => this.transaction(work));
   }
 
+  /** A transaction that cannot write, and so does not wait for its commit. */
   readFor<T>(companyId: string, work: () => Promise<T>): Promise<T> {
     return this.forCompany(companyId, () => this.transaction(work, READ_ONLY));
   }
